@@ -1,0 +1,14 @@
+import { MAX_SIDE } from '../engine/settings.js';
+
+const MEGABYTE = 2 ** 20;
+
+export default {
+    /** The largest picture that opens. */
+    pixels: MAX_SIDE ** 2,
+    /** The size at which the preview follows a moving finger. */
+    draftPixels: 400_000,
+    cacheBytes: 640 * MEGABYTE,
+    /** What the jobs that run side by side may need together. */
+    workingBytes: 2048 * MEGABYTE,
+    jobsAtOnce: Math.max(2, navigator.hardwareConcurrency),
+};

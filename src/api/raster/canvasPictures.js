@@ -1,0 +1,41 @@
+import { isBitmap } from '../../engine/bitmap.js';
+import drawOnCanvas from './drawOnCanvas.js';
+
+export const imageDataOf = ({ data, width, height }) => new ImageData(data, width, height);
+
+// In main memory: results are read back or encoded, and are the same on every graphics card.
+const createContext = ({ width, height, opaque }) =>
+    new OffscreenCanvas(width, height).getContext('2d', {
+        alpha: !opaque,
+        willReadFrequently: true,
+    });
+
+/** A canvas that holds a drawing `{ width, height, layers, opaque }`. */
+export async function canvasOf(drawing) {
+    const uploads = new Map();
+    for (const { picture } of drawing.layers) {
+        if (picture && isBitmap(picture) && !uploads.has(picture)) {
+            uploads.set(picture, await createImageBitmap(imageDataOf(picture)));
+        }
+    }
+    const context = createContext(drawing);
+    drawOnCanvas(context, drawing.layers, (picture) => picture.handle ?? uploads.get(picture));
+    uploads.forEach((upload) => upload.close());
+    return context.canvas;
+}
+
+export async function draw(drawing) {
+    const { width, height, opaque } = drawing;
+    return { width, height, opaque, handle: (await canvasOf(drawing)).transferToImageBitmap() };
+}
+
+export async function read({ width, height, opaque, handle }) {
+    const context = createContext({ width, height, opaque });
+    context.drawImage(handle, 0, 0);
+    const { data } = context.getImageData(0, 0, width, height);
+    // Frees the canvas now, not at the next garbage collection.
+    context.canvas.width = 0;
+    return { width, height, opaque, data };
+}
+
+export const release = ({ handle }) => handle.close();

@@ -1,0 +1,13 @@
+import { draw, read, release } from './canvasPictures.js';
+import decodeInBrowser from './decodeInBrowser.js';
+import encodeInBrowser, { blobOf } from './encodeInBrowser.js';
+
+export default {
+    decode: decodeInBrowser,
+    encode: encodeInBrowser,
+    draw,
+    read,
+    release,
+    present: async (picture) => URL.createObjectURL(await blobOf(picture, { type: 'image/png' })),
+    dismiss: (uri) => URL.revokeObjectURL(uri),
+};

@@ -1,0 +1,34 @@
+// A bitmap is `{ width, height, data }` with four bytes a pixel: sRGB with straight alpha.
+// A picture is a bitmap, or `{ width, height, handle }` for pixels that the raster service holds.
+// Either has `opaque: true` where it is known to have no transparency.
+
+export function createBitmap(width, height) {
+    return { width, height, data: new Uint8ClampedArray(width * height * 4) };
+}
+
+export const isBitmap = (picture) => 'data' in picture;
+
+/** The same memory with one number a pixel: red in the lowest byte, alpha in the highest. */
+export const wordsOf = ({ data }) => new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+
+/** A copy of a rectangle, bit for bit. What lies outside the bitmap comes out clear. */
+export async function cropBitmap(bitmap, rect, job) {
+    const result = createBitmap(rect.width, rect.height);
+    const left = Math.max(0, rect.x);
+    const right = Math.min(bitmap.width, rect.x + rect.width);
+    if (left >= right) return result;
+
+    await job.inBands(rect, (top, bottom) => {
+        const end = Math.min(bottom + rect.y, bitmap.height);
+        for (let y = Math.max(0, top + rect.y); y < end; y++) {
+            const row = y * bitmap.width;
+            result.data.set(
+                bitmap.data.subarray((row + left) * 4, (row + right) * 4),
+                ((y - rect.y) * rect.width + left - rect.x) * 4,
+            );
+        }
+    });
+    const isInside =
+        right - left === rect.width && rect.y >= 0 && rect.y + rect.height <= bitmap.height;
+    return isInside && bitmap.opaque ? { ...result, opaque: true } : result;
+}

@@ -1,0 +1,7 @@
+import transform from './transform.js';
+
+/**
+ * The stages that change pixels, in order. Each has the `name` of its settings and
+ * `apply(artwork, pipeline, job, draftPixels)`; one that reads more names it in `inputs(pipeline)`.
+ */
+export const PIXEL_STAGES = [transform];
