@@ -12,3 +12,6 @@ export function rgbaToHex([red, green, blue, alpha = 255]) {
     const pairs = [red, green, blue, alpha].map((byte) => byte.toString(16).padStart(2, '0'));
     return `#${pairs.join('').toUpperCase()}`;
 }
+
+/** As people read it: without the alpha pair where the color is opaque. */
+export const shortHex = (hex) => hex.replace(/^(#.{6})FF$/, '$1');

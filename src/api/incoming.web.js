@@ -1,0 +1,31 @@
+import { pickOfFile } from './files.web.js';
+
+const carriesFiles = ({ dataTransfer }) => dataTransfer.types.includes('Files');
+
+/** Files that arrive unasked: dropped anywhere on the window, or pasted. */
+export default {
+    takesDrops: true,
+
+    subscribe({ onHover, onArrive }) {
+        const listening = new AbortController();
+        const on = (type, listener) =>
+            window.addEventListener(type, listener, { signal: listening.signal });
+
+        on('dragover', (event) => {
+            if (!carriesFiles(event)) return;
+            event.preventDefault();
+            onHover(true);
+        });
+        on('dragleave', ({ relatedTarget }) => relatedTarget || onHover(false));
+        on('drop', (event) => {
+            if (!carriesFiles(event)) return;
+            event.preventDefault();
+            onHover(false);
+            onArrive({ picks: [...event.dataTransfer.files].map(pickOfFile) });
+        });
+        on('paste', ({ clipboardData }) =>
+            onArrive({ picks: [...clipboardData.files].map(pickOfFile) }),
+        );
+        return () => listening.abort();
+    },
+};

@@ -1,0 +1,31 @@
+import mapValues from 'lodash/mapValues.js';
+import { PICTURE_FORMATS, SETTINGS } from '../engine/settings.js';
+
+export const THEME_CHOICES = ['system', 'light', 'dark'];
+
+export const DEFAULT_SETTINGS = {
+    language: 'system',
+    theme: 'system',
+    defaultFormat: 'png',
+    defaultQuality: 90,
+};
+
+const { min, max } = SETTINGS['output.quality'];
+
+const IS_VALID = {
+    language: (value) => typeof value === 'string',
+    theme: (value) => THEME_CHOICES.includes(value),
+    defaultFormat: (value) => PICTURE_FORMATS.includes(value),
+    defaultQuality: (value) => Number.isInteger(value) && value >= min && value <= max,
+};
+
+export default {
+    key: 'kisscut.settings',
+    version: 1,
+    empty: DEFAULT_SETTINGS,
+    read: ({ settings }) =>
+        mapValues(DEFAULT_SETTINGS, (fallback, name) =>
+            IS_VALID[name](settings[name]) ? settings[name] : fallback,
+        ),
+    write: (settings) => ({ settings }),
+};

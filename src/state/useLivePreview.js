@@ -1,0 +1,47 @@
+import { useEffect, useRef, useState } from 'react';
+import createPreviewer from './createPreviewer.js';
+import { usePipeline } from './QueueContext.js';
+import { useServices } from './ServicesContext.js';
+import useItemJobs from './useItemJobs.js';
+import { NO_PREVIEW, useChangeWorkbench } from './WorkbenchContext.js';
+
+/** Feeds the workbench with frames of the open item, and gives a function that asks anew. */
+export default function useLivePreview(id, view, { width, height }) {
+    const { engine, limits } = useServices();
+    const runJob = useItemJobs();
+    const changeWorkbench = useChangeWorkbench();
+    const pipeline = usePipeline((whole) => whole);
+    const previewer = useRef(null);
+    const [attempts, setAttempts] = useState(0);
+
+    useEffect(() => {
+        let isOpen = true;
+        engine.open(id);
+        previewer.current = createPreviewer({
+            render: (request, options) => runJob('preview', id, request, options),
+            draftPixels: limits.draftPixels,
+            onProgress: (progress) => isOpen && changeWorkbench({ progress }),
+            onError: (previewError) => changeWorkbench({ previewError, progress: null }),
+            onFrame(frame) {
+                if (!isOpen) return engine.dismiss(frame.uri);
+                changeWorkbench(({ frames, progress }) => ({
+                    frames: [...frames, frame],
+                    progress: frame.isFinal ? null : progress,
+                    previewError: null,
+                }));
+            },
+        });
+        return () => {
+            isOpen = false;
+            previewer.current.stop();
+            engine.close(id);
+            changeWorkbench(NO_PREVIEW);
+        };
+    }, [engine, limits, runJob, changeWorkbench, id]);
+
+    useEffect(() => {
+        previewer.current.show({ pipeline, view, box: { width, height } });
+    }, [runJob, id, pipeline, view, width, height, attempts]);
+
+    return () => setAttempts(attempts + 1);
+}
