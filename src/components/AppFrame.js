@@ -1,0 +1,37 @@
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { FONTS, layout } from '../styles/theme.js';
+import DropZone from './DropZone.js';
+import { ICON_FONT } from './Icon.js';
+import Toasts from './Toasts.js';
+
+SplashScreen.preventAutoHideAsync();
+
+/** What surrounds every screen. The splash stays up until the typefaces are there. */
+export default function AppFrame({ children }) {
+    const [areLoaded, failure] = useFonts({
+        [FONTS.regular]: DMSans_400Regular,
+        [FONTS.bold]: DMSans_700Bold,
+        ...ICON_FONT,
+    });
+    const isReady = areLoaded || failure !== null;
+
+    useEffect(() => {
+        if (isReady) SplashScreen.hide();
+    }, [isReady]);
+
+    if (!isReady) return null;
+    return (
+        <View style={layout.fill}>
+            <StatusBar style="light" />
+            {children}
+            <Toasts />
+            <DropZone />
+        </View>
+    );
+}

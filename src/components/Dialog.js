@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { BRAND, layout, RADIUS, themedStyles } from '../styles/theme.js';
+import Button from './Button.js';
+import Label from './Label.js';
+
+/** Shown while it is rendered. `confirm` holds the props of its main button, if it has one. */
+export default function Dialog({ title, text, confirm, closeLabel, onClose, children }) {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={title}
+            supportedOrientations={['portrait', 'landscape']}
+            onRequestClose={onClose}
+        >
+            <KeyboardAvoidingView behavior="padding" style={[layout.center, styles.scrim]}>
+                <View style={styles.dialog}>
+                    <View style={styles.stripes} />
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                        style={styles.scroller}
+                    >
+                        <Label kind="title">{title}</Label>
+                        {text && <Label>{text}</Label>}
+                        {children}
+                    </ScrollView>
+                    <View style={[layout.wrap, styles.buttons]}>
+                        <Button
+                            label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                            onPress={onClose}
+                            style={layout.grow}
+                        />
+                        {confirm && <Button kind="primary" {...confirm} style={layout.grow} />}
+                    </View>
+                </View>
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    scrim: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+    dialog: {
+        width: '90%',
+        maxWidth: 440,
+        maxHeight: '86%',
+        overflow: 'hidden',
+        borderRadius: RADIUS.card,
+        backgroundColor: theme.card,
+    },
+    stripes: {
+        height: 22,
+        borderBottomWidth: 6,
+        borderColor: BRAND.mint,
+        backgroundColor: BRAND.raspberry,
+    },
+    scroller: { outlineOffset: -4 },
+    content: { gap: 12, padding: 20, paddingBottom: 8 },
+    buttons: { padding: 20, paddingTop: 8 },
+}));

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { layout } from '../styles/theme.js';
+import Icon from './Icon.js';
+import Label from './Label.js';
+
+export default function FieldError({ message }) {
+    if (!message) return null;
+    return (
+        <View role="alert" style={layout.row}>
+            <Icon name="alert-circle-outline" size={16} color="accent" />
+            <Label kind="small" color="accent" style={layout.fill}>
+                {message}
+            </Label>
+        </View>
+    );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import FieldError from './FieldError.js';
+import Label from './Label.js';
+
+/** A label with its controls beside it, or under it where it is long, and then its error. */
+export default function FieldRow({ label, error, children }) {
+    return (
+        <View style={styles.field}>
+            <View style={styles.row}>
+                <Label style={styles.label}>{label}</Label>
+                <View style={styles.controls}>{children}</View>
+            </View>
+            <FieldError message={error} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: 4 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+    label: { minWidth: 72, maxWidth: '100%' },
+    controls: {
+        flexDirection: 'row',
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: 8,
+    },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { BRAND, layout, themedStyles } from '../styles/theme.js';
+import Header from './Header.js';
+import HeaderIcon from './HeaderIcon.js';
+import Label from './Label.js';
+
+/** A screen with a Back button, a column that scrolls unless it brings its own list, and a `foot`. */
+export default function Page({ title, actions, foot, scrolls = true, children }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const styles = useStyles();
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            <Header
+                start={
+                    <HeaderIcon
+                        icon="arrow-left"
+                        label={t('common.back')}
+                        onPress={navigation.goBack}
+                    />
+                }
+                end={actions}
+            >
+                <Label kind="title" color={BRAND.white} centered>
+                    {title}
+                </Label>
+            </Header>
+            <SafeAreaView
+                role="main"
+                edges={foot ? ['left', 'right'] : ['left', 'right', 'bottom']}
+                style={layout.fill}
+            >
+                {scrolls ? (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.column}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    children
+                )}
+                {foot && (
+                    <SafeAreaView edges={['bottom']} style={styles.foot}>
+                        <View style={[styles.column, layout.stack]}>{foot}</View>
+                    </SafeAreaView>
+                )}
+            </SafeAreaView>
+        </KeyboardAvoidingView>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    page: { flex: 1, backgroundColor: theme.page },
+    column: { width: '100%', maxWidth: 600, alignSelf: 'center', gap: 12, padding: 14 },
+    foot: { borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+}));

@@ -1,0 +1,31 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { layout, RADIUS } from '../styles/theme.js';
+import Checkerboard from './Checkerboard.js';
+
+/** A small picture on a rounded square of checkerboard. `children` lie over its center. */
+export default function PictureBox({ source, side, contentFit = 'contain', children }) {
+    const borderRadius = Math.min(RADIUS.picture, side / 5);
+    return (
+        <View
+            aria-hidden
+            style={[layout.center, styles.box, { width: side, height: side, borderRadius }]}
+        >
+            <Checkerboard />
+            {source && (
+                <Image
+                    accessibilityLabel=""
+                    source={source}
+                    contentFit={contentFit}
+                    cachePolicy="none"
+                    style={layout.veil}
+                />
+            )}
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    box: { overflow: 'hidden' },
+});

@@ -1,0 +1,13 @@
+import useThumbnail from '../state/useThumbnail.js';
+import Icon from './Icon.js';
+import PictureBox from './PictureBox.js';
+
+/** An item's result, as it would be saved. */
+export default function Thumbnail({ item, side }) {
+    const { frame, error } = useThumbnail(item, side);
+    return (
+        <PictureBox source={frame?.uri} side={side}>
+            {error && <Icon name="image-broken-variant" color="quiet" />}
+        </PictureBox>
+    );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentItem, useQueueStore } from '../../state/QueueContext.js';
+import { canBeSaved } from '../../state/queueReducer.js';
+import useQueueActions from '../../state/useQueueActions.js';
+import { BRAND } from '../../styles/theme.js';
+import { hasKeyboard } from '../../utilities/pointerAndKeys';
+import Button from '../Button.js';
+import Header from '../Header.js';
+import HeaderIcon from '../HeaderIcon.js';
+import Label from '../Label.js';
+import useMenu from '../useMenu.js';
+import Wordmark from '../Wordmark.js';
+import QueueToggle from './QueueToggle.js';
+import ShortcutsDialog from './ShortcutsDialog.js';
+
+// How many actions get an icon of their own. The others go into the menu.
+const ICONS_SHOWN = { phone: 1, landscape: 2, tablet: 2, desktop: Infinity };
+
+/** `queueToggle` is `{ isOpen, onPress }` where the queue has no place of its own. */
+export default function EditorHeader({ formFactor, queueToggle }) {
+    const { t } = useTranslation();
+    const { navigate } = useNavigation();
+    const { dispatch } = useQueueStore();
+    const { removeCurrent } = useQueueActions();
+    const showMenu = useMenu();
+    const [showsShortcuts, setShowsShortcuts] = useState(false);
+    const name = useCurrentItem((item) => item.name);
+    const canUndo = useCurrentItem(({ past }) => past.length > 0);
+    const canRedo = useCurrentItem(({ future }) => future.length > 0);
+    const canSave = useCurrentItem(canBeSaved);
+
+    const actions = [
+        {
+            icon: 'undo',
+            label: t('common.undo'),
+            disabled: !canUndo,
+            onPress: () => dispatch({ type: 'undo' }),
+        },
+        {
+            icon: 'redo',
+            label: t('common.redo'),
+            disabled: !canRedo,
+            onPress: () => dispatch({ type: 'redo' }),
+        },
+        hasKeyboard && {
+            icon: 'keyboard-outline',
+            label: t('shortcuts.title'),
+            onPress: () => setShowsShortcuts(true),
+        },
+        { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigate('Settings') },
+    ].filter(Boolean);
+    const inMenu = actions.slice(ICONS_SHOWN[formFactor]).filter(({ disabled }) => !disabled);
+
+    const remove = (
+        <HeaderIcon icon="close" label={t('editor.remove', { name })} onPress={removeCurrent} />
+    );
+    const end = (
+        <>
+            {actions.slice(0, ICONS_SHOWN[formFactor]).map((action) => (
+                <HeaderIcon key={action.icon} {...action} />
+            ))}
+            {inMenu.length > 0 && (
+                <HeaderIcon
+                    icon="dots-vertical"
+                    label={t('editor.menu')}
+                    onPress={() => showMenu(inMenu)}
+                />
+            )}
+            <Button
+                kind="header"
+                label={t('common.save')}
+                disabled={!canSave}
+                onPress={() => navigate('Save')}
+            />
+            {showsShortcuts && <ShortcutsDialog onClose={() => setShowsShortcuts(false)} />}
+        </>
+    );
+
+    return queueToggle ? (
+        <Header centered={false} start={remove} end={end}>
+            <QueueToggle name={name} {...queueToggle} />
+        </Header>
+    ) : (
+        <Header start={<Wordmark />} end={end}>
+            <Label kind="heading" color={BRAND.white} numberOfLines={1} ellipsizeMode="middle">
+                {name}
+            </Label>
+            {remove}
+        </Header>
+    );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { resetOf, withChanges } from '../../engine/pipeline.js';
+import { useCurrentItem, useEdit, usePipeline } from '../../state/QueueContext.js';
+import { useWorkbench } from '../../state/WorkbenchContext.js';
+import { layout } from '../../styles/theme.js';
+import Button from '../Button.js';
+import Label from '../Label.js';
+import { PANELS } from '../panels/index.js';
+
+/** The open stage's controls, under its name and Reset. */
+export default function PanelPane({ style }) {
+    const { t } = useTranslation();
+    const { edit } = useEdit();
+    const { id, stages, Panel } = useWorkbench((state) =>
+        PANELS.find((panel) => panel.id === state.panel),
+    );
+    const editableId = useCurrentItem((item) => item.file && !item.error && item.id);
+    const defaults = resetOf(stages);
+    const isUntouched = usePipeline((pipeline) => withChanges(pipeline, defaults) === pipeline);
+    const title = t(`panels.${id}`);
+
+    return (
+        <View role="region" aria-label={title} style={style}>
+            <ScrollView
+                key={id}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
+                <View style={[layout.row, styles.head]}>
+                    <Label kind="heading" style={[layout.fill, styles.title]}>
+                        {title}
+                    </Label>
+                    <Button
+                        kind="link"
+                        label={t('common.reset')}
+                        disabled={isUntouched}
+                        onPress={() => edit(defaults)}
+                    />
+                </View>
+                {editableId && <Panel key={editableId} />}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: 10, padding: 14, paddingTop: 6 },
+    head: { marginBottom: -6 },
+    title: { fontSize: 20 },
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCurrentItem } from '../../state/QueueContext.js';
+import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
+import { layout, themedStyles } from '../../styles/theme.js';
+import describeError from '../../utilities/describeError.js';
+import Notice from '../Notice.js';
+import ItemViewer from './ItemViewer.js';
+import PreviewStatus from './PreviewStatus.js';
+import ViewBar from './ViewBar.js';
+
+export default function PictureArea({ zoom }) {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const id = useCurrentItem((item) => item.id);
+    const name = useCurrentItem((item) => item.name);
+    const error = useCurrentItem((item) => item.error);
+    const hasSource = useCurrentItem((item) => Boolean(item.source));
+    const viewer = useWorkbench(({ viewerSize }) => viewerSize);
+    const changeWorkbench = useChangeWorkbench();
+
+    function measure({ nativeEvent }) {
+        const { width, height } = nativeEvent.layout;
+        // Under another screen the Editor has no size, and keeps its picture.
+        if (width > 0 && height > 0) changeWorkbench({ viewerSize: { width, height } });
+    }
+
+    return (
+        <View style={[layout.fill, styles.area]}>
+            <PreviewStatus />
+            <View style={[layout.fill, layout.center]} onLayout={measure}>
+                {error ? (
+                    <Notice
+                        tone="warning"
+                        title={t('queue.couldNotOpen', { name })}
+                        text={describeError(error, t)}
+                        style={styles.failure}
+                    />
+                ) : (
+                    hasSource &&
+                    viewer && <ItemViewer key={id} id={id} viewer={viewer} zoom={zoom} />
+                )}
+            </View>
+            {!error && <ViewBar zoom={zoom} />}
+        </View>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    area: { overflow: 'hidden', backgroundColor: theme.mat },
+    failure: { width: '90%', maxWidth: 420 },
+}));

@@ -1,0 +1,5 @@
+/**
+ * What can be in hand over the picture: the engine's `view` that it needs, and an `Overlay` that
+ * gets `{ frame, viewer, toViewer, zoom }` and draws in points of the viewer.
+ */
+export const TOOLS = {};

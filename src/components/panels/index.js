@@ -1,0 +1,9 @@
+import TransformPanel from './TransformPanel.js';
+
+/**
+ * The stage strip. `stages` are the settings that a panel holds, `tool` is in hand while it is
+ * open, and `Tab` replaces the plain tab of one that is not always offered.
+ */
+export const PANELS = [
+    { id: 'transform', icon: 'crop-rotate', stages: ['trim', 'transform'], Panel: TransformPanel },
+];

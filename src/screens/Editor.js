@@ -1,0 +1,62 @@
+import { useCallback, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import EditorHeader from '../components/editor/EditorHeader.js';
+import PanelPane from '../components/editor/PanelPane.js';
+import PictureArea from '../components/editor/PictureArea.js';
+import StageStrip from '../components/editor/StageStrip.js';
+import useEditorShortcuts from '../components/editor/useEditorShortcuts.js';
+import useZoomControls from '../components/editor/useZoomControls.js';
+import Filmstrip from '../components/queue/Filmstrip.js';
+import QueuePane from '../components/queue/QueuePane.js';
+import { layout, themedStyles } from '../styles/theme.js';
+import useFormFactor from '../styles/useFormFactor.js';
+
+export default function Editor() {
+    const styles = useStyles();
+    const formFactor = useFormFactor();
+    const zoom = useZoomControls();
+    const [wantsQueue, setWantsQueue] = useState(false);
+    const hideQueue = useCallback(() => setWantsQueue(false), []);
+    useEditorShortcuts(zoom);
+
+    const isUpright = formFactor === 'phone';
+    const isSmall = isUpright || formFactor === 'landscape';
+    const queueToggle = isSmall && {
+        isOpen: wantsQueue,
+        onPress: () => setWantsQueue(!wantsQueue),
+    };
+    const showsQueue = isSmall && wantsQueue;
+    const paneStyle = isUpright ? styles.below : styles.beside;
+    const pane = showsQueue ? (
+        <QueuePane style={paneStyle} onSelected={hideQueue} />
+    ) : (
+        <PanelPane style={paneStyle} />
+    );
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+            <EditorHeader formFactor={formFactor} queueToggle={queueToggle} />
+            <SafeAreaView role="main" edges={['left', 'right', 'bottom']} style={layout.fill}>
+                {formFactor === 'tablet' && <Filmstrip />}
+                <View style={styles.columns}>
+                    {formFactor === 'desktop' && <QueuePane style={styles.queue} />}
+                    <View style={layout.fill}>
+                        <PictureArea zoom={zoom} />
+                        {isUpright && pane}
+                        {!showsQueue && <StageStrip />}
+                    </View>
+                    {!isUpright && pane}
+                </View>
+            </SafeAreaView>
+        </KeyboardAvoidingView>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    screen: { flex: 1, backgroundColor: theme.card },
+    columns: { flex: 1, flexDirection: 'row' },
+    queue: { width: 232, borderRightWidth: 1, borderColor: theme.line },
+    beside: { width: 332, borderLeftWidth: 1, borderColor: theme.line },
+    below: { flex: 0.8 },
+}));

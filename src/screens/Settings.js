@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../components/Card.js';
+import ChoiceRow from '../components/ChoiceRow.js';
+import Hint from '../components/Hint.js';
+import Page from '../components/Page.js';
+import SliderField from '../components/SliderField.js';
+import { PICTURE_FORMATS, SETTINGS } from '../engine/settings.js';
+import { useSettings } from '../state/SettingsContext.js';
+import { THEME_CHOICES } from '../state/settingsRecord.js';
+
+const { min, max } = SETTINGS['output.quality'];
+
+export default function Settings() {
+    const { t } = useTranslation();
+    const { settings, changeSettings } = useSettings();
+    const bind = (name) => ({
+        label: t(`settings.${name}`),
+        value: settings[name],
+        onChange: (value) => changeSettings({ [name]: value }),
+    });
+    const optionsOf = (values, group) =>
+        values.map((value) => ({ value, label: t(`${group}.${value}`) }));
+
+    return (
+        <Page title={t('settings.title')}>
+            <Card title={t('settings.theme')}>
+                <ChoiceRow
+                    {...bind('theme')}
+                    options={optionsOf(THEME_CHOICES, 'settings.themes')}
+                />
+            </Card>
+            <Card title={t('settings.defaultFormat')}>
+                <ChoiceRow
+                    {...bind('defaultFormat')}
+                    options={optionsOf(PICTURE_FORMATS, 'formats')}
+                />
+                <SliderField {...bind('defaultQuality')} min={min} max={max} />
+                <Hint>{t('settings.qualityHint')}</Hint>
+            </Card>
+        </Page>
+    );
+}

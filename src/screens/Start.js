@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import Header from '../components/Header.js';
+import HeaderIcon from '../components/HeaderIcon.js';
+import ColorFields from '../components/start/ColorFields.js';
+import WelcomeCard from '../components/start/WelcomeCard.js';
+import Wordmark from '../components/Wordmark.js';
+import { layout } from '../styles/theme.js';
+
+export default function Start({ navigation }) {
+    const { t } = useTranslation();
+    return (
+        <View style={layout.fill}>
+            <ColorFields />
+            <Header
+                striped={false}
+                start={<Wordmark />}
+                end={
+                    <HeaderIcon
+                        icon="cog-outline"
+                        label={t('settings.title')}
+                        onPress={() => navigation.navigate('Settings')}
+                    />
+                }
+            />
+            <ScrollView role="main" contentContainerStyle={layout.grow}>
+                <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.column}>
+                    <WelcomeCard />
+                </SafeAreaView>
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    column: {
+        flexGrow: 0.6,
+        justifyContent: 'center',
+        width: '100%',
+        maxWidth: 520,
+        alignSelf: 'center',
+        gap: 20,
+        padding: 20,
+    },
+});
