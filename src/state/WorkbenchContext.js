@@ -13,7 +13,7 @@ export const NO_PREVIEW = {
 
 const WORKBENCH = {
     panel: 'transform',
-    tool: null,
+    tool: 'straighten',
     /** Choices that belong to a tool, not to the picture, by the tool's name. */
     toolOptions: {},
     comparing: false,

@@ -1,21 +1,27 @@
+import difference from 'lodash/difference.js';
 import { useEffect, useRef, useState } from 'react';
 import createPreviewer from './createPreviewer.js';
 import { usePipeline } from './QueueContext.js';
 import { useServices } from './ServicesContext.js';
 import useItemJobs from './useItemJobs.js';
-import { NO_PREVIEW, useChangeWorkbench } from './WorkbenchContext.js';
+import { NO_PREVIEW, useWorkbenchStore } from './WorkbenchContext.js';
 
 /** Feeds the workbench with frames of the open item, and gives a function that asks anew. */
 export default function useLivePreview(id, view, { width, height }) {
     const { engine, limits } = useServices();
     const runJob = useItemJobs();
-    const changeWorkbench = useChangeWorkbench();
+    const { dispatch: changeWorkbench, getState, subscribe } = useWorkbenchStore();
     const pipeline = usePipeline((whole) => whole);
     const previewer = useRef(null);
     const [attempts, setAttempts] = useState(0);
 
     useEffect(() => {
         let isOpen = true;
+        let held = [];
+        const unsubscribe = subscribe(() => {
+            difference(held, getState().frames).forEach(({ uri }) => engine.dismiss(uri));
+            held = getState().frames;
+        });
         engine.open(id);
         previewer.current = createPreviewer({
             render: (request, options) => runJob('preview', id, request, options),
@@ -36,8 +42,9 @@ export default function useLivePreview(id, view, { width, height }) {
             previewer.current.stop();
             engine.close(id);
             changeWorkbench(NO_PREVIEW);
+            unsubscribe();
         };
-    }, [engine, limits, runJob, changeWorkbench, id]);
+    }, [engine, limits, runJob, changeWorkbench, getState, subscribe, id]);
 
     useEffect(() => {
         previewer.current.show({ pipeline, view, box: { width, height } });

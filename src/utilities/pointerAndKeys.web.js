@@ -14,7 +14,7 @@ const belongsElsewhere = ({ target }) => Boolean(target.closest?.('input, textar
 export function useShortcuts(actions, enabled) {
     const bindings = Object.keys(actions).join(' ');
     const act = useEffectEvent((keys, event) => {
-        if (belongsElsewhere(event)) return;
+        if (event.defaultPrevented || belongsElsewhere(event)) return;
         event.preventDefault();
         actions[keys](event);
     });

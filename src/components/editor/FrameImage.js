@@ -1,11 +1,7 @@
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
-import { useServices } from '../../state/ServicesContext.js';
 
-/** A picture from the engine, which is given back when it leaves the screen. */
-export default function FrameImage({ uri, isVisible, style, onLoad }) {
-    const { engine } = useServices();
-    useEffect(() => () => engine.dismiss(uri), [engine, uri]);
+/** A picture from the engine, pixel for pixel and uncached. */
+export default function FrameImage({ uri, isVisible = true, style, onLoad }) {
     return (
         <Image
             source={uri}

@@ -1,5 +1,11 @@
+import CropTool from './CropTool.js';
+import StraightenTool from './StraightenTool.js';
+
 /**
  * What can be in hand over the picture: the engine's `view` that it needs, and an `Overlay` that
  * gets `{ frame, viewer, toViewer, zoom }` and draws in points of the viewer.
  */
-export const TOOLS = {};
+export const TOOLS = {
+    straighten: { view: 'result', Overlay: StraightenTool },
+    crop: { view: 'uncropped', Overlay: CropTool },
+};

@@ -1,11 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
 import { invert, mapRect, pixelsTouched, scaledSize } from '../../engine/geometry.js';
-import { useReportError } from '../../state/NoticeContext.js';
-import { useServices } from '../../state/ServicesContext.js';
-import useItemJobs from '../../state/useItemJobs.js';
-import { useWorkbench } from '../../state/WorkbenchContext.js';
-import { useViewport } from './viewport.js';
+import useFrame from '../../state/useFrame.js';
+import { shownFrame, useWorkbench } from '../../state/WorkbenchContext.js';
+import { frameToViewer } from './viewport.js';
 
 const REST_MS = 100;
 // Rendered beyond the viewer's edges, so that a short pan stays sharp.
@@ -17,44 +15,31 @@ const contains = (outer, inner) =>
     outer.x + outer.width >= inner.x + inner.width &&
     outer.y + outer.height >= inner.y + inner.height;
 
-/** True pixels of the part that is zoomed in on, while they are current and fill the viewer. */
+function frameAtRest(state) {
+    const frame = shownFrame(state);
+    return state.zoom.scale > 1.01 && state.progress === null && frame?.isFinal ? frame : null;
+}
+
+/** True pixels of the part that is zoomed in on; `isGood` while they are current and fill the viewer. */
 export default function useCloseUp(id) {
-    const { engine } = useServices();
-    const runJob = useItemJobs();
-    const report = useReportError();
-    const viewport = useViewport();
-    const isAtRest = useWorkbench(({ zoom, progress }) => zoom.scale > 1.01 && progress === null);
-    const [closeUp, setCloseUp] = useState(null);
+    const whole = useWorkbench(frameAtRest);
+    const zoom = useWorkbench((state) => state.zoom);
+    const viewer = useWorkbench((state) => state.viewerSize);
 
-    const frame = isAtRest && viewport?.frame.isFinal ? viewport.frame : null;
-    const visible =
-        frame && pixelsTouched(mapRect(invert(viewport.toViewer), viewport.viewer), frame);
-    const { x, y, width, height } = visible ?? {};
-    const pointsAPixel = viewport?.toViewer[0];
+    const wanted = useMemo(() => {
+        if (!whole) return null;
+        const toViewer = frameToViewer(whole, viewer, zoom);
+        const visible = pixelsTouched(mapRect(invert(toViewer), viewer), whole);
+        const region = pixelsTouched(visible, whole, SPARE_POINTS / toViewer[0]);
+        if (region.width * region.height === 0) return null;
+        const box = scaledSize(region, toViewer[0] * PixelRatio.get());
+        return { view: whole.view, region, box, visible, partOf: whole.uri };
+    }, [whole, viewer, zoom]);
 
-    useEffect(() => {
-        if (!frame || !width || !height) return;
-        const controller = new AbortController();
-        const { signal } = controller;
-        const region = pixelsTouched({ x, y, width, height }, frame, SPARE_POINTS / pointsAPixel);
-        const box = scaledSize(region, pointsAPixel * PixelRatio.get());
-        const keep = (part) =>
-            signal.aborted ? engine.dismiss(part.uri) : setCloseUp({ ...part, of: frame });
-        const timer = setTimeout(
-            () =>
-                runJob('preview', id, { view: frame.view, region, box }, { signal }).then(
-                    keep,
-                    report,
-                ),
-            REST_MS,
-        );
-        return () => {
-            clearTimeout(timer);
-            controller.abort();
-        };
-    }, [engine, runJob, report, id, frame, x, y, width, height, pointsAPixel]);
-
-    return (
-        closeUp && { ...closeUp, isGood: closeUp.of === frame && contains(closeUp.region, visible) }
-    );
+    const { request, frame } = useFrame(id, wanted, REST_MS);
+    if (!frame) return null;
+    return {
+        ...frame,
+        isGood: request.partOf === wanted?.partOf && contains(frame.region, wanted.visible),
+    };
 }

@@ -7,6 +7,7 @@ import { layout, themedStyles } from '../../styles/theme.js';
 import Card from '../Card.js';
 import IconButton from '../IconButton.js';
 import Notice from '../Notice.js';
+import CropCard from './CropCard.js';
 import Setting from './Setting.js';
 
 const TURNS = [
@@ -43,6 +44,7 @@ export default function TransformPanel() {
                 <Setting path="transform.angle" label={t('transform.straighten')} unit="degrees" />
                 <Setting path="transform.keepWhole" label={t('transform.keepWhole')} />
             </Card>
+            <CropCard />
         </>
     );
 }

@@ -5,5 +5,11 @@ import TransformPanel from './TransformPanel.js';
  * open, and `Tab` replaces the plain tab of one that is not always offered.
  */
 export const PANELS = [
-    { id: 'transform', icon: 'crop-rotate', stages: ['trim', 'transform'], Panel: TransformPanel },
+    {
+        id: 'transform',
+        icon: 'crop-rotate',
+        stages: ['trim', 'transform'],
+        tool: 'straighten',
+        Panel: TransformPanel,
+    },
 ];

@@ -1,0 +1,42 @@
+import { seenCrop, seenFrame, storedCrop } from '../engine/transform/transformGeometry.js';
+import { largestOfRatio } from '../utilities/dragRect.js';
+import { useCurrentItem, useEdit, usePipeline } from './QueueContext.js';
+import { useToolOptions } from './WorkbenchContext.js';
+
+export const FIXED_RATIOS = { '1:1': 1, '4:5': 4 / 5, '4:3': 4 / 3, '16:9': 16 / 9 };
+
+/** The open item's crop as it is seen, and the ways to change it. */
+export default function useCrop() {
+    const { edit, endGesture } = useEdit();
+    const file = useCurrentItem((item) => item.file);
+    const transform = usePipeline('transform');
+    const [options, changeOptions] = useToolOptions('crop', { ratioName: 'free' });
+    const frame = seenFrame(file, transform);
+    const rect = seenCrop(file, transform);
+
+    const ratioOf = (name) =>
+        name === 'original' ? frame.width / frame.height : FIXED_RATIOS[name];
+    // After a turn, an undo or a change of picture, the chosen ratio may no longer be the crop's.
+    const chosen = ratioOf(options.ratioName);
+    const holds = Math.abs(rect.width - rect.height * chosen) <= Math.max(1, chosen);
+    const ratioName = holds ? options.ratioName : 'free';
+
+    function crop(to, gesture) {
+        const isWhole = to.width === frame.width && to.height === frame.height;
+        edit({ 'transform.crop': isWhole ? null : storedCrop(file, transform, to) }, gesture);
+    }
+
+    return {
+        rect,
+        ratioName,
+        ratio: ratioOf(ratioName),
+        isCropped: transform.crop !== null,
+        drag: (to) => crop(to, 'transform.crop'),
+        endDrag: endGesture,
+        remove: () => crop(frame),
+        chooseRatio(name) {
+            changeOptions({ ratioName: name });
+            if (name !== 'free') crop(largestOfRatio(rect, ratioOf(name), frame));
+        },
+    };
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { isCanceled } from '../engine/KisscutError.js';
+import { useServices } from './ServicesContext.js';
+import useItemJobs from './useItemJobs.js';
+
+/**
+ * The latest answer to a memoized preview request: `{ request, frame, error }`. A request is sent
+ * once it has stood for `delayMs`, and null asks for nothing.
+ */
+export default function useFrame(id, request, delayMs = 0) {
+    const { engine } = useServices();
+    const runJob = useItemJobs();
+    const [answer, setAnswer] = useState({});
+
+    const isAnswered = answer.id === id && answer.request === request;
+
+    useEffect(() => {
+        if (!request || isAnswered) return;
+        const controller = new AbortController();
+        const { signal } = controller;
+        const timer = setTimeout(async () => {
+            try {
+                const frame = await runJob('preview', id, request, { signal });
+                if (signal.aborted) engine.dismiss(frame.uri);
+                else setAnswer({ id, request, frame });
+            } catch (error) {
+                if (!isCanceled(error)) setAnswer({ id, request, error });
+            }
+        }, delayMs);
+        return () => {
+            clearTimeout(timer);
+            controller.abort();
+        };
+    }, [engine, runJob, id, request, isAnswered, delayMs]);
+
+    const uri = answer.frame?.uri;
+    useEffect(() => () => uri && engine.dismiss(uri), [engine, uri]);
+
+    return answer.id === id ? answer : {};
+}
