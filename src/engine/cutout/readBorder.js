@@ -1,0 +1,54 @@
+import clamp from 'lodash/clamp.js';
+import { wordsOf } from '../bitmap.js';
+import { chain, invert, mapPoint, scaling } from '../geometry.js';
+import commonestColor from './commonestColor.js';
+
+// Straightening blurs the picture's rim into the clear corners over about this many pixels.
+const RIM = 2;
+
+/** The matrix from pixels of the opened picture to those of the artwork's picture. */
+export const openedToPicture = ({ placement, picture, width, height }) =>
+    chain(placement, scaling(picture.width / width, picture.height / height));
+
+function walkPerimeter({ width, height }, visit) {
+    for (let y = 0; y < height; y++) {
+        const step = y === 0 || y === height - 1 ? 1 : Math.max(1, width - 1);
+        for (let x = 0; x < width; x += step) visit(x, y);
+    }
+}
+
+/** Gives a function that moves a pixel in a corner made by straightening onto the picture. */
+function createCornerSkip(artwork) {
+    const { width, height } = artwork.facts.file;
+    const toPicture = openedToPicture(artwork);
+    const toOpened = invert(toPicture);
+    const inset = Math.min(RIM / artwork.scale, width / 2, height / 2);
+    return (x, y) => {
+        const opened = mapPoint(toOpened, { x: x + 0.5, y: y + 0.5 });
+        return mapPoint(toPicture, {
+            x: clamp(opened.x, inset, width - inset),
+            y: clamp(opened.y, inset, height - inset),
+        });
+    };
+}
+
+/**
+ * What lies on the picture's own border, given the artwork's pixels as `bitmap`: the `clearShare`
+ * of it, the `words` of the rest, and their most frequent `color` (null if there is no rest).
+ */
+export default function readBorder(artwork, bitmap) {
+    const { width, height } = bitmap;
+    const all = wordsOf(bitmap);
+    const isTilted = artwork.placement[0] * artwork.placement[1] !== 0;
+    const skipCorner = isTilted ? createCornerSkip(artwork) : (x, y) => ({ x, y });
+
+    const border = [];
+    walkPerimeter(bitmap, (column, row) => {
+        const { x, y } = skipCorner(column, row);
+        if (x < 0 || y < 0 || x >= width || y >= height) return;
+        border.push(all[Math.floor(y) * width + Math.floor(x)]);
+    });
+    const words = border.filter((word) => word >>> 24 >= 128);
+    if (words.length === 0) return { words, color: null, clearShare: 1 };
+    return { words, color: commonestColor(words), clearShare: 1 - words.length / border.length };
+}
