@@ -1,0 +1,62 @@
+const FILE_TYPES = {
+    png: { type: 'image/png', extensions: ['png'] },
+    jpeg: { type: 'image/jpeg', extensions: ['jpg', 'jpeg', 'jpe', 'jfif'] },
+    tiff: { type: 'image/tiff', extensions: ['tiff', 'tif'] },
+    heic: { type: 'image/heic', extensions: ['heic', 'heif', 'hif'] },
+    webp: { type: 'image/webp', extensions: ['webp'] },
+    gif: { type: 'image/gif', extensions: ['gif'] },
+    bmp: { type: 'image/bmp', extensions: ['bmp'] },
+    avif: { type: 'image/avif', extensions: ['avif'] },
+    svg: { type: 'image/svg+xml', extensions: ['svg'] },
+    pdf: { type: 'application/pdf', extensions: ['pdf'] },
+};
+
+// File systems allow 255 bytes. This leaves room for a number and an extension.
+const MOST_BYTES = 230;
+// Path and wildcard signs, control characters, and the marks that turn text around.
+const UNSAFE = /[<>:"/\\|?*\u202a-\u202e\u2066-\u2069]|[^ -~\u00a0-\uffff]/g;
+const DEVICE_ON_WINDOWS = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+
+const splitName = (name) => name.match(/^([^]*?)(\.[^.]*)?$/).slice(1);
+
+export const extensionOf = (format) => FILE_TYPES[format].extensions[0];
+export const mediaTypeOf = (format) => FILE_TYPES[format].type;
+
+/** The format that a name's extension promises, if any. */
+export function formatOfName(name) {
+    const extension = splitName(name)[1]?.slice(1).toLowerCase();
+    return Object.keys(FILE_TYPES).find((key) => FILE_TYPES[key].extensions.includes(extension));
+}
+
+/** Without a picture's extension. Any other ending, as in `SKU1.MAIN`, is part of the name. */
+export const baseName = (name) => (formatOfName(name) ? splitName(name)[0] : name);
+
+/** A base name that every file system takes, in the script that it was written in. */
+export function safeName(base) {
+    const letters = [...base.normalize('NFC').replace(UNSAFE, '_')].slice(0, MOST_BYTES);
+    while (new TextEncoder().encode(letters.join('')).length > MOST_BYTES) letters.pop();
+    const trimmed = letters.join('').replace(/^[\s.]+|[\s.]+$/g, '');
+    return trimmed.replace(DEVICE_ON_WINDOWS, '$1_') || 'image';
+}
+
+/** What a destination's `write` takes, for a base name and the result of an export. */
+export const fileToWrite = (base, { bytes, format }) => ({
+    name: `${safeName(base)}.${extensionOf(format)}`,
+    type: mediaTypeOf(format),
+    bytes,
+});
+
+/** Gives `freeName(name)`, which numbers a name that is taken in any letter case, and takes it. */
+export function createFreeNames(takenNames = []) {
+    const fold = (name) => name.normalize('NFC').toUpperCase();
+    const taken = new Set(takenNames.map(fold));
+    return function freeName(name) {
+        const [base, extension = ''] = splitName(name);
+        let free = name;
+        for (let number = 2; taken.has(fold(free)); number++) {
+            free = `${base}-${number}${extension}`;
+        }
+        taken.add(fold(free));
+        return free;
+    };
+}

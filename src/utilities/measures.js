@@ -1,0 +1,21 @@
+import { KILOBYTE } from '../engine/formats/outputFormats.js';
+
+const CM_AN_INCH = 2.54;
+
+const written = (number, maximumFractionDigits, language) =>
+    number.toLocaleString(language, { maximumFractionDigits });
+
+export const printedSize = ({ width, height }, dpi, language) => ({
+    widthCm: written((width / dpi) * CM_AN_INCH, 1, language),
+    heightCm: written((height / dpi) * CM_AN_INCH, 1, language),
+    widthIn: written(width / dpi, 2, language),
+    heightIn: written(height / dpi, 2, language),
+});
+
+/** A number of bytes as people say it: "142 KB", "3.4 MB". */
+export function fileSize(byteCount, { t, language }) {
+    const kilobytes = Math.ceil(byteCount / KILOBYTE);
+    return kilobytes < KILOBYTE
+        ? t('units.kb', { value: written(kilobytes, 0, language) })
+        : t('units.mb', { value: written(kilobytes / KILOBYTE, 1, language) });
+}
