@@ -1,4 +1,4 @@
-const NUMBER_AND_UNIT = /^([+-]?(?:\d[\d.,]*|[.,]\d+))[\p{L}%°"]*$/u;
+const NUMBER_AND_UNIT = /^([+-]?(?:\d[\d.,]*|[.,]\d+))(?:[\p{L}%°"]+\.?)?$/u;
 const IN_THOUSANDS = /^[+-]?[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 
 /**

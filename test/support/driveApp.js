@@ -83,6 +83,15 @@ export default function driveApp(page) {
             }
         },
 
+        /** Drags the mouse between two points of the page, with a look before it lets go. */
+        async drag(from, to, whileHeld) {
+            await page.mouse.move(...from);
+            await page.mouse.down();
+            await page.mouse.move(...to, { steps: 8 });
+            await whileHeld?.();
+            await page.mouse.up();
+        },
+
         async type(name, text) {
             await field(name).fill(String(text));
             await field(name).press('Enter');

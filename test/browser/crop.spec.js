@@ -1,0 +1,35 @@
+import { expect, test } from '../support/browserTest.js';
+import { fileOf } from '../support/driveApp.js';
+import { bitmapOf, pixelAt, sizeOf } from '../support/pictures.js';
+
+const picture = bitmapOf(200, 100, (x, y) => [x, y, 90]);
+
+test.beforeEach(async ({ app }) => {
+    await app.open(fileOf('ramp.png', picture));
+    await app.button('Adjust crop').click();
+    await app.slider('Crop, left edge').waitFor();
+});
+
+test('a crop is drawn under a loupe, nudged by keys and saved bit for bit', async ({
+    app,
+    page,
+}) => {
+    await app.drag(await app.pointAt(20, 30), await app.pointAt(120, 80), () =>
+        expect(page.getByTestId('loupe')).toBeVisible(),
+    );
+    await page.keyboard.press('ArrowRight');
+    await page.keyboard.press('Shift+ArrowUp');
+    await app.slider('Crop, right edge').press('Shift+ArrowLeft');
+    await app.button('Done').click();
+    expect(await app.savedPixels()).toEqual(
+        bitmapOf(90, 50, (x, y) => pixelAt(picture, x + 21, y + 20)),
+    );
+});
+
+test('a handle keeps the chosen ratio', async ({ app }) => {
+    await app.radio('1:1').click();
+    await app.drag(await app.pointAt(150, 100), await app.pointAt(110, 55));
+    const saved = await app.savedPixels();
+    expect(sizeOf(saved)).toEqual([60, 60]);
+    expect(pixelAt(saved, 0, 0)).toEqual([50, 0, 90, 255]);
+});
