@@ -10,5 +10,7 @@ export default {
     cacheBytes: 640 * MEGABYTE,
     /** What the jobs that run side by side may need together. */
     workingBytes: 2048 * MEGABYTE,
+    /** How HEIC is written: 'adjustable', at one 'fixed' quality, or 'none'. */
+    heic: 'fixed',
     jobsAtOnce: Math.max(2, navigator.hardwareConcurrency),
 };

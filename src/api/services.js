@@ -1,4 +1,4 @@
-export { default as storage } from '@react-native-async-storage/async-storage';
+export { default as clipboard } from './clipboard';
 export { default as destinations } from './destinations';
 export { default as engine } from './engine/engine';
 export { default as files } from './files';
@@ -6,3 +6,4 @@ export { default as incoming } from './incoming';
 export { default as limits } from './limits';
 export { default as photos } from './photos';
 export { default as privateFiles } from './privateFiles';
+export { default as storage } from '@react-native-async-storage/async-storage';

@@ -48,6 +48,14 @@ function travel(queue, toward, id = queue.currentId) {
 
 const update = (queue, { id, fields }) => mapItem(queue, id, (item) => ({ ...item, ...fields }));
 
+function savedAll(queue, { ids }) {
+    const saved = new Set(ids);
+    const marked = mapItems(queue, (item) =>
+        saved.has(item.id) ? { ...item, status: 'saved' } : item,
+    );
+    return saved.has(queue.currentId) ? movedOnFrom(marked, queue.currentId) : marked;
+}
+
 const ACTIONS = {
     /** New items take over only where `select` asks for it or no work is under way. */
     add(queue, { items, at = queue.items.length, select }) {
@@ -75,7 +83,8 @@ const ACTIONS = {
     failed: (queue, { id, error }) =>
         movedOnFrom(update(queue, { id, fields: { status: 'failed', error } }), id),
 
-    saved: (queue, { id }) => movedOnFrom(update(queue, { id, fields: { status: 'saved' } }), id),
+    saved: (queue, { id }) => savedAll(queue, { ids: [id] }),
+    savedAll,
 
     edit: (queue, { id = queue.currentId, changes, gesture }) =>
         mapItem(queue, id, (item) =>

@@ -6,7 +6,12 @@ import { decodeWithSharp, pngOf } from './pictures.js';
 
 const pause = () => new Promise(setImmediate);
 
-export const NODE_LIMITS = { pixels: 16384 ** 2, draftPixels: 400_000, cacheBytes: 2 ** 28 };
+export const NODE_LIMITS = {
+    pixels: 16384 ** 2,
+    draftPixels: 400_000,
+    cacheBytes: 2 ** 28,
+    heic: 'none',
+};
 
 /** All that a lone pixel function needs of a job. */
 export const pacer = createPacer(pause);

@@ -1,3 +1,4 @@
+import BackgroundPanel from './BackgroundPanel.js';
 import TransformPanel from './TransformPanel.js';
 
 /**
@@ -12,4 +13,5 @@ export const PANELS = [
         tool: 'straighten',
         Panel: TransformPanel,
     },
+    { id: 'background', icon: 'auto-fix', stages: ['bg'], Panel: BackgroundPanel },
 ];
