@@ -1,0 +1,36 @@
+import { makeZip } from 'client-zip';
+
+// More than an entry's headers, its name twice over and the archive's last records can take.
+const ROOM_FOR_HEADERS = 1024;
+
+/** Writes a ZIP (past 4 GB, a ZIP64) into a FileSystemSyncAccessHandle as its entries come. */
+export default function createZipWriter(file) {
+    const { readable, writable } = new TransformStream();
+    const [reader, entries] = [readable.getReader(), writable.getWriter()];
+    let length = 0;
+    let reserved = 0;
+
+    const zip = makeZip({ [Symbol.asyncIterator]: () => ({ next: () => reader.read() }) });
+    const written = zip.pipeTo(
+        new WritableStream({
+            write(chunk) {
+                length += file.write(chunk, { at: length });
+            },
+        }),
+    );
+
+    return {
+        /** Takes the room first, so that a full disk refuses one entry and spoils no other. */
+        async add(name, bytes) {
+            const needed = reserved + bytes.length + ROOM_FOR_HEADERS;
+            file.truncate(needed);
+            reserved = needed;
+            await Promise.race([entries.write({ name, input: bytes }), written]);
+        },
+        async finish() {
+            await Promise.all([entries.close(), written]);
+            file.truncate(length);
+            file.close();
+        },
+    };
+}
