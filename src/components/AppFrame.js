@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { FONTS, layout } from '../styles/theme.js';
+import Downloads from './download/Downloads.js';
 import DropZone from './DropZone.js';
 import { ICON_FONT } from './Icon.js';
 import Toasts from './Toasts.js';
@@ -30,6 +31,7 @@ export default function AppFrame({ children }) {
         <View style={layout.fill}>
             <StatusBar style="light" />
             {children}
+            <Downloads />
             <Toasts />
             <DropZone />
         </View>

@@ -1,0 +1,5 @@
+// On phones and tablets, pictures come in only through the pickers.
+export default {
+    takesDrops: false,
+    subscribe: () => () => {},
+};
