@@ -1,37 +1,33 @@
 import xor from 'lodash/xor.js';
-import { useState, useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Dialog from '../src/components/Dialog.js';
-import PictureTile from '../src/components/PictureTile.js';
-import { layout } from '../src/styles/theme.js';
-import { library } from './standInPhotos.js';
+import LibraryTile from './LibraryTile.js';
+import PhoneSwitches from './PhoneSwitches.js';
 
-export default function PhotoLibrarySheet() {
-    const { photos, finishPicking } = useSyncExternalStore(library.subscribe, library.getState);
+export default function PhotoLibrarySheet({ photos, multiple, answer }) {
     const [chosen, setChosen] = useState([]);
-    if (!finishPicking) return null;
-
-    function finish(result) {
-        setChosen([]);
-        finishPicking(result);
-    }
     return (
         <Dialog
             title="Photo library"
-            onClose={() => finish([])}
-            confirm={{ label: 'Add', disabled: chosen.length === 0, onPress: () => finish(chosen) }}
+            onClose={() => answer([])}
+            confirm={{ label: 'Add', disabled: chosen.length === 0, onPress: () => answer(chosen) }}
         >
-            <View style={layout.wrap}>
+            <View style={styles.grid}>
                 {photos.map((photo) => (
-                    <PictureTile
+                    <LibraryTile
                         key={photo.name}
-                        label={photo.name}
-                        source={photo.asset}
+                        photo={photo}
                         checked={chosen.includes(photo)}
-                        onPress={() => setChosen(xor(chosen, [photo]))}
+                        onPress={() => setChosen(multiple ? xor(chosen, [photo]) : [photo])}
                     />
                 ))}
             </View>
+            <PhoneSwitches />
         </Dialog>
     );
 }
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,16 +1,23 @@
 import { registerRootComponent } from 'expo';
 import App from '../App.js';
-import * as realServices from '../src/api/services.js';
-import PhotoLibrarySheet from './PhotoLibrarySheet.js';
+import photosSink from '../src/api/photosSink.js';
+import * as real from '../src/api/services.js';
 import standInPhotos from './standInPhotos.js';
+import SystemDialogs from './SystemDialogs.js';
 
-const services = { ...realServices, photos: standInPhotos };
+const destinations = {
+    kinds: [...real.destinations.kinds, 'photos'],
+    open: async (kind, options) =>
+        kind === 'photos' ? photosSink(standInPhotos) : real.destinations.open(kind, options),
+};
+
+const services = { ...real, destinations, photos: standInPhotos };
 
 function KisscutInDevelopment() {
     return (
         <>
             <App services={services} />
-            <PhotoLibrarySheet />
+            <SystemDialogs services={services} />
         </>
     );
 }
