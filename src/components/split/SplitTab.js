@@ -1,0 +1,12 @@
+import useFinding, { useKeepFinding } from '../../state/useFinding.js';
+import { useWorkbench } from '../../state/WorkbenchContext.js';
+import StageTab from '../editor/StageTab.js';
+
+/** Searches the open picture for tiles, and offers the stage where there are several. */
+export default function SplitTab({ panel }) {
+    useKeepFinding('findTiles');
+    const { result } = useFinding('findTiles');
+    const isOpen = useWorkbench((state) => state.panel === panel.id);
+    const hasTiles = result?.gaps.length > 0 || result?.shape.length > 0;
+    return isOpen || hasTiles ? <StageTab panel={panel} /> : null;
+}

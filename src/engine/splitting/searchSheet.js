@@ -1,0 +1,60 @@
+import { wordsOf } from '../bitmap.js';
+import { rgbaToHex } from '../color.js';
+import { wordsNear } from '../cutout/colorWords.js';
+import readGround, { runsOffGround } from '../cutout/readGround.js';
+import { findPieces } from '../masks/findPieces.js';
+import { distanceFor } from '../masks/findRuns.js';
+import gutterColor from './gutterColor.js';
+import tilesByGaps from './tilesByGaps.js';
+import tilesByShape from './tilesByShape.js';
+
+const CLEAR = [0, 0, 0, 0];
+// Fainter pixels are left over from other tools' cut-outs, and nobody sees them.
+const LEAST_ALPHA = 4;
+const SAMPLES_A_SIDE = 100;
+const LEAST_EVEN_SHARE = 0.85;
+
+export const NO_TILES = { gaps: [], shape: [] };
+
+/** Paper is all one color around its tiles. A wall or a sky only drifts in and out of tolerance. */
+async function liesOnEvenGround(tiles, bitmap, color, tolerance, job) {
+    const { width, height } = bitmap;
+    const words = wordsOf(bitmap);
+    const around = [];
+    for (let y = 0; y < height; y += Math.ceil(height / SAMPLES_A_SIDE)) {
+        const inRow = tiles.filter((tile) => y >= tile.y && y < tile.y + tile.height);
+        for (let x = 0; x < width; x += Math.ceil(width / SAMPLES_A_SIDE)) {
+            const isInTile = inRow.some((tile) => x >= tile.x && x < tile.x + tile.width);
+            if (!isInTile && words[y * width + x] >> 24) around.push(words[y * width + x]);
+        }
+        await job.breathe();
+    }
+    const even = wordsNear(around, color, distanceFor(tolerance) / 2);
+    return even.length >= LEAST_EVEN_SHARE * around.length;
+}
+
+/** The tiles of a sheet by its `gaps` and by `shape`, in pixels of its picture, and its `color`. */
+export default async function searchSheet(sheet, { bg, split }, job) {
+    const bitmap = await job.pixelsOf(sheet.picture);
+    const leastGap = Math.max(1, Math.floor(split.leastGap * sheet.scale));
+    const threshold = { tolerance: bg.tolerance, leastAlpha: LEAST_ALPHA };
+
+    async function searchOn({ color, isPlain }) {
+        const ink = await runsOffGround(bitmap, color, threshold, job);
+        const { pieces } = await findPieces(ink, job);
+        const ifSheet = async (tiles) =>
+            tiles.length > 1 &&
+            (!color || (await liesOnEvenGround(tiles, bitmap, color, bg.tolerance, job)))
+                ? tiles
+                : [];
+        return {
+            color: rgbaToHex(color ?? CLEAR),
+            gaps: await ifSheet(await tilesByGaps(ink, pieces, leastGap, job)),
+            shape: isPlain ? await ifSheet(await tilesByShape(ink, job)) : [],
+        };
+    }
+
+    const ground = readGround(sheet, bitmap, bg);
+    const gutter = !ground.isPlain && !bg.detectedColor && gutterColor(bitmap);
+    return searchOn(gutter ? { color: gutter } : ground);
+}
