@@ -13,11 +13,10 @@ const KEPT_MS = 60 * 60_000;
 // Another window may have been quicker.
 const remove = (id) => privateFiles.remove(id).catch(noop);
 
-/** Removes the archives of windows that were closed before they could do it themselves. */
-export async function removeOldZips() {
-    const zips = await privateFiles.list(PREFIX).catch(() => []);
+// Windows that were closed within that time have left their archives behind.
+privateFiles.list(PREFIX).then((zips) => {
     zips.filter(({ addedAt }) => Date.now() - addedAt > KEPT_MS).forEach(({ id }) => remove(id));
-}
+}, noop);
 
 /** A sink that grows one ZIP on disk, in a worker, and downloads it when it is closed. */
 export default function openZipSink() {
