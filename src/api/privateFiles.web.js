@@ -1,4 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
+import { explainWriteError, writeWhole } from './fileHandles.js';
 
 const folder = () => navigator.storage.getDirectory();
 
@@ -7,8 +8,12 @@ export default {
     /** Keeps a copy of bytes and returns its id, which is also a source for the engine. */
     async add(bytes, prefix) {
         const id = `${prefix}-${nanoid()}`;
-        const handle = await (await folder()).getFileHandle(id, { create: true });
-        await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
+        await (
+            await folder()
+        )
+            .getFileHandle(id, { create: true })
+            .then((handle) => writeWhole(handle, bytes))
+            .catch(explainWriteError);
         navigator.storage.persist();
         return id;
     },

@@ -39,6 +39,7 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
         return {
             ...createPacer(pause, signal),
             request,
+            signal,
             limits,
             readBytes,
             raster: trackedRaster,
