@@ -1,7 +1,11 @@
-import { createCanvas, ImageData } from '@napi-rs/canvas';
+import { createCanvas, GlobalFonts, ImageData } from '@napi-rs/canvas';
+import memoize from 'lodash/memoize.js';
 import sharp from 'sharp';
-import drawOnCanvas from '../../src/api/raster/drawOnCanvas.js';
+import drawOnCanvas, { measureOnCanvas } from '../../src/api/raster/drawOnCanvas.js';
+import fontPathOf from '../support/fontPathOf.js';
 import { decodeWithSharp, sharpOf } from '../support/pictures.js';
+
+const measuringContext = createCanvas(1, 1).getContext('2d');
 
 function drawableOf({ width, height, data, handle }) {
     if (handle) return handle;
@@ -27,6 +31,8 @@ async function encode(picture, { format, quality }) {
 export default {
     read,
     encode,
+    loadFont: memoize(async (name) => GlobalFonts.registerFromPath(fontPathOf(name), name)),
+    measureText: (line) => measureOnCanvas(measuringContext, line),
 
     async decode(bytes) {
         const { hasAlpha } = await sharp(bytes).metadata();

@@ -1,4 +1,5 @@
 import { draw, read, release } from './canvasPictures.js';
+import { loadFont, measureText } from './canvasText.js';
 import decodeInBrowser from './decodeInBrowser.js';
 import encodeInBrowser, { blobOf } from './encodeInBrowser.js';
 
@@ -8,6 +9,8 @@ export default {
     draw,
     read,
     release,
+    loadFont,
+    measureText,
     present: async (picture) => URL.createObjectURL(await blobOf(picture, { type: 'image/png' })),
     dismiss: (uri) => URL.revokeObjectURL(uri),
 };

@@ -14,10 +14,11 @@ import { mapScene } from './scene.js';
 
 // Resampling reads a few pixels past the edge of what it draws.
 const FILTER_REACH = 8;
+const ROUNDING = 1e-6;
 
 /** Handing a bitmap to the raster service copies it, so a close-up hands over only its part. */
 async function visiblePart(layer, canvas, job) {
-    if (!layer.picture || !isBitmap(layer.picture) || layer.blur) return [layer];
+    if (!layer.picture || !isBitmap(layer.picture)) return [layer];
     const { picture, matrix } = layer;
     const part = pixelsTouched(mapRect(invert(matrix), canvas), picture, FILTER_REACH);
     const share = (part.width * part.height) / (picture.width * picture.height);
@@ -30,6 +31,13 @@ async function visiblePart(layer, canvas, job) {
             matrix: chain(translation(part.x, part.y), matrix),
         },
     ];
+}
+
+function hidesAll(layer, canvas) {
+    const { picture: area = layer, opacity = 1, matrix } = layer;
+    if (!area.opaque || opacity < 1 || matrix[1] !== 0) return false;
+    const { x, y, width, height } = mapRect(matrix, area);
+    return Math.max(x, y, canvas.width - x - width, canvas.height - y - height) < ROUNDING;
 }
 
 /** Draws a region of a scene at a scale. */
@@ -53,5 +61,6 @@ export default async function paint(scene, job, { scale = 1, region = rectOf(sce
 
     const visible = [];
     for (const layer of layers) visible.push(...(await visiblePart(layer, size, job)));
-    return job.raster.draw({ ...size, layers: visible });
+    const opaque = layers.some((layer) => hidesAll(layer, size));
+    return job.raster.draw({ ...size, opaque, layers: visible });
 }

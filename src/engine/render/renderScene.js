@@ -1,7 +1,10 @@
+import { LAYOUT_STAGES } from '../stages/layoutStages.js';
 import renderArtwork from './renderArtwork.js';
 import { sceneOf } from './scene.js';
 
 /** The whole pipeline as a scene. Preview, thumbnail, save and batch all paint this. */
-export default async function renderScene(pipeline, job, { draftPixels } = {}) {
-    return sceneOf(await renderArtwork(pipeline, job, { draftPixels }));
+export default async function renderScene(pipeline, job, { draftPixels = Infinity } = {}) {
+    let scene = sceneOf(await renderArtwork(pipeline, job, { draftPixels }));
+    for (const layOut of LAYOUT_STAGES) scene = await layOut(scene, pipeline, job, draftPixels);
+    return scene;
 }

@@ -1,21 +1,35 @@
-import { chain, scaling } from '../geometry.js';
+import { chain, scaling, translation } from '../geometry.js';
 
 /**
  * A scene is what the layout stages hand each other: `layers` for the raster service, bottom
  * first, on a canvas of `width` × `height` full-size pixels. Nothing is drawn until it is painted.
  * `placement`, `facts` and `exact` are as on artwork.
+ *
+ * A layer has a `matrix`, may have an `opacity`, and with `atop` shows only on what is there.
+ * - `picture`: `{ picture, smooth, blur }`, where `blur` is a Gaussian's sigma.
+ * - `fill`: `{ color, width, height }`.
+ * - `gradient`: `{ colors, from, to, width, height }`.
+ * - `text`: `{ text, fonts, size, color }`, one line from the left end of its baseline.
  */
 export function sceneOf({ picture, width, height, placement, facts, exact }) {
-    const matrix = scaling(width / picture.width, height / picture.height);
     return {
         width,
         height,
         placement,
         facts,
         exact,
-        layers: [{ type: 'picture', picture, matrix }],
+        layers: [pictureLayer(picture, { width, height })],
     };
 }
+
+/** A picture stretched over a rectangle. */
+export const pictureLayer = (picture, { x = 0, y = 0, width, height }) => ({
+    type: 'picture',
+    picture,
+    matrix: chain(scaling(width / picture.width, height / picture.height), translation(x, y)),
+});
+
+export const mapLayer = (layer, matrix) => ({ ...layer, matrix: chain(layer.matrix, matrix) });
 
 /** The scene with all that it holds mapped onto a canvas of another size. */
 export function mapScene(scene, matrix, { width, height }) {
@@ -24,6 +38,6 @@ export function mapScene(scene, matrix, { width, height }) {
         width,
         height,
         placement: chain(scene.placement, matrix),
-        layers: scene.layers.map((layer) => ({ ...layer, matrix: chain(layer.matrix, matrix) })),
+        layers: scene.layers.map((layer) => mapLayer(layer, matrix)),
     };
 }

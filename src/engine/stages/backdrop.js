@@ -1,0 +1,70 @@
+import { chain, IDENTITY, invert } from '../geometry.js';
+import blurPicture from '../layout/blurPicture.js';
+import openExtraPicture from '../layout/openExtraPicture.js';
+import paintOutSubject from '../layout/paintOutSubject.js';
+import { isInUse } from '../pipeline.js';
+import renderArtwork from '../render/renderArtwork.js';
+import { mapLayer, pictureLayer } from '../render/scene.js';
+
+const areaOf = ({ width, height }, colors) => ({
+    width,
+    height,
+    matrix: IDENTITY,
+    opaque: colors.every((color) => color.endsWith('FF')),
+});
+
+/** As in CSS: 0° runs up and 90° to the right, and the far corners get the pure colors. */
+function gradientLayer(scene, { c1, c2, angle }) {
+    const { width, height } = scene;
+    const [across, up] = [Math.sin, Math.cos].map((part) => part((angle * Math.PI) / 180));
+    const length = Math.abs(width * across) + Math.abs(height * up);
+    const [from, to] = [-length, length].map((along) => ({
+        x: (width + along * across) / 2,
+        y: (height - along * up) / 2,
+    }));
+    return { type: 'gradient', colors: [c1, c2], from, to, ...areaOf(scene, [c1, c2]) };
+}
+
+async function coverLayer(scene, imageUri, blur, job, draftPixels) {
+    const opened = await openExtraPicture('backdrop', imageUri, job, draftPixels);
+    const zoom = Math.max(scene.width / opened.width, scene.height / opened.height);
+    const [width, height] = [opened.width * zoom, opened.height * zoom];
+    const sigma = (blur / zoom) * opened.scale;
+    const picture = await job.remember('blurred backdrop', [imageUri, draftPixels, sigma], () =>
+        sigma > 0 ? blurPicture(opened.picture, sigma, job) : opened.picture,
+    );
+    const [x, y] = [(scene.width - width) / 2, (scene.height - height) / 2];
+    return pictureLayer(picture, { x, y, width, height });
+}
+
+/** What was cut away, blurred and put back where it lay. */
+async function ownBackgroundLayer(scene, pipeline, blur, job, draftPixels) {
+    const photo = await renderArtwork(pipeline, job, { upTo: 'transform', draftPixels });
+    const cutOut = await renderArtwork(pipeline, job, { upTo: 'bg', draftPixels });
+    const matrix = chain(invert(photo.placement), scene.placement);
+    const sigma = (blur / Math.max(matrix[0], matrix[3])) * photo.scale;
+    const inputs = [pipeline.transform, pipeline.bg, cutOut.facts, draftPixels, sigma];
+    const picture = await job.remember('blurred background', inputs, async () => {
+        const background = await paintOutSubject(photo.picture, cutOut.picture, sigma, job);
+        const shrinkage = background?.width / photo.picture.width;
+        return background && blurPicture(background, sigma * shrinkage, job);
+    });
+    return picture && mapLayer(pictureLayer(picture, photo), matrix);
+}
+
+function layerFor(scene, pipeline, job, draftPixels) {
+    const { fill, color, gradient, imageUri, blur } = pipeline.backdrop;
+    // The radius is in pixels from before Resize, as the margin is.
+    const zoom = isInUse(pipeline, 'resize') ? scene.facts.enlargement : 1;
+    const radius = blur.on ? blur.radius * zoom : 0;
+    if (fill === 'color') return { type: 'fill', color, ...areaOf(scene, [color]) };
+    if (fill === 'gradient') return gradientLayer(scene, gradient);
+    if (fill === 'image') return imageUri && coverLayer(scene, imageUri, radius, job, draftPixels);
+    const hasOwn = blur.on && isInUse(pipeline, 'bg') && !scene.facts.alreadyCutOut;
+    return hasOwn && ownBackgroundLayer(scene, pipeline, radius, job, draftPixels);
+}
+
+export default async function backdrop(scene, pipeline, job, draftPixels) {
+    const layer = await layerFor(scene, pipeline, job, draftPixels);
+    return layer ? { ...scene, layers: [layer, ...scene.layers] } : scene;
+}

@@ -1,0 +1,102 @@
+import { cropBitmap } from '../bitmap.js';
+import { hexToRgba } from '../color.js';
+import blurMask from '../masks/blurMask.js';
+import { alphaMask } from '../masks/byteMask.js';
+import { findHoles } from '../masks/findPieces.js';
+import { runsOfMask } from '../masks/findRuns.js';
+import growMask from '../masks/growMask.js';
+import { boundsOfRuns, fillRuns } from '../masks/runs.js';
+import visibleBounds from '../masks/visibleBounds.js';
+import { cropped, reframed } from '../render/artwork.js';
+import paintUnder from '../stylize/paintUnder.js';
+import roundCorners from '../stylize/roundCorners.js';
+
+/** The most that outline and shadow add to the artwork's width and height. */
+export function roomForStyle({ outline, shadow }) {
+    const along = (offset) =>
+        (outline.on ? 2 * outline.width : 0) +
+        (shadow.on ? shadow.blur + Math.max(shadow.blur, Math.abs(offset)) : 0);
+    return { width: along(shadow.dx), height: along(shadow.dy) };
+}
+
+export async function croppedToVisible(artwork, job) {
+    if (artwork.picture.opaque) return artwork;
+    const bounds = await visibleBounds(await job.pixelsOf(artwork.picture), job);
+    return bounds ? cropped(artwork, bounds, job) : artwork;
+}
+
+async function withRoundCorners(artwork, percent, job) {
+    const picture = await job.copyOf(artwork.picture);
+    const tight = await croppedToVisible({ ...artwork, picture }, job);
+    const { width, height } = tight.picture;
+    await roundCorners(tight.picture, (Math.min(width, height) * percent) / 100, job);
+    return tight;
+}
+
+async function outlineOf(cover, { width, color, fillHoles }, scale, job) {
+    const mask = await growMask(cover, width * scale, job);
+    if (fillHoles) {
+        const holes = await findHoles(await runsOfMask(mask, 255, job), job);
+        await fillRuns(holes, mask.data, 255, job);
+    }
+    return { mask, cover, dx: 0, dy: 0, rgba: hexToRgba(color) };
+}
+
+async function shadowOf(cover, { blur, dx, dy, opacity, color }, scale, job) {
+    const [red, green, blue, alpha] = hexToRgba(color);
+    return {
+        mask: await blurMask(cover, blur * scale, job),
+        cover,
+        dx: Math.round(dx * scale),
+        dy: Math.round(dy * scale),
+        rgba: [red, green, blue, (alpha * opacity) / 100],
+    };
+}
+
+/** The rectangle around all that these coats make visible, or null. */
+async function boundsOfCoats(coats, job) {
+    const [xs, ys] = [[], []];
+    for (const { mask, dx = 0, dy = 0, rgba } of coats) {
+        const faintest = 127.5 / (rgba?.[3] ?? 255);
+        const bounds = boundsOfRuns(await runsOfMask(mask, faintest, job));
+        if (!bounds) continue;
+        xs.push(bounds.x + dx, bounds.x + dx + bounds.width);
+        ys.push(bounds.y + dy, bounds.y + dy + bounds.height);
+    }
+    if (xs.length === 0) return null;
+    const [x, y] = [Math.min(...xs), Math.min(...ys)];
+    return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+async function withCoats(artwork, { outline, shadow }, job) {
+    const { scale } = artwork;
+    const shadowReach = shadow.blur + Math.max(Math.abs(shadow.dx), Math.abs(shadow.dy));
+    const reach = (outline.on ? outline.width : 0) + (shadow.on ? shadowReach : 0);
+    // A draft rounds the width, the blur and the offset, each on its own.
+    const padding = Math.ceil(reach * scale) + 2;
+    const bitmap = await job.pixelsOf(artwork.picture);
+    const shape = await alphaMask(bitmap, padding, job);
+
+    const coats = [];
+    if (outline.on) coats.push(await outlineOf(shape, outline, scale, job));
+    if (shadow.on) coats.push(await shadowOf(coats[0]?.mask ?? shape, shadow, scale, job));
+    const bounds = await boundsOfCoats([{ mask: shape }, ...coats], job);
+    if (!bounds) return artwork;
+
+    const rect = { ...bounds, x: bounds.x - padding, y: bounds.y - padding };
+    const picture = await cropBitmap(bitmap, rect, job);
+    for (const coat of coats) await paintUnder(picture, bounds, coat, job);
+    return reframed(artwork, picture, rect);
+}
+
+export default {
+    name: 'stylize',
+
+    async apply(artwork, { stylize }, job) {
+        const { corners, outline, shadow } = stylize;
+        const shaped = corners.on ? await withRoundCorners(artwork, corners.radius, job) : artwork;
+        return outline.on || shadow.on
+            ? withCoats(shaped, stylize, job)
+            : croppedToVisible(shaped, job);
+    },
+};
