@@ -16,6 +16,10 @@ const WORKBENCH = {
     tool: 'straighten',
     /** Choices that belong to a tool, not to the picture, by the tool's name. */
     toolOptions: {},
+    /** What jobs found out about the open item, by the job's name. */
+    findings: {},
+    /** Set by an overlay that draws the picture itself. */
+    hidesFrames: false,
     comparing: false,
     backing: 'checkerboard',
     viewerSize: null,

@@ -5,7 +5,7 @@ export const NO_HISTORY = { past: [], future: [], gesture: null };
 const withPipeline = (item, pipeline) => ({
     ...item,
     pipeline,
-    status: item.status === 'saved' ? 'ready' : item.status,
+    status: ['saved', 'split'].includes(item.status) ? 'ready' : item.status,
 });
 
 /**

@@ -21,8 +21,8 @@ export const itemById = ({ items }, id) => items.find((item) => item.id === id);
 export const currentItem = (queue) => itemById(queue, queue.currentId);
 export const currentIndex = ({ items, currentId }) => items.findIndex(({ id }) => id === currentId);
 export const savedCount = ({ items }) => items.filter(({ status }) => status === 'saved').length;
-export const awaitsSave = ({ status }) => status !== 'saved' && status !== 'failed';
-export const canBeSaved = ({ status }) => status === 'ready' || status === 'saved';
+export const awaitsSave = ({ status }) => !['saved', 'failed', 'split'].includes(status);
+export const canBeSaved = ({ status }) => ['ready', 'saved', 'split'].includes(status);
 
 /** The first item from an index on, and then from the top, that is still to be saved. */
 const nextToSave = (items, index) => items.slice(index).find(awaitsSave) ?? items.find(awaitsSave);

@@ -28,6 +28,7 @@ export default function PreviewFrames({ id, size }) {
     const frames = useWorkbench((state) => state.frames);
     const shownUri = useWorkbench((state) => state.shownUri);
     const isBehind = useWorkbench(({ progress }) => progress !== null);
+    const isHidden = useWorkbench((state) => state.hidesFrames);
     const changeWorkbench = useChangeWorkbench();
     const closeUp = useCloseUp(id);
     const [loadedCloseUp, setLoadedCloseUp] = useState(null);
@@ -51,7 +52,7 @@ export default function PreviewFrames({ id, size }) {
                 <FrameImage
                     key={uri}
                     uri={uri}
-                    isVisible={uri === shownUri && !showsCloseUp}
+                    isVisible={uri === shownUri && !showsCloseUp && !isHidden}
                     onLoad={() => show(uri)}
                     style={layout.veil}
                 />
@@ -60,7 +61,7 @@ export default function PreviewFrames({ id, size }) {
                 <FrameImage
                     key={closeUp.uri}
                     uri={closeUp.uri}
-                    isVisible={showsCloseUp}
+                    isVisible={showsCloseUp && !isHidden}
                     onLoad={() => setLoadedCloseUp(closeUp.uri)}
                     style={placeCloseUp(closeUp, size)}
                 />

@@ -4,7 +4,8 @@ import { Gesture, GestureDetector, MouseButton } from 'react-native-gesture-hand
 import { invert, mapPoint } from '../../engine/geometry.js';
 
 function createGestures(latest) {
-    let isDragging = false;
+    // In an object, as the gesture callbacks are compiled with copies of what they close over.
+    const pointer = { isDown: false };
 
     function send(name, event) {
         const { toViewer, [name]: handler } = latest.current;
@@ -12,8 +13,8 @@ function createGestures(latest) {
     }
 
     function finish(name, event) {
-        if (isDragging) send(name, event);
-        isDragging = false;
+        if (pointer.isDown) send(name, event);
+        pointer.isDown = false;
     }
 
     const drag = Gesture.Pan()
@@ -21,13 +22,13 @@ function createGestures(latest) {
         .runOnJS(true)
         .minDistance(0)
         .onBegin((event) => {
-            isDragging = true;
+            pointer.isDown = true;
             send('onStart', event);
         })
         .onTouchesDown(
             ({ allTouches }) => allTouches.length > 1 && finish('onCancel', allTouches[0]),
         )
-        .onUpdate((event) => isDragging && send('onMove', event))
+        .onUpdate((event) => pointer.isDown && send('onMove', event))
         .onFinalize((event) => finish('onEnd', event));
 
     const pinch = Gesture.Pinch()

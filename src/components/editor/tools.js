@@ -1,3 +1,4 @@
+import TileOutlines from '../split/TileOutlines.js';
 import CropTool from './CropTool.js';
 import StraightenTool from './StraightenTool.js';
 
@@ -8,4 +9,5 @@ import StraightenTool from './StraightenTool.js';
 export const TOOLS = {
     straighten: { view: 'result', Overlay: StraightenTool },
     crop: { view: 'uncropped', Overlay: CropTool },
+    split: { view: 'uncut', Overlay: TileOutlines },
 };

@@ -1,4 +1,6 @@
+import SplitTab from '../split/SplitTab.js';
 import BackgroundPanel from './BackgroundPanel.js';
+import SplitPanel from './SplitPanel.js';
 import TransformPanel from './TransformPanel.js';
 
 /**
@@ -14,4 +16,12 @@ export const PANELS = [
         Panel: TransformPanel,
     },
     { id: 'background', icon: 'auto-fix', stages: ['bg'], Panel: BackgroundPanel },
+    {
+        id: 'split',
+        icon: 'view-grid-outline',
+        stages: ['split'],
+        tool: 'split',
+        Panel: SplitPanel,
+        Tab: SplitTab,
+    },
 ];

@@ -13,6 +13,7 @@ const STATUS_ICONS = {
     ready: 'clock-outline',
     editing: 'pencil',
     failed: 'alert',
+    split: 'view-grid-outline',
     saved: 'check-circle',
 };
 

@@ -6,7 +6,7 @@ import Label from '../Label.js';
 export default function SavedCount() {
     const { t } = useTranslation();
     const saved = useQueue(savedCount);
-    const total = useQueue(({ items }) => items.length);
+    const total = useQueue(({ items }) => items.filter(({ status }) => status !== 'split').length);
     return (
         <Label kind="small" color="quiet">
             {t('queue.savedCount', { saved, total })}

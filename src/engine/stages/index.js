@@ -1,4 +1,5 @@
 import bg from './bg.js';
+import split from './split.js';
 import transform from './transform.js';
 import trim from './trim.js';
 
@@ -6,4 +7,4 @@ import trim from './trim.js';
  * The stages that change pixels, in order. Each has the `name` of its settings and
  * `apply(artwork, pipeline, job, draftPixels)`; one that reads more names it in `inputs(pipeline)`.
  */
-export const PIXEL_STAGES = [transform, bg, trim];
+export const PIXEL_STAGES = [transform, bg, split, trim];
