@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
+// onnxruntime imports its loader by address, also for its threads.
+config.resolver.assetExts.push('wasm', 'asyncify.mjs');
 
 module.exports = config;

@@ -6,4 +6,5 @@ export { default as incoming } from './incoming';
 export { default as limits } from './limits';
 export { default as photos } from './photos';
 export { default as privateFiles } from './privateFiles';
+export { default as segmenter } from './segmenter/segmenter';
 export { default as storage } from '@react-native-async-storage/async-storage';

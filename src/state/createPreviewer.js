@@ -29,7 +29,7 @@ export default function createPreviewer({ render, draftPixels, onFrame, onProgre
         let request = null;
         while (request !== wanted && !lifetime.signal.aborted) {
             request = wanted;
-            await attempt({ ...request, draftPixels }, lifetime.signal, false);
+            await attempt({ ...request, draftPixels, isInterim: true }, lifetime.signal, false);
         }
         isDrafting = false;
         if (lifetime.signal.aborted) return;

@@ -4,14 +4,14 @@ import KisscutError, { isOpenFailure } from '../engine/KisscutError.js';
 import { useReportError } from './NoticeContext.js';
 import { useQueueStore } from './QueueContext.js';
 import { itemById } from './queueReducer.js';
-import { useServices } from './ServicesContext.js';
+import useSubjectMasks from './useSubjectMasks.js';
 
 /**
  * Gives `runJob(name, itemId, request, { signal, onProgress })`: an engine job on a queue item
  * with its present pipeline. The file is inspected first, and marked failed if it cannot be opened.
  */
 export default function useItemJobs() {
-    const { engine } = useServices();
+    const engine = useSubjectMasks();
     const { dispatch, getState } = useQueueStore();
     const report = useReportError();
     const { t } = useTranslation();

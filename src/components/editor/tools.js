@@ -1,4 +1,5 @@
 import TileOutlines from '../split/TileOutlines.js';
+import BoxTool from '../subject/BoxTool.js';
 import CropTool from './CropTool.js';
 import StraightenTool from './StraightenTool.js';
 
@@ -9,5 +10,6 @@ import StraightenTool from './StraightenTool.js';
 export const TOOLS = {
     straighten: { view: 'result', Overlay: StraightenTool },
     crop: { view: 'uncropped', Overlay: CropTool },
+    box: { view: 'cutOverUncut', Overlay: BoxTool },
     split: { view: 'uncut', Overlay: TileOutlines },
 };
