@@ -2,14 +2,17 @@ import PQueue from 'p-queue';
 import { createFreeNames } from '../engine/formats/fileNames.js';
 import download from './download.js';
 import { explainWriteError, nullIfDismissed, writeWhole } from './fileHandles.js';
+import openZipSink from './zip/openZipSink.js';
 
-const openDownloads = () => ({
+const singleDownloads = {
     async write({ name, bytes, type }) {
         download(new Blob([bytes], { type }), name);
         return name;
     },
     async close() {},
-});
+};
+
+const openDownloads = ({ many }) => (many ? openZipSink() : singleDownloads);
 
 async function openFolder({ many }) {
     const folder = await window
