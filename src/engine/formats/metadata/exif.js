@@ -1,0 +1,103 @@
+import range from 'lodash/range.js';
+import tiffDirectories, { tiffDirectoryAt } from '../containers/tiffDirectories.js';
+import { textBytes } from '../writers/fields.js';
+import { ascii, longs, ratio, shorts, UNDEFINED } from '../writers/writeTiff.js';
+import readText from './readText.js';
+
+const TAGS = {
+    orientation: 274,
+    xResolution: 282,
+    yResolution: 283,
+    resolutionUnit: 296,
+    artist: 315,
+    copyright: 33432,
+    photo: 34665,
+    gps: 34853,
+    version: 36864,
+    capturedAt: 36867,
+    timeZone: 36881,
+    makerNote: 37500,
+    colorSpace: 40961,
+    width: 40962,
+    height: 40963,
+};
+const [UPRIGHT, INCH, SRGB] = [1, 2, 1];
+const LAST_PLAIN_TYPE = 12;
+// A JPEG has 64 KB for all of its EXIF.
+const FARTHEST_MAKER_NOTE = 16384;
+
+// What describes the old pixels (their layout, colors and previews) or points into the old file.
+const OF_THE_OLD_PIXELS = new Set([
+    ...range(254, 267),
+    ...[273, 277, 278, 279, 280, 281, 284, ...range(288, 294), 297, 301, ...range(317, 348)],
+    ...range(512, 533),
+    ...[34675, 37121, 37122, 37724, 40965, 42240],
+]);
+
+const pointedTo = (exif, main, tag) =>
+    main.entries.has(tag) ? tiffDirectoryAt(exif, main.number(tag)) : undefined;
+
+const directory = (tag, fields) => (fields.length > 0 ? [{ tag, fields }] : []);
+
+export function exifCredits(exif) {
+    const [main] = tiffDirectories(exif);
+    const photo = pointedTo(exif, main, TAGS.photo);
+    const text = (from, tag) => (from?.entries.has(tag) ? readText(from.data(tag)) : undefined);
+    return {
+        author: text(main, TAGS.artist),
+        copyright: text(main, TAGS.copyright),
+        capturedAt: [text(photo, TAGS.capturedAt), text(photo, TAGS.timeZone)].join(''),
+    };
+}
+
+export const densityFields = (dpi) => [
+    ratio(TAGS.xResolution, Math.round(dpi * 100), 100),
+    ratio(TAGS.yResolution, Math.round(dpi * 100), 100),
+    shorts(TAGS.resolutionUnit, INCH),
+];
+
+/** EXIF for `writeTiff` that holds the credits and nothing else. */
+export function exifOfCredits({ author, copyright, capturedAt, timeZone }) {
+    const texts = (...pairs) => pairs.filter(([, text]) => text).map((pair) => ascii(...pair));
+    const version = { tag: TAGS.version, type: UNDEFINED, data: textBytes('0232') };
+    const capture = texts([TAGS.capturedAt, capturedAt], [TAGS.timeZone, timeZone]);
+    return {
+        fields: [
+            ...texts([TAGS.artist, author], [TAGS.copyright, copyright]),
+            ...directory(TAGS.photo, capturedAt ? [version, ...capture] : []),
+        ],
+    };
+}
+
+/** A file's own EXIF for `writeTiff`, made true of upright sRGB pixels and without its thumbnail. */
+export function renewedExif(exif, { width, height }) {
+    const [main] = tiffDirectories(exif);
+    const fieldOf = ({ tag, type, count, start, end }) => ({
+        tag,
+        type,
+        count,
+        data: exif.subarray(start, end),
+        // Many cameras' notes hold offsets from the start of the EXIF, and break if they move.
+        ...(tag === TAGS.makerNote &&
+            start >= 8 &&
+            start < FARTHEST_MAKER_NOTE && { staysAt: start }),
+    });
+    const isKept = ({ tag, type, end }) =>
+        !OF_THE_OLD_PIXELS.has(tag) && type <= LAST_PLAIN_TYPE && end <= exif.length;
+    const kept = (from) => [...(from?.entries.values() ?? [])].filter(isKept).map(fieldOf);
+
+    return {
+        isLittleEndian: main.littleEndian,
+        fields: [
+            shorts(TAGS.orientation, UPRIGHT),
+            ...directory(TAGS.photo, [
+                shorts(TAGS.colorSpace, SRGB),
+                longs(TAGS.width, width),
+                longs(TAGS.height, height),
+                ...kept(pointedTo(exif, main, TAGS.photo)),
+            ]),
+            ...directory(TAGS.gps, kept(pointedTo(exif, main, TAGS.gps))),
+            ...kept(main).filter(({ tag }) => tag !== TAGS.gps),
+        ],
+    };
+}

@@ -1,0 +1,69 @@
+import chunk from 'lodash/chunk.js';
+import { hasText, joinBytes } from '../containers/binary.js';
+import jpegSegments, { START_OF_SCAN } from '../containers/jpegSegments.js';
+import { bigEndian, textBytes } from '../writers/fields.js';
+
+const JFIF = { marker: 0xe0, label: 'JFIF\0' };
+const EXIF = { marker: 0xe1, label: 'Exif\0\0' };
+const XMP = { marker: 0xe1, label: 'http://ns.adobe.com/xap/1.0/\0' };
+const RESOURCES = { marker: 0xed, label: 'Photoshop 3.0\0' };
+const COMMENT = { marker: 0xfe, label: '' };
+
+const MOST_RESOURCE_BYTES = 65000;
+
+const isKind = (segment, { marker, label }) =>
+    segment.marker === marker && hasText(segment.data, label);
+
+function headOf(bytes) {
+    const head = [];
+    for (const segment of jpegSegments(bytes)) {
+        if (segment.marker === START_OF_SCAN) break;
+        head.push(segment);
+    }
+    return head;
+}
+
+const segmentOf = ({ marker, label }, data) =>
+    data &&
+    joinBytes([
+        [0xff, marker],
+        bigEndian(2, 2 + label.length + data.length),
+        textBytes(label),
+        data,
+    ]);
+
+function jfifOf(dpi) {
+    const density = bigEndian(2, Math.round(dpi ?? 1));
+    const [version, unit, noThumbnail] = [[1, 2], [dpi ? 1 : 0], [0, 0]];
+    return joinBytes([version, unit, density, density, noThumbnail]);
+}
+
+export default {
+    read(bytes) {
+        const head = headOf(bytes);
+        const all = (kind) =>
+            head
+                .filter((segment) => isKind(segment, kind))
+                .map(({ data }) => data.subarray(kind.label.length));
+        return { xmp: all(XMP)[0], resources: joinBytes(all(RESOURCES)), comments: all(COMMENT) };
+    },
+
+    write(bytes, { dpi, exif, xmp, resources, comments = [] }) {
+        const head = headOf(bytes);
+        const ofThePixels = head.filter(
+            (segment) =>
+                ![JFIF, EXIF, XMP, RESOURCES, COMMENT].some((kind) => isKind(segment, kind)),
+        );
+        const parts = [
+            bytes.subarray(0, 2),
+            segmentOf(JFIF, jfifOf(dpi)),
+            segmentOf(EXIF, exif),
+            segmentOf(XMP, xmp),
+            ...chunk(resources, MOST_RESOURCE_BYTES).map((part) => segmentOf(RESOURCES, part)),
+            ...comments.map((comment) => segmentOf(COMMENT, comment)),
+            ...ofThePixels.map(({ start, end }) => bytes.subarray(start, end)),
+            bytes.subarray(head.at(-1).end),
+        ];
+        return joinBytes(parts.filter(Boolean));
+    },
+};
