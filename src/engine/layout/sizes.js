@@ -40,3 +40,13 @@ export const placeInCell = (size, area, cell) => ({
     x: Math.floor(((area.width - size.width) * (cell % 3)) / 2),
     y: Math.floor(((area.height - size.height) * Math.floor(cell / 3)) / 2),
 });
+
+/** As in CSS: 0° runs up and 90° to the right, and the far corners get the pure colors. */
+export function gradientEnds({ width, height }, degrees) {
+    const [across, up] = [Math.sin, Math.cos].map((part) => part((degrees * Math.PI) / 180));
+    const length = Math.abs(width * across) + Math.abs(height * up);
+    return [-length, length].map((along) => ({
+        x: (width + along * across) / 2,
+        y: (height - along * up) / 2,
+    }));
+}

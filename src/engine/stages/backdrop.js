@@ -2,6 +2,7 @@ import { chain, IDENTITY, invert } from '../geometry.js';
 import blurPicture from '../layout/blurPicture.js';
 import openExtraPicture from '../layout/openExtraPicture.js';
 import paintOutSubject from '../layout/paintOutSubject.js';
+import { gradientEnds } from '../layout/sizes.js';
 import { isInUse } from '../pipeline.js';
 import renderArtwork from '../render/renderArtwork.js';
 import { mapLayer, pictureLayer } from '../render/scene.js';
@@ -13,15 +14,8 @@ const areaOf = ({ width, height }, colors) => ({
     opaque: colors.every((color) => color.endsWith('FF')),
 });
 
-/** As in CSS: 0° runs up and 90° to the right, and the far corners get the pure colors. */
 function gradientLayer(scene, { c1, c2, angle }) {
-    const { width, height } = scene;
-    const [across, up] = [Math.sin, Math.cos].map((part) => part((angle * Math.PI) / 180));
-    const length = Math.abs(width * across) + Math.abs(height * up);
-    const [from, to] = [-length, length].map((along) => ({
-        x: (width + along * across) / 2,
-        y: (height - along * up) / 2,
-    }));
+    const [from, to] = gradientEnds(scene, angle);
     return { type: 'gradient', colors: [c1, c2], from, to, ...areaOf(scene, [c1, c2]) };
 }
 
@@ -43,7 +37,13 @@ async function ownBackgroundLayer(scene, pipeline, blur, job, draftPixels) {
     const cutOut = await renderArtwork(pipeline, job, { upTo: 'bg', draftPixels });
     const matrix = chain(invert(photo.placement), scene.placement);
     const sigma = (blur / Math.max(matrix[0], matrix[3])) * photo.scale;
-    const inputs = [pipeline.transform, pipeline.bg, cutOut.facts, draftPixels, sigma];
+    const inputs = [
+        pipeline.transform,
+        pipeline.bg,
+        job.request.subjectMask?.id,
+        draftPixels,
+        sigma,
+    ];
     const picture = await job.remember('blurred background', inputs, async () => {
         const background = await paintOutSubject(photo.picture, cutOut.picture, sigma, job);
         const shrinkage = background?.width / photo.picture.width;

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { sizeAfterResize } from '../../engine/layout/sizes.js';
+import { useEdit, usePipeline } from '../../state/QueueContext.js';
+import useEnteringSize from '../../state/useEnteringSize.js';
+import { sideChanges, startingSides } from '../../state/sizeFields.js';
+import Hint from '../Hint.js';
+import Setting from '../panels/Setting.js';
+import EnlargementHint from './EnlargementHint.js';
+import FoldedSwitch from './FoldedSwitch.js';
+import SizeFields from './SizeFields.js';
+import SwitchCard from './SwitchCard.js';
+
+export default function ResizeCard() {
+    const { t } = useTranslation();
+    const { edit } = useEdit();
+    const resize = usePipeline('resize');
+    const { size, isEstimate } = useEnteringSize('resize');
+    const result = sizeAfterResize(size, resize);
+    const turn = (on) =>
+        edit({ 'resize.on': on, ...(on && sideChanges('resize', startingSides(size))) });
+
+    return (
+        <SwitchCard
+            path="resize.on"
+            label={t('resize.resize')}
+            onChange={turn}
+            disabled={isEstimate && !resize.on}
+        >
+            <SizeFields stage="resize" shape={resize.lock ? size : null} />
+            <Setting path="resize.lock" label={t('resize.lock')} />
+            {(result.width !== resize.w || result.height !== resize.h) && (
+                <Hint>{t('resize.fitsInside', result)}</Hint>
+            )}
+            {!resize.hardEdges && <EnlargementHint />}
+            <FoldedSwitch path="resize.hardEdges" label={t('resize.hardEdges')} />
+        </SwitchCard>
+    );
+}
