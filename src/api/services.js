@@ -1,9 +1,11 @@
+export { default as appWindow } from './appWindow';
 export { default as clipboard } from './clipboard';
 export { default as destinations } from './destinations';
 export { default as engine } from './engine/engine';
 export { default as files } from './files';
 export { default as incoming } from './incoming';
 export { default as limits } from './limits';
+export { default as originals } from './originals';
 export { default as photos } from './photos';
 export { default as privateFiles } from './privateFiles';
 export { default as segmenter } from './segmenter/segmenter';

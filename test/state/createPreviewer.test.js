@@ -25,8 +25,8 @@ test('a drag drafts only the latest request, then renders it at full size', asyn
     jobs[1].finish({});
     await rest();
     expect(jobs.map(({ request }) => request)).toEqual([
-        { step: 1, draftPixels: 100 },
-        { step: 3, draftPixels: 100 },
+        { step: 1, draftPixels: 100, isInterim: true },
+        { step: 3, draftPixels: 100, isInterim: true },
         { step: 3 },
     ]);
 });
