@@ -1,15 +1,23 @@
 import { Asset } from 'expo-asset';
-import { getDocumentAsync } from 'expo-document-picker';
 import readBytes from './readBytes';
 
-const PICTURE_TYPES = ['image/*', '.heic', '.heif', '.hif', '.tif', '.tiff'];
+// Systems that cannot show these formats do not count them among images.
+const PICTURE_TYPES = ['image/*', '.heic', '.heif', '.hif', '.avif', '.tif', '.tiff'];
 
 export const pickOfFile = (file) => ({ name: file.name, source: file, sourceKind: 'files' });
 
-async function pickFiles(type, multiple) {
-    const { assets } = await getDocumentAsync({ type, multiple, base64: false });
-    assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
-    return assets?.map(({ file }) => pickOfFile(file)) ?? [];
+// expo-document-picker asks each file for its size and an address, which stalls on thousands.
+function pickFiles(types, multiple) {
+    const input = document.createElement('input');
+    Object.assign(input, { type: 'file', accept: String(types), multiple, hidden: true });
+    document.body.append(input);
+    return new Promise((resolve) => {
+        input.onchange = input.oncancel = () => {
+            input.remove();
+            resolve(Array.from(input.files, pickOfFile));
+        };
+        input.click();
+    });
 }
 
 export default {

@@ -1,4 +1,32 @@
-export default async function decodeInBrowser(bytes) {
-    const handle = await createImageBitmap(new Blob([bytes]));
-    return { width: handle.width, height: handle.height, handle };
+import jpegSamples from '../../engine/formats/jpegSamples.js';
+import { IDENTITY } from '../../engine/geometry.js';
+import { draw } from './canvasPictures.js';
+import decodeHeic from './decoding/decodeHeic.js';
+import decodeSvg from './decoding/decodeSvg.js';
+import decodeUntouched from './decoding/decodeUntouched.js';
+
+/** The fast way: the browser applies orientation and profile, and no pixel enters JavaScript. */
+async function decodeOpaque(bytes, { orientation, isSrgb }) {
+    const handle = await createImageBitmap(new Blob([bytes]), {
+        colorSpaceConversion: isSrgb ? 'none' : 'default',
+    });
+    const { width, height } = handle;
+    const picture = { width, height, opaque: true, handle };
+    if (orientation === 1 && isSrgb) return picture;
+
+    // So far the handle only carries both as notes, which an encoder would pass on or drop.
+    const layers = [{ type: 'picture', picture, matrix: IDENTITY }];
+    return draw({ width, height, opaque: true, layers }).finally(() => handle.close());
+}
+
+export default async function decodeInBrowser(bytes, header) {
+    const { format, hasAlpha, isCmyk, isSrgb, profile } = header;
+    if (format === 'svg') return decodeSvg(bytes, header);
+    if (format === 'heic') return decodeHeic(bytes);
+    if (isCmyk) {
+        const inks = await jpegSamples(bytes, { inksAreInverted: true });
+        return { ...inks, opaque: true, needsConverting: true };
+    }
+    const browserKnowsColors = isSrgb || profile || format === 'avif';
+    return !hasAlpha && browserKnowsColors ? decodeOpaque(bytes, header) : decodeUntouched(bytes);
 }

@@ -1,11 +1,59 @@
+import { isBitmap, wordsOf } from '../bitmap.js';
 import KisscutError from '../KisscutError.js';
+import orientBitmap from '../transform/orientBitmap.js';
+import changePixels from './changePixels.js';
+import convertToSrgb, { isSrgb } from './colors/convertToSrgb.js';
+import { HIDE_ORIENTATION } from './hideOrientation.js';
+import { checkPictureSize } from './openingLimits.js';
+import { TURNS } from './orientations.js';
+import readHeader, { factsOf } from './readHeader.js';
+import decodeTiff from './tiff/decodeTiff.js';
+
+/** A picture that may say what is left to do: `needsConverting` to sRGB, `needsTurning` upright. */
+async function decode(bytes, header, job) {
+    if (header.format === 'tiff') return decodeTiff(bytes, header, job);
+    const hide = header.orientation !== 1 && HIDE_ORIENTATION[header.format];
+    if (!hide) return job.raster.decode(bytes, header);
+    const stored = await job.raster.decode(hide(bytes), { ...header, orientation: 1 });
+    return { ...stored, needsTurning: true };
+}
+
+function asOpenFailure(error) {
+    throw error instanceof KisscutError ? error : new KisscutError('open.damaged');
+}
+
+function isOpaque(words) {
+    let common = -1;
+    for (let at = 0; at < words.length; at++) common &= words[at];
+    return common >>> 24 === 255;
+}
+
+/** Many files have an alpha channel that they do not use. */
+async function withOpacityKnown(picture, job) {
+    if (picture.opaque || !isBitmap(picture)) return picture;
+    let opaque = true;
+    await changePixels([picture], (data) => (opaque &&= isOpaque(wordsOf({ data }))), job);
+    return { ...picture, opaque };
+}
 
 /** A file's first picture, upright and in sRGB, with the facts of the file. */
 export default async function openPicture(source, job) {
     const bytes = await job.readBytes(source);
-    if (bytes.length === 0) throw new KisscutError('open.empty');
-    const picture = await job.raster.decode(bytes).catch(() => {
-        throw new KisscutError('open.damaged');
-    });
-    return { picture, file: { width: picture.width, height: picture.height } };
+    const stated = readHeader(bytes);
+    checkPictureSize(stated, job.limits);
+    const header = { ...stated, isSrgb: isSrgb(stated) };
+
+    const { needsConverting, needsTurning, ...decoded } = await decode(bytes, header, job).catch(
+        asOpenFailure,
+    );
+    let picture = await withOpacityKnown(decoded, job);
+    if (needsConverting && !header.isSrgb) {
+        picture = await job.pixelsOf(picture);
+        await convertToSrgb(picture, header, job);
+    }
+    if (needsTurning && header.orientation !== 1) {
+        picture = await orientBitmap(await job.pixelsOf(picture), TURNS[header.orientation], job);
+    }
+    const { width, height } = picture;
+    return { picture, file: { ...factsOf(header), width, height } };
 }

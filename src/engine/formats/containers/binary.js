@@ -11,9 +11,12 @@ export const hasText = (bytes, text, at = 0) => textAt(bytes, at, text.length) =
 
 /** A view of `length` bytes that a file says it has. */
 export function bytesAt(bytes, at, length) {
-    if (!(at + length <= bytes.length)) throw new KisscutError('open.cutShort');
+    if (!(at >= 0 && at + length <= bytes.length)) throw new KisscutError('open.cutShort');
     return bytes.subarray(at, at + length);
 }
+
+export const littleEndianAt = (bytes, at, length) =>
+    bytesAt(bytes, at, length).reduceRight((value, byte) => value * 256 + byte, 0);
 
 export function joinBytes(parts) {
     const joined = new Uint8Array(sumBy(parts, 'length'));

@@ -1,0 +1,32 @@
+import { transfer } from 'comlink';
+
+const SVG_TYPE = 'image/svg+xml';
+const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
+
+function textOf(bytes) {
+    const declaration = new TextDecoder().decode(bytes.subarray(0, 100));
+    return new TextDecoder(
+        /^<\?xml[^>]*encoding=["']((?:iso|windows)[\w-]+)/i.exec(declaration)?.[1],
+    ).decode(bytes);
+}
+
+/**
+ * Runs on the page for a worker, and gives an ImageBitmap. The file is parsed into a document that
+ * is never shown, and drawn as an image: in neither does a script run or an address get fetched.
+ */
+export default async function drawSvg(bytes, { width, height }) {
+    const drawing = new DOMParser().parseFromString(textOf(bytes), SVG_TYPE);
+    if (drawing.querySelector('parsererror')) throw new SyntaxError('The SVG is not well-formed.');
+    const root = drawing.documentElement;
+    root.setAttribute('width', width);
+    root.setAttribute('height', height);
+    // Markup copied out of a web page comes without it.
+    if (!root.namespaceURI) root.setAttribute('xmlns', SVG_NAMESPACE);
+
+    // From a blob address, a drawing with embedded HTML could not be read back.
+    const image = new Image();
+    image.src = `data:${SVG_TYPE},${encodeURIComponent(new XMLSerializer().serializeToString(root))}`;
+    await image.decode();
+    const bitmap = await createImageBitmap(image);
+    return transfer(bitmap, [bitmap]);
+}
