@@ -1,0 +1,53 @@
+import mapValues from 'lodash/mapValues.js';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { DEFAULT_PIPELINE } from '../engine/pipeline.js';
+import { useQueue } from './QueueContext.js';
+import { awaitsSave } from './queueReducer.js';
+import useOriginalCopies from './saving/useOriginalCopies.js';
+import { useServices } from './ServicesContext.js';
+import { useSettings } from './SettingsContext.js';
+
+const SavingContext = createContext(null);
+
+/** Gives `{ chooseOutput, destination: { kind, folder }, chooseDestination, keepCopy }`. */
+export const useSaving = () => useContext(SavingContext);
+
+/** Gives `outputOf(pipeline)`: its own output settings, else those last chosen, else the defaults. */
+export function useOutputOf() {
+    const { chosenOutput } = useSaving();
+    const { defaultFormat: format, defaultQuality: quality } = useSettings().settings;
+    return useCallback(
+        ({ output }) =>
+            mapValues(
+                { format, quality, maxKb: null, dpi: null },
+                (fallback, name) => output[name] ?? chosenOutput[name] ?? fallback,
+            ),
+        [chosenOutput, format, quality],
+    );
+}
+
+const hasUnsavedEdits = (item) => awaitsSave(item) && item.pipeline !== DEFAULT_PIPELINE;
+
+/** What outlasts one save: the user's choices, copies of originals, and the care for unsaved edits. */
+export function SavingProvider({ children }) {
+    const { appWindow, destinations } = useServices();
+    const { defaultFormat, defaultQuality } = useSettings().settings;
+    const hasItems = useQueue(({ items }) => items.length > 0);
+    const wouldLoseEdits = useQueue(({ items }) => items.some(hasUnsavedEdits));
+    const keepCopy = useOriginalCopies();
+    const [chosenOutput, setChosenOutput] = useState({});
+    const [destination, chooseDestination] = useState({ kind: destinations.kinds[0] });
+
+    // A new queue starts from the defaults, and a new default counts at once.
+    useEffect(() => setChosenOutput({}), [hasItems, defaultFormat, defaultQuality]);
+
+    useEffect(() => {
+        if (wouldLoseEdits) return appWindow.askBeforeClosing();
+    }, [appWindow, wouldLoseEdits]);
+
+    const value = useMemo(() => {
+        const chooseOutput = (changes) => setChosenOutput((chosen) => ({ ...chosen, ...changes }));
+        return { chosenOutput, chooseOutput, destination, chooseDestination, keepCopy };
+    }, [chosenOutput, destination, keepCopy]);
+    return <SavingContext value={value}>{children}</SavingContext>;
+}
