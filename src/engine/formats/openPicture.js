@@ -4,6 +4,7 @@ import orientBitmap from '../transform/orientBitmap.js';
 import changePixels from './changePixels.js';
 import convertToSrgb, { isSrgb } from './colors/convertToSrgb.js';
 import { HIDE_ORIENTATION } from './hideOrientation.js';
+import readCredits from './metadata/readCredits.js';
 import { checkPictureSize } from './openingLimits.js';
 import { TURNS } from './orientations.js';
 import readHeader, { factsOf } from './readHeader.js';
@@ -55,5 +56,6 @@ export default async function openPicture(source, job) {
         picture = await orientBitmap(await job.pixelsOf(picture), TURNS[header.orientation], job);
     }
     const { width, height } = picture;
-    return { picture, file: { ...factsOf(header), width, height } };
+    const credits = readCredits(bytes, header);
+    return { picture, file: { ...factsOf(header), width, height, credits } };
 }

@@ -19,6 +19,7 @@ export default function tiffHeader(bytes) {
         pictureCount: pages.length,
         isCmyk: photometric === PHOTOMETRIC.inks,
         hasExtraMaps:
-            samples > colorSamples + Number(hasAlpha) || page.entries.has(TAG.photoshopLayers),
+            samples > colorSamples + Number(hasAlpha) ||
+            [TAG.photoshopLayers, TAG.subDirectories].some((tag) => page.entries.has(tag)),
     };
 }
