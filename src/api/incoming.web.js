@@ -1,3 +1,4 @@
+import droppedPicks from './droppedPicks.js';
 import { pickOfFile } from './files.web.js';
 
 const carriesFiles = ({ dataTransfer }) => dataTransfer.types.includes('Files');
@@ -6,7 +7,7 @@ const carriesFiles = ({ dataTransfer }) => dataTransfer.types.includes('Files');
 export default {
     takesDrops: true,
 
-    subscribe({ onHover, onArrive }) {
+    subscribe({ onHover, onArrive, onError }) {
         const listening = new AbortController();
         const on = (type, listener) =>
             window.addEventListener(type, listener, { signal: listening.signal });
@@ -21,7 +22,7 @@ export default {
             if (!carriesFiles(event)) return;
             event.preventDefault();
             onHover(false);
-            onArrive({ picks: [...event.dataTransfer.files].map(pickOfFile) });
+            droppedPicks(event.dataTransfer).then(onArrive, onError);
         });
         on('paste', ({ clipboardData }) =>
             onArrive({ picks: [...clipboardData.files].map(pickOfFile) }),
