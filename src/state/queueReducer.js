@@ -93,6 +93,8 @@ const ACTIONS = {
 
     editAll: (queue, { changes, group }) =>
         mapItems(queue, (item) => {
+            // A sheet that has been split stays out of the batch.
+            if (item.status === 'split' && item.id !== queue.currentId) return item;
             const pipeline = withChanges(item.pipeline, changes);
             // The open item takes the step even if it is unchanged: Undo is pressed there.
             return edited(item, item.id === queue.currentId ? { ...pipeline } : pipeline, {

@@ -1,6 +1,7 @@
-import { wrap } from 'comlink';
+import { expose, wrap } from 'comlink';
 import uniqueId from 'lodash/uniqueId.js';
 import KisscutError from '../../engine/KisscutError.js';
+import drawSvg from '../raster/decoding/drawSvg.js';
 
 /** An ImageEngine in a worker, which starts on first use and again after it has died. */
 export default function createWorkerEngine() {
@@ -18,6 +19,7 @@ export default function createWorkerEngine() {
             remote = null;
             running.forEach(({ reject }) => reject(new KisscutError('workerStopped')));
         });
+        expose({ drawSvg }, worker);
         const started = wrap(worker);
         openIds.forEach((id) => started.open(id));
         return started;

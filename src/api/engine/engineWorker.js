@@ -1,3 +1,4 @@
+import './workerRuntime.js';
 import { expose, transfer } from 'comlink';
 import createImageEngine from '../../engine/createImageEngine.js';
 import { asKisscutError } from '../../engine/KisscutError.js';

@@ -5,6 +5,7 @@ import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.j
 import { layout, themedStyles } from '../../styles/theme.js';
 import describeError from '../../utilities/describeError.js';
 import Notice from '../Notice.js';
+import FileNotices from './FileNotices.js';
 import ItemViewer from './ItemViewer.js';
 import PreviewStatus from './PreviewStatus.js';
 import ViewBar from './ViewBar.js';
@@ -27,6 +28,7 @@ export default function PictureArea({ zoom }) {
 
     return (
         <View style={[layout.fill, styles.area]}>
+            <FileNotices />
             <PreviewStatus />
             <View style={[layout.fill, layout.center]} onLayout={measure}>
                 {error ? (
