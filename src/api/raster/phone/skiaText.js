@@ -1,0 +1,89 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { File } from 'expo-file-system';
+import memoize from 'lodash/memoize.js';
+import { mapRect, scaling } from '../../../engine/geometry.js';
+import fontFiles from '../../../styles/fontFiles.js';
+import localUriOf from '../../phone/localUriOf.js';
+import { allocated, dataOf } from './skiaImages.js';
+
+// Text is set at one size and scaled, so that hinting cannot make a draft differ from the save.
+const SET_SIZE = 256;
+const NEVER_WRAPS = 1e8;
+const INK_PROBE_PIXELS = 400_000;
+
+const typefaces = Skia.TypefaceFontProvider.Make();
+
+export const loadFont = memoize(async (name) => {
+    const bytes = await new File(await localUriOf(fontFiles[name])).bytes();
+    typefaces.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(dataOf(bytes)), name);
+});
+
+/** A paragraph, since only that falls back by glyph. */
+function withLine({ text, fonts }, paint, work) {
+    const style = { fontFamilies: fonts, fontSize: SET_SIZE };
+    const builder = Skia.ParagraphBuilder.Make({}, typefaces);
+    builder.pushStyle(style, paint);
+    builder.addText(text);
+    const line = builder.build();
+    line.layout(NEVER_WRAPS);
+    const result = work(line);
+    line.dispose();
+    return result;
+}
+
+export function drawText(canvas, layer, paint) {
+    canvas.scale(layer.size / SET_SIZE, layer.size / SET_SIZE);
+    withLine(layer, paint, (line) =>
+        line.paint(canvas, 0, -(line.getLineMetrics()[0]?.baseline ?? 0)),
+    );
+}
+
+function boundsOfInk(alphas, width) {
+    let [left, right, first, last] = [width, 0, -1, 0];
+    for (let at = 0; at < alphas.length; at++) {
+        if (alphas[at] === 0) continue;
+        const x = at % width;
+        if (x < left) left = x;
+        if (x >= right) right = x + 1;
+        if (first < 0) first = at;
+        last = at;
+    }
+    if (first < 0) return null;
+    const top = Math.floor(first / width);
+    return { x: left, y: top, width: right - left, height: Math.floor(last / width) + 1 - top };
+}
+
+/** At size 1. A paragraph does not tell where its glyphs reach, so it is drawn and looked at. */
+const inkOf = memoize(
+    (line, advance) => {
+        const size = Math.sqrt(INK_PROBE_PIXELS / ((advance + 1) * 2));
+        const [width, height] = [Math.ceil((advance + 1) * size), Math.ceil(2 * size)];
+        const origin = { x: Math.round(size / 2), y: Math.round(1.4 * size) };
+        const surface = allocated(Skia.Surface.Make(width, height));
+        const canvas = surface.getCanvas();
+        canvas.translate(origin.x, origin.y);
+        drawText(canvas, { ...line, size }, Skia.Paint());
+        const image = surface.makeImageSnapshot();
+        const layout = { width, height, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
+        const ink = boundsOfInk(image.readPixels(0, 0, layout), width) ?? {
+            ...origin,
+            width: 0,
+            height: 0,
+        };
+        image.dispose();
+        surface.dispose();
+        return mapRect(scaling(1 / size), { ...ink, x: ink.x - origin.x, y: ink.y - origin.y });
+    },
+    (line) => JSON.stringify(line),
+);
+
+export function measureText({ text, fonts, size }) {
+    const line = { text, fonts };
+    const advance = withLine(line, undefined, (set) => set.getMaxIntrinsicWidth()) / SET_SIZE;
+    return {
+        advance: advance * size,
+        get ink() {
+            return mapRect(scaling(size), inkOf(line, advance));
+        },
+    };
+}

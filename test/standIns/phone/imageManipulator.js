@@ -1,0 +1,55 @@
+import { decodeWithSharp, sharpOf } from '../../support/pictures.js';
+import { fileAt, storeInCache } from './fileSystem.js';
+import { codedError, isAndroid, phone } from './phone.js';
+
+/** The contexts and images that have not been released. */
+export const unreleased = new Set();
+
+function sharedObject(members) {
+    const object = { ...members, release: () => unreleased.delete(object) };
+    unreleased.add(object);
+    return object;
+}
+
+async function decodeHeic(bytes) {
+    const { HeifDecoder } = globalThis.requireOutside('libheif-js/wasm-bundle');
+    const [image] = new HeifDecoder().decode(bytes);
+    if (!image) throw codedError('ERR_IMAGE_LOADING_FAILED');
+    const [width, height] = [image.get_width(), image.get_height()];
+    const data = new Uint8ClampedArray(width * height * 4);
+    return new Promise((resolve) => image.display({ width, height, data }, resolve));
+}
+
+const imageRefOf = (bitmap) =>
+    sharedObject({
+        async saveAsync({ format, compress }) {
+            const image = sharpOf(bitmap);
+            if (phone.drawsInWideColor && !isAndroid) image.withIccProfile('p3');
+            const options = format === 'png' ? {} : { quality: Math.round(compress * 100) };
+            const bytes = await image.toFormat(format, options).toBuffer();
+            return { uri: storeInCache('ImageManipulator', `saved.${format}`, bytes) };
+        },
+    });
+
+export default {
+    manipulate(uri) {
+        const { bytes } = fileAt(uri);
+        let bitmap = decodeWithSharp(Buffer.from(bytes)).catch(() => decodeHeic(bytes));
+        const step = (change) => (value) => {
+            bitmap = bitmap.then(async (before) =>
+                decodeWithSharp(await change(sharpOf(before), value).png().toBuffer()),
+            );
+        };
+        return sharedObject({
+            crop: step((image, { originX, originY, ...size }) =>
+                image.extract({ left: originX, top: originY, ...size }),
+            ),
+            resize: step((image, size) => image.resize({ ...size, fit: 'fill', kernel: 'linear' })),
+            flip: step((image, direction) =>
+                direction === 'horizontal' ? image.flop() : image.flip(),
+            ),
+            rotate: step((image, degrees) => image.rotate(degrees)),
+            renderAsync: async () => imageRefOf(await bitmap),
+        });
+    },
+};

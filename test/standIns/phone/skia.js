@@ -1,0 +1,68 @@
+import { Mock } from '@shopify/react-native-skia/lib/module/mock';
+import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
+
+// Skia itself, through CanvasKit. Where the library's web bindings are kinder than its native
+// ones, they are made to do as the C++ does.
+
+const { CanvasKit } = globalThis;
+const library = Mock(CanvasKit);
+const { Skia, JsiSkImage } = library;
+
+const enumOf = (name, value) => CanvasKit[name].values[value];
+
+Skia.Surface.Make = (width, height) => {
+    const layout = {
+        width,
+        height,
+        colorType: CanvasKit.ColorType.RGBA_8888,
+        alphaType: CanvasKit.AlphaType.Premul,
+        colorSpace: null,
+    };
+    const pixels = CanvasKit.Malloc(Uint8Array, width * height * 4);
+    pixels.toTypedArray().fill(0);
+    const surface = new JsiSkSurface(
+        CanvasKit,
+        CanvasKit.MakeRasterDirectSurface(layout, pixels, width * 4),
+    );
+    surface.dispose = () => {
+        surface.ref.delete();
+        CanvasKit.Free(pixels);
+    };
+    return surface;
+};
+
+JsiSkImage.prototype.readPixels = function (x, y, { width, height, colorType, alphaType }) {
+    const types = {
+        colorType: enumOf('ColorType', colorType),
+        alphaType: enumOf('AlphaType', alphaType),
+    };
+    const rowBytes = width * (types.colorType === CanvasKit.ColorType.Alpha_8 ? 1 : 4);
+    return this.ref.readPixels(x, y, { width, height, ...types, colorSpace: null }, null, rowBytes);
+};
+
+const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
+Skia.Data.fromBytes = ({ buffer }) => fromBytes(new Uint8Array(buffer).slice());
+
+/** The images that have not been disposed of. */
+export const liveImages = new Set();
+
+for (const [owner, name] of [
+    [Skia.Image, 'MakeImage'],
+    [Skia.Image, 'MakeImageFromEncoded'],
+    [JsiSkImage.prototype, 'makeNonTextureImage'],
+    [JsiSkSurface.prototype, 'makeImageSnapshot'],
+]) {
+    const make = owner[name];
+    owner[name] = function (...input) {
+        const image = make.apply(this, input);
+        if (image) liveImages.add(image);
+        return image;
+    };
+}
+
+JsiSkImage.prototype.dispose = function () {
+    liveImages.delete(this);
+    this.ref.delete();
+};
+
+export default library;
