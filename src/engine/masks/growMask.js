@@ -3,7 +3,7 @@ import { runsOfMask } from './findRuns.js';
 import { forEachRun } from './runs.js';
 
 // Fainter pixels are noise that nobody sees, and must not grow into blots.
-const FAINTEST_SEED = 8;
+export const FAINTEST_SEED = 8;
 // How far into a smooth edge the pixel that reaches farthest can lie.
 const EDGE_DEPTH = 3;
 

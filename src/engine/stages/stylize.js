@@ -8,6 +8,7 @@ import growMask from '../masks/growMask.js';
 import { boundsOfRuns, fillRuns } from '../masks/runs.js';
 import visibleBounds from '../masks/visibleBounds.js';
 import { cropped, reframed } from '../render/artwork.js';
+import firmEdges from '../stylize/firmEdges.js';
 import paintUnder from '../stylize/paintUnder.js';
 import roundCorners from '../stylize/roundCorners.js';
 
@@ -34,7 +35,7 @@ async function withRoundCorners(artwork, percent, job) {
 }
 
 async function outlineOf(cover, { width, color, fillHoles }, scale, job) {
-    const mask = await growMask(cover, width * scale, job);
+    const mask = await growMask(await firmEdges(cover, job), width * scale, job, 1);
     if (fillHoles) {
         const holes = await findHoles(await runsOfMask(mask, 255, job), job);
         await fillRuns(holes, mask.data, 255, job);
