@@ -1,0 +1,84 @@
+import range from 'lodash/range.js';
+import { crossing, distance, fitLine, nearestOn, offsetFrom, turnAt } from './plane.js';
+
+// Lengths are counted in points, which lie about a pixel apart.
+const NEAR = 3;
+const FAR = 6;
+const ROUNDED = 2;
+const LONGEST_ARM = 48;
+const LONGEST_TIP = 3.5;
+
+const LEAST_TURN = 0.4;
+// Seen from twice as far, an arc turns twice as much, and a corner hardly more.
+const LEAST_FOCUS = 0.68;
+
+function findCorners(pointAt, indexes) {
+    const turn = (at, reach) => turnAt(pointAt(at - reach), pointAt(at), pointAt(at + reach));
+    const sharpness = (at) => Math.abs(turn(at, NEAR)) + Math.abs(turn(at, ROUNDED));
+    return indexes.filter((at) => {
+        const near = turn(at, NEAR);
+        if (Math.abs(near) < LEAST_TURN || turn(at, FAR) / near > 1 / LEAST_FOCUS) return false;
+        const own = sharpness(at);
+        return range(1, NEAR).every((by) => own > sharpness(at - by) && own >= sharpness(at + by));
+    });
+}
+
+/** The line along which the points leave a corner for the next one, as far as they run straight. */
+function armOf(pointAt, corner, next, flatness, skipped = ROUNDED) {
+    const way = Math.sign(next - corner);
+    const room = Math.min(LONGEST_ARM, Math.abs(next - corner) - skipped - ROUNDED + 1);
+    const pointsOf = (from, count) =>
+        range(from, from + count).map((by) => pointAt(corner + way * by));
+    if (room < 2) return fitLine(pointsOf(1, 2));
+    let arm = fitLine(pointsOf(skipped, Math.min(room, 4)));
+    for (let count = 6; count <= room; count *= 2) {
+        const points = pointsOf(skipped, count);
+        const longer = fitLine(points);
+        if (points.some((point) => offsetFrom(longer, point) > flatness)) break;
+        arm = longer;
+    }
+    return arm;
+}
+
+/**
+ * Splits evenly spaced points at their corners. Pixels round every corner off, so each is put back
+ * where its two arms meet. A closed contour ends on its first point, and may have no corner at all.
+ */
+export default function splitAtCorners(points, isClosed, flatness) {
+    const last = points.length - 1;
+    const step = distance(points[0], points[1]);
+    const pointAt = isClosed
+        ? (at) => points[((at % last) + last) % last]
+        : (at) => points[Math.max(0, Math.min(last, at))];
+
+    function sharpened(at, before, after) {
+        const tip = crossing(...[before, after].map((next) => armOf(pointAt, at, next, flatness)));
+        return distance(tip, pointAt(at)) <= LONGEST_TIP * step
+            ? { at, point: tip, rounded: ROUNDED }
+            : { at, point: pointAt(at), rounded: 1 };
+    }
+
+    // An open run ends where three colors blend, and its last points are the least certain.
+    const steadied = (at, next) => ({
+        at,
+        point:
+            last > FAR
+                ? nearestOn(armOf(pointAt, at, next, flatness, NEAR), points[at])
+                : points[at],
+        rounded: NEAR,
+    });
+
+    const found = findCorners(pointAt, isClosed ? range(last) : range(NEAR + 1, last - NEAR, 1));
+    if (isClosed && found.length === 0) return [];
+    const stops = isClosed ? [found.at(-1) - last, ...found, found[0] + last] : [0, ...found, last];
+    const corners = found.map((at, index) => sharpened(at, stops[index], stops[index + 2]));
+    const ends = isClosed
+        ? [...corners, { ...corners[0], at: stops.at(-1) }]
+        : [steadied(0, stops[1]), ...corners, steadied(last, stops.at(-2))];
+
+    return ends.slice(1).map((end, index) => {
+        const start = ends[index];
+        const between = range(start.at + start.rounded, end.at - end.rounded + 1, 1);
+        return [start.point, ...between.map(pointAt), end.point];
+    });
+}
