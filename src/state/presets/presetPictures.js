@@ -1,0 +1,34 @@
+import presetsRecord from './presetsRecord.js';
+
+const PREFIX = 'picture';
+
+/** The watermark and backdrop pictures among the app's own files. */
+export default function presetPictures({ privateFiles, files, engine, storage }) {
+    const inspect = (id) => engine.run('inspect', { id, source: id });
+
+    async function findCopy(bytes) {
+        for (const { id, size } of await privateFiles.list(PREFIX)) {
+            if (size !== bytes.length) continue;
+            if ((await files.readBytes(id)).every((byte, at) => byte === bytes[at])) return id;
+        }
+    }
+
+    return {
+        /** The id of a picture with these bytes. One that is imported again is not copied again. */
+        async keep(bytes) {
+            const id = (await findCopy(bytes)) ?? (await privateFiles.add(bytes, PREFIX));
+            await inspect(id);
+            return id;
+        },
+
+        read: async (id) => ({ ...(await inspect(id)), bytes: await files.readBytes(id) }),
+
+        /** Goes by the stored text, so that presets which could not be read keep theirs too. */
+        async removeUnused() {
+            const kept = await privateFiles.list(PREFIX);
+            const stored = (await storage.getItem(presetsRecord.key)) ?? '';
+            const unused = kept.filter(({ id }) => !stored.includes(id));
+            await Promise.all(unused.map(({ id }) => privateFiles.remove(id)));
+        },
+    };
+}

@@ -1,0 +1,65 @@
+import uniqueId from 'lodash/uniqueId.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DEFAULT_PIPELINE, withChanges } from '../../engine/pipeline.js';
+import { useNotify } from '../NoticeContext.js';
+import { usePresets } from '../PresetsContext.js';
+import { useQueueStore } from '../QueueContext.js';
+import { currentItem, itemById } from '../queueReducer.js';
+import { useHasSubject } from '../useSubjectMasks.js';
+import { asksForSubject, changesOf, withoutSubject } from './look.js';
+
+/** The ways that a preset, a template or a bare look gets onto pictures. */
+export default function useLooks() {
+    const { t } = useTranslation();
+    const { dispatch, getState } = useQueueStore();
+    const { change } = usePresets();
+    const hasSubject = useHasSubject();
+    const notify = useNotify();
+
+    return useMemo(() => {
+        const changesHere = (look) => changesOf(hasSubject ? look : withoutSubject(look));
+
+        function take(look) {
+            if (look.id) change({ type: 'used', id: look.id });
+            // Templates never promised Subject.
+            if (!hasSubject && !look.template && asksForSubject(look)) {
+                notify({ text: t('presets.noSubject'), tone: 'warning' });
+            }
+            return changesHere(look);
+        }
+
+        function applyUndoably(action, text) {
+            const { id, past } = currentItem(getState());
+            const lastStep = () => itemById(getState(), id)?.past.at(-1);
+            dispatch(action);
+            const step = lastStep();
+            const onPress = () => lastStep() === step && dispatch({ type: 'undo', id });
+            const undo = step !== past.at(-1) && { label: t('common.undo'), onPress };
+            notify({ text, topic: 'applied', action: undo });
+        }
+
+        return {
+            changesHere,
+
+            apply: (preset) =>
+                applyUndoably(
+                    { type: 'edit', changes: take(preset) },
+                    t('presets.applied', { name: preset.name }),
+                ),
+
+            applyToAll: (look) =>
+                applyUndoably(
+                    { type: 'editAll', changes: take(look), group: uniqueId('all') },
+                    t('presets.appliedToAll', { count: getState().items.length }),
+                ),
+
+            /** Picks that will enter the queue with a preset on them. */
+            onPicks(preset, picks) {
+                const pipeline = withChanges(DEFAULT_PIPELINE, take(preset));
+                notify({ text: t('presets.applied', { name: preset.name }), topic: 'applied' });
+                return picks.map((pick) => ({ ...pick, pipeline }));
+            },
+        };
+    }, [t, dispatch, getState, change, hasSubject, notify]);
+}
