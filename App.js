@@ -1,21 +1,33 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame.js';
+import Batch from './src/screens/Batch.js';
 import Editor from './src/screens/Editor.js';
+import Presets from './src/screens/Presets.js';
 import Save from './src/screens/Save.js';
 import Settings from './src/screens/Settings.js';
 import Start from './src/screens/Start.js';
 import { NoticeProvider } from './src/state/NoticeContext.js';
+import { PresetsProvider } from './src/state/PresetsContext.js';
 import { QueueProvider, useQueue } from './src/state/QueueContext.js';
+import { SavingProvider } from './src/state/SavingContext.js';
 import { ServicesContext } from './src/state/ServicesContext.js';
 import { SettingsProvider } from './src/state/SettingsContext.js';
 import { WorkbenchProvider } from './src/state/WorkbenchContext.js';
 
 const Stack = createNativeStackNavigator();
+
+// A batch gets every core and all the memory, so no Editor stays at work beneath it.
+function EditorUnlessInBatch() {
+    const isInBatch = useNavigationState(({ routes }) =>
+        routes.some(({ name }) => name === 'Batch'),
+    );
+    return isInBatch ? null : <Editor />;
+}
 
 function Screens() {
     const { t } = useTranslation();
@@ -25,13 +37,16 @@ function Screens() {
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 {hasItems ? (
                     <>
-                        <Stack.Screen name="Editor" component={Editor} />
+                        <Stack.Screen name="Editor" component={EditorUnlessInBatch} />
                         <Stack.Screen name="Save" component={Save} />
+                        <Stack.Screen name="Batch" component={Batch} />
+                        <Stack.Screen name="TouchUp" component={Editor} />
                     </>
                 ) : (
                     <Stack.Screen name="Start" component={Start} />
                 )}
                 <Stack.Group navigationKey={String(hasItems)}>
+                    <Stack.Screen name="Presets" component={Presets} />
                     <Stack.Screen name="Settings" component={Settings} />
                 </Stack.Group>
             </Stack.Navigator>
@@ -46,15 +61,19 @@ export default function App({ services }) {
                 <SafeAreaProvider>
                     <NoticeProvider>
                         <SettingsProvider>
-                            <QueueProvider>
-                                <ActionSheetProvider>
-                                    <AppFrame>
-                                        <WorkbenchProvider>
-                                            <Screens />
-                                        </WorkbenchProvider>
-                                    </AppFrame>
-                                </ActionSheetProvider>
-                            </QueueProvider>
+                            <PresetsProvider>
+                                <QueueProvider>
+                                    <SavingProvider>
+                                        <ActionSheetProvider>
+                                            <AppFrame>
+                                                <WorkbenchProvider>
+                                                    <Screens />
+                                                </WorkbenchProvider>
+                                            </AppFrame>
+                                        </ActionSheetProvider>
+                                    </SavingProvider>
+                                </QueueProvider>
+                            </PresetsProvider>
                         </SettingsProvider>
                     </NoticeProvider>
                 </SafeAreaProvider>

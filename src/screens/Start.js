@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import Header from '../components/Header.js';
 import HeaderIcon from '../components/HeaderIcon.js';
 import ColorFields from '../components/start/ColorFields.js';
+import RecentPresets from '../components/start/RecentPresets.js';
 import WelcomeCard from '../components/start/WelcomeCard.js';
 import Wordmark from '../components/Wordmark.js';
 import { layout } from '../styles/theme.js';
@@ -17,16 +18,24 @@ export default function Start({ navigation }) {
                 striped={false}
                 start={<Wordmark />}
                 end={
-                    <HeaderIcon
-                        icon="cog-outline"
-                        label={t('settings.title')}
-                        onPress={() => navigation.navigate('Settings')}
-                    />
+                    <>
+                        <HeaderIcon
+                            icon="bookmark-multiple-outline"
+                            label={t('presets.title')}
+                            onPress={() => navigation.navigate('Presets')}
+                        />
+                        <HeaderIcon
+                            icon="cog-outline"
+                            label={t('settings.title')}
+                            onPress={() => navigation.navigate('Settings')}
+                        />
+                    </>
                 }
             />
             <ScrollView role="main" contentContainerStyle={layout.grow}>
                 <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.column}>
                     <WelcomeCard />
+                    <RecentPresets />
                 </SafeAreaView>
             </ScrollView>
         </View>

@@ -1,22 +1,39 @@
+import partition from 'lodash/partition.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotify, useReportError } from './NoticeContext.js';
+import { isPresetFile } from './presets/presetFile.js';
+import useLooks from './presets/useLooks.js';
+import usePresetFiles from './presets/usePresetFiles.js';
+import { usePresets } from './PresetsContext.js';
 import { useServices } from './ServicesContext.js';
 import useQueueActions from './useQueueActions.js';
 
 const naturalOrder = new Intl.Collator(undefined, { numeric: true });
 
-/** The ways that pictures come into the queue. */
+/** The ways that pictures come into the queue, with the preset that was chosen or came along. */
 export default function useImport() {
     const { files, photos } = useServices();
     const { addPicks } = useQueueActions();
+    const { chosen, choose } = usePresets();
+    const { importFile } = usePresetFiles();
+    const { onPicks } = useLooks();
     const notify = useNotify();
     const report = useReportError();
     const { t } = useTranslation();
 
     return useMemo(() => {
-        function receive({ picks = [], skipped = 0, denied = false }) {
-            addPicks([...picks].sort((a, b) => naturalOrder.compare(a.name, b.name)));
+        function enqueue(pictures, preset) {
+            if (pictures.length === 0) return;
+            const sorted = [...pictures].sort((a, b) => naturalOrder.compare(a.name, b.name));
+            addPicks(preset ? onPicks(preset, sorted) : sorted);
+            if (chosen) choose(null);
+        }
+
+        async function receive({ picks = [], skipped = 0, denied = false }) {
+            const [presetFiles, pictures] = partition(picks, isPresetFile);
+            const imported = await Promise.all(presetFiles.map(importFile));
+            enqueue(pictures, imported.flat()[0] ?? chosen);
             if (skipped > 0) notify({ text: t('queue.skipped', { count: skipped }) });
             if (denied) {
                 const action = { label: t('start.openSettings'), onPress: photos.openSettings };
@@ -30,5 +47,5 @@ export default function useImport() {
             fromSample: (sample) =>
                 files.pickOfAsset(sample).then((pick) => receive({ picks: [pick] }), report),
         };
-    }, [files, photos, addPicks, notify, report, t]);
+    }, [files, photos, addPicks, chosen, choose, importFile, onPicks, notify, report, t]);
 }

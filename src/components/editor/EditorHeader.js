@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useIsBatch from '../../state/batch/useIsBatch.js';
 import { useCurrentItem, useQueueStore } from '../../state/QueueContext.js';
 import { canBeSaved } from '../../state/queueReducer.js';
 import useQueueActions from '../../state/useQueueActions.js';
@@ -10,26 +11,36 @@ import Button from '../Button.js';
 import Header from '../Header.js';
 import HeaderIcon from '../HeaderIcon.js';
 import Label from '../Label.js';
+import ApplyToAllDialog from '../presets/ApplyToAllDialog.js';
+import SavePresetDialog from '../presets/SavePresetDialog.js';
 import useMenu from '../useMenu.js';
 import Wordmark from '../Wordmark.js';
 import QueueToggle from './QueueToggle.js';
 import ShortcutsDialog from './ShortcutsDialog.js';
 
 // How many actions get an icon of their own. The others go into the menu.
-const ICONS_SHOWN = { phone: 1, landscape: 2, tablet: 2, desktop: Infinity };
+const ICONS_SHOWN = { phone: 1, landscape: 2, tablet: 3, desktop: Infinity };
 
 /** `queueToggle` is `{ isOpen, onPress }` where the queue has no place of its own. */
 export default function EditorHeader({ formFactor, queueToggle }) {
     const { t } = useTranslation();
-    const { navigate } = useNavigation();
+    const { navigate, goBack } = useNavigation();
+    const isTouchUp = useRoute().name === 'TouchUp';
     const { dispatch } = useQueueStore();
     const { removeCurrent } = useQueueActions();
     const showMenu = useMenu();
-    const [showsShortcuts, setShowsShortcuts] = useState(false);
+    const [{ Dialog }, show] = useState({});
+    const isBatch = useIsBatch();
     const name = useCurrentItem((item) => item.name);
     const canUndo = useCurrentItem(({ past }) => past.length > 0);
     const canRedo = useCurrentItem(({ future }) => future.length > 0);
     const canSave = useCurrentItem(canBeSaved);
+
+    const saveAll = isBatch &&
+        !isTouchUp && { label: t('batch.title'), onPress: () => navigate('Batch') };
+    const mainAction = isTouchUp
+        ? { label: t('common.done'), onPress: goBack }
+        : { label: t('common.save'), disabled: !canSave, onPress: () => navigate('Save') };
 
     const actions = [
         {
@@ -44,10 +55,26 @@ export default function EditorHeader({ formFactor, queueToggle }) {
             disabled: !canRedo,
             onPress: () => dispatch({ type: 'redo' }),
         },
+        {
+            icon: 'bookmark-multiple-outline',
+            label: t('presets.title'),
+            onPress: () => navigate('Presets'),
+        },
+        // Larger screens have buttons for these.
+        ...(queueToggle
+            ? [
+                  { label: t('presets.saveAs'), onPress: () => show({ Dialog: SavePresetDialog }) },
+                  isBatch && {
+                      label: t('presets.applyToAll'),
+                      onPress: () => show({ Dialog: ApplyToAllDialog }),
+                  },
+                  saveAll,
+              ]
+            : []),
         hasKeyboard && {
             icon: 'keyboard-outline',
             label: t('shortcuts.title'),
-            onPress: () => setShowsShortcuts(true),
+            onPress: () => show({ Dialog: ShortcutsDialog }),
         },
         { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigate('Settings') },
     ].filter(Boolean);
@@ -68,13 +95,9 @@ export default function EditorHeader({ formFactor, queueToggle }) {
                     onPress={() => showMenu(inMenu)}
                 />
             )}
-            <Button
-                kind="header"
-                label={t('common.save')}
-                disabled={!canSave}
-                onPress={() => navigate('Save')}
-            />
-            {showsShortcuts && <ShortcutsDialog onClose={() => setShowsShortcuts(false)} />}
+            {!queueToggle && saveAll && <Button kind="headerOutline" {...saveAll} />}
+            <Button kind="header" {...mainAction} />
+            {Dialog && <Dialog onClose={() => show({})} />}
         </>
     );
 

@@ -4,9 +4,11 @@ import { resetOf, withChanges } from '../../engine/pipeline.js';
 import { useCurrentItem, useEdit, usePipeline } from '../../state/QueueContext.js';
 import { useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout } from '../../styles/theme.js';
+import useFormFactor from '../../styles/useFormFactor.js';
 import Button from '../Button.js';
 import Label from '../Label.js';
 import { PANELS } from '../panels/index.js';
+import SavePresetButton from '../presets/SavePresetButton.js';
 
 /** The open stage's controls, under its name and Reset. */
 export default function PanelPane({ style }) {
@@ -18,6 +20,7 @@ export default function PanelPane({ style }) {
     const editableId = useCurrentItem((item) => item.file && !item.error && item.id);
     const defaults = resetOf(stages);
     const isUntouched = usePipeline((pipeline) => withChanges(pipeline, defaults) === pipeline);
+    const isRoomy = ['tablet', 'desktop'].includes(useFormFactor());
     const title = t(`panels.${id}`);
 
     return (
@@ -40,6 +43,7 @@ export default function PanelPane({ style }) {
                 </View>
                 {editableId && <Panel key={editableId} />}
             </ScrollView>
+            {isRoomy && <SavePresetButton style={styles.savePreset} />}
         </View>
     );
 }
@@ -48,4 +52,5 @@ const styles = StyleSheet.create({
     content: { gap: 10, padding: 14, paddingTop: 6 },
     head: { marginBottom: -6 },
     title: { fontSize: 20 },
+    savePreset: { margin: 14, marginTop: 8 },
 });

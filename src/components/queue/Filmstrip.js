@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout, themedStyles } from '../../styles/theme.js';
 import Label from '../Label.js';
+import ApplyToAllButton from '../presets/ApplyToAllButton.js';
 import AddButton from './AddButton.js';
 import QueueList from './QueueList.js';
 import SavedCount from './SavedCount.js';
@@ -16,6 +17,7 @@ export default function Filmstrip() {
                 <SavedCount />
             </View>
             <QueueList horizontal />
+            <ApplyToAllButton />
             <AddButton />
         </View>
     );

@@ -1,0 +1,14 @@
+// The gravest first. A fact that no stage reported is undefined, and raises no doubt.
+const DOUBTS = {
+    nothingLeft: ({ keptShare }) => keptShare === 0,
+    nothingRemoved: ({ keptShare, alreadyCutOut }) => keptShare > 0.98 && !alreadyCutOut,
+    littleLeft: ({ keptShare }) => keptShare < 0.01,
+    unevenBorder: ({ borderShare }) => borderShare < 0.75,
+    unsteady: ({ toleranceSwing }) => toleranceSwing > 0.25,
+    enlarged: ({ enlargement }) => enlargement > 2,
+};
+
+/** Why a result with these facts deserves a look, worded under `doubts`; or undefined. */
+export default function doubtOf(facts) {
+    return Object.keys(DOUBTS).find((doubt) => DOUBTS[doubt](facts));
+}
