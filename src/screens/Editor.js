@@ -5,6 +5,7 @@ import EditorHeader from '../components/editor/EditorHeader.js';
 import PanelPane from '../components/editor/PanelPane.js';
 import PictureArea from '../components/editor/PictureArea.js';
 import StageStrip from '../components/editor/StageStrip.js';
+import useBackButton from '../components/editor/useBackButton.js';
 import useEditorShortcuts from '../components/editor/useEditorShortcuts.js';
 import useZoomControls from '../components/editor/useZoomControls.js';
 import Filmstrip from '../components/queue/Filmstrip.js';
@@ -27,6 +28,7 @@ export default function Editor() {
         onPress: () => setWantsQueue(!wantsQueue),
     };
     const showsQueue = isSmall && wantsQueue;
+    useBackButton(showsQueue && hideQueue);
     const paneStyle = isUpright ? styles.below : styles.beside;
     const pane = showsQueue ? (
         <QueuePane style={paneStyle} onSelected={hideQueue} />

@@ -4,6 +4,7 @@ import createPreviewer from './createPreviewer.js';
 import { usePipeline } from './QueueContext.js';
 import { useServices } from './ServicesContext.js';
 import useItemJobs from './useItemJobs.js';
+import useVisiblePipeline from './useVisiblePipeline.js';
 import { NO_PREVIEW, useWorkbenchStore } from './WorkbenchContext.js';
 
 /** Feeds the workbench with frames of the open item, and gives a function that asks anew. */
@@ -11,7 +12,7 @@ export default function useLivePreview(id, view, { width, height }) {
     const { engine, limits } = useServices();
     const runJob = useItemJobs();
     const { dispatch: changeWorkbench, getState, subscribe } = useWorkbenchStore();
-    const pipeline = usePipeline((whole) => whole);
+    const pipeline = useVisiblePipeline(usePipeline((whole) => whole));
     const previewer = useRef(null);
     const [attempts, setAttempts] = useState(0);
 

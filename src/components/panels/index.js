@@ -1,6 +1,10 @@
 import SplitTab from '../split/SplitTab.js';
+import BackdropPanel from './BackdropPanel.js';
 import BackgroundPanel from './BackgroundPanel.js';
+import ResizePanel from './ResizePanel.js';
 import SplitPanel from './SplitPanel.js';
+import StylizePanel from './StylizePanel.js';
+import TextPanel from './TextPanel.js';
 import TransformPanel from './TransformPanel.js';
 
 /**
@@ -16,6 +20,10 @@ export const PANELS = [
         Panel: TransformPanel,
     },
     { id: 'background', icon: 'auto-fix', stages: ['bg'], Panel: BackgroundPanel },
+    { id: 'stylize', icon: 'sticker-outline', stages: ['stylize'], Panel: StylizePanel },
+    { id: 'backdrop', icon: 'image-outline', stages: ['backdrop'], Panel: BackdropPanel },
+    { id: 'text', icon: 'format-text', stages: ['text'], Panel: TextPanel },
+    { id: 'resize', icon: 'resize', stages: ['resize', 'canvas', 'frame'], Panel: ResizePanel },
     {
         id: 'split',
         icon: 'view-grid-outline',
