@@ -1,0 +1,57 @@
+import sumBy from 'lodash/sumBy.js';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePipeline } from '../../state/QueueContext.js';
+import { layout, useTheme } from '../../styles/theme.js';
+import { fileSize } from '../../utilities/measures.js';
+import Card from '../Card.js';
+import Hint from '../Hint.js';
+import Label from '../Label.js';
+import { inUnit } from './lengthUnits.js';
+import Palette from './Palette.js';
+
+/** What the export will hold. The last result stays in view while a new one is traced. */
+export default function PathsSummary({ result, isFresh }) {
+    const { t, i18n } = useTranslation();
+    const theme = useTheme();
+    const unit = usePipeline('vectorize.cutLine.unit');
+    const { paths, page, sticker, fileBytes } = result ?? {};
+
+    const length = (pixels) =>
+        t(`units.${unit}`, {
+            value: inUnit(pixels * sticker.mmPerPixel, unit).toLocaleString(i18n.language),
+        });
+
+    function headline() {
+        if (!result) return t('vectorize.tracing');
+        if (sticker) return t('vectorize.pieces', { count: sticker.pieces });
+        const count = sumBy(paths, 'nodes');
+        return t('vectorize.summary', { count, fileSize: fileSize(fileBytes, i18n) });
+    }
+
+    return (
+        <Card label={t('vectorize.result')}>
+            <View role="status" aria-busy={!isFresh} style={[layout.row, styles.headline]}>
+                <Label kind="strong" style={layout.fill}>
+                    {headline()}
+                </Label>
+                {!isFresh && (
+                    <ActivityIndicator aria-label={t('vectorize.tracing')} color={theme.accent} />
+                )}
+            </View>
+            {sticker && (
+                <Hint>
+                    {t('vectorize.page', {
+                        width: length(page.width),
+                        height: length(page.height),
+                    })}
+                </Hint>
+            )}
+            {result && !sticker && <Palette colors={paths.map(({ color }) => color)} />}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    headline: { minHeight: 32 },
+});
