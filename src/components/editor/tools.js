@@ -1,5 +1,6 @@
 import TileOutlines from '../split/TileOutlines.js';
 import BoxTool from '../subject/BoxTool.js';
+import PathsOverlay from '../vectorize/PathsOverlay.js';
 import CropTool from './CropTool.js';
 import StraightenTool from './StraightenTool.js';
 
@@ -11,5 +12,6 @@ export const TOOLS = {
     straighten: { view: 'result', Overlay: StraightenTool },
     crop: { view: 'uncropped', Overlay: CropTool },
     box: { view: 'cutOverUncut', Overlay: BoxTool },
+    vectorize: { view: 'traceable', Overlay: PathsOverlay },
     split: { view: 'uncut', Overlay: TileOutlines },
 };

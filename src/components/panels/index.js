@@ -6,6 +6,7 @@ import SplitPanel from './SplitPanel.js';
 import StylizePanel from './StylizePanel.js';
 import TextPanel from './TextPanel.js';
 import TransformPanel from './TransformPanel.js';
+import VectorizePanel from './VectorizePanel.js';
 
 /**
  * The stage strip. `stages` are the settings that a panel holds, `tool` is in hand while it is
@@ -24,6 +25,13 @@ export const PANELS = [
     { id: 'backdrop', icon: 'image-outline', stages: ['backdrop'], Panel: BackdropPanel },
     { id: 'text', icon: 'format-text', stages: ['text'], Panel: TextPanel },
     { id: 'resize', icon: 'resize', stages: ['resize', 'canvas', 'frame'], Panel: ResizePanel },
+    {
+        id: 'vectorize',
+        icon: 'vector-curve',
+        stages: ['vectorize'],
+        tool: 'vectorize',
+        Panel: VectorizePanel,
+    },
     {
         id: 'split',
         icon: 'view-grid-outline',

@@ -1,4 +1,5 @@
 import { withChanges } from '../pipeline.js';
+import traceableView from '../tracing/traceableView.js';
 import renderArtwork from './renderArtwork.js';
 import renderScene from './renderScene.js';
 import { sceneOf } from './scene.js';
@@ -13,6 +14,7 @@ export const VIEWS = {
     result: renderScene,
     original: after('open'),
     uncut: after('transform'),
+    traceable: traceableView,
 
     uncropped: (pipeline, job, options) =>
         VIEWS.uncut(withChanges(pipeline, { 'transform.crop': null }), job, options),
