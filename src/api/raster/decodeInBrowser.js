@@ -24,8 +24,8 @@ export default async function decodeInBrowser(bytes, header) {
     if (format === 'svg') return decodeSvg(bytes, header);
     if (format === 'heic') return decodeHeic(bytes);
     if (isCmyk) {
-        const inks = await jpegSamples(bytes, { inksAreInverted: true });
-        return { ...inks, opaque: true, needsConverting: true };
+        const inks = jpegSamples(bytes, { inksAreInverted: true });
+        return { ...inks, opaque: true, needsConverting: true, needsTurning: true };
     }
     const browserKnowsColors = isSrgb || profile || format === 'avif';
     return !hasAlpha && browserKnowsColors ? decodeOpaque(bytes, header) : decodeUntouched(bytes);

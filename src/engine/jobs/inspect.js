@@ -4,7 +4,7 @@ import recognizeFormat from '../formats/recognizeFormat.js';
 
 const START_BYTES = 2 ** 17;
 // The others count their pictures, or keep their metadata, anywhere in the file.
-const TOLD_AT_THE_START = ['jpeg', 'png', 'svg', undefined];
+const TOLD_AT_THE_START = ['jpeg', 'png', undefined];
 
 async function headerOf(source, { readBytes }) {
     const start = await readBytes(source, START_BYTES);

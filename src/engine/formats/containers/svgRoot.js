@@ -1,5 +1,5 @@
 const COMMENT = /<!--[^]*?(-->|$)/g;
-const FIRST_ELEMENT = /<(?:\w+:)?([a-z_][\w.-]*)([^>]*)/i;
+const FIRST_ELEMENT = /<(?:\w+:)?([a-z_][\w.-]*)((?:"[^"]*"|'[^']*'|[^>"']+)*)/i;
 
 /** Gives `attribute(name)` for the root element of an SVG document, or null for anything else. */
 export default function svgRoot(bytes) {

@@ -1,6 +1,7 @@
 import svgRoot from '../containers/svgRoot.js';
-import { SIGNATURE_BYTES } from '../recognizeFormat.js';
 
+// Diagram editors keep their whole document in an attribute of the root.
+const MOST_ROOT_BYTES = 2 ** 22;
 const CSS_DPI = 96;
 const SCREEN_UNITS = { '': 1, px: 1, em: 16, ex: 8 };
 const UNITS_AN_INCH = { in: 1, cm: 2.54, mm: 25.4, pt: 72, pc: 6 };
@@ -15,7 +16,7 @@ function lengthOf(text = '') {
 
 /** The size that a browser gives the drawing; its viewBox fills in what is not stated. */
 export default function svgHeader(bytes) {
-    const attribute = svgRoot(bytes.subarray(0, SIGNATURE_BYTES));
+    const attribute = svgRoot(bytes.subarray(0, MOST_ROOT_BYTES));
     const [across, down] = ['width', 'height'].map((name) => lengthOf(attribute(name)));
     const box = (attribute('viewBox') ?? '')
         .split(/[\s,]+/)

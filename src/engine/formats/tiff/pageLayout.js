@@ -82,5 +82,9 @@ function blockLayout(bytes, { number, numbers, entries }, { width, height, plane
 export default function pageLayout(bytes, page) {
     const [width, height] = [page.number(TAG.width), page.number(TAG.height)];
     const layout = { page, width, height, ...sampleLayout(page) };
-    return { ...layout, ...blockLayout(bytes, page, layout) };
+    return {
+        ...layout,
+        ...blockLayout(bytes, page, layout),
+        jpegTables: page.data(TAG.jpegTables),
+    };
 }

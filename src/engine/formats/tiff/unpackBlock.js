@@ -1,3 +1,4 @@
+import UTIF from 'utif2';
 import KisscutError from '../../KisscutError.js';
 import { joinBytes } from '../containers/binary.js';
 import inflatedParts from '../containers/inflatedParts.js';
@@ -24,8 +25,7 @@ async function inflate(input, { length }, job) {
 }
 
 /** utif2 is given the block as a one-bit page of a single strip, which it reads right. */
-async function unpackWithUtif(input, { page, compression, rowBits, rows }) {
-    const { decodeImage } = (await import('utif2')).default;
+function unpackWithUtif(input, { page, compression, rowBits, rows }) {
     const tags = {
         width: rowBits,
         height: rows,
@@ -37,13 +37,13 @@ async function unpackWithUtif(input, { page, compression, rowBits, rows }) {
     const strip = Object.fromEntries(
         Object.entries(tags).map(([name, value]) => [`t${TAG[name]}`, [value]]),
     );
-    decodeImage(input.buffer, strip);
+    UTIF.decodeImage(input.buffer, strip);
     return strip.data;
 }
 
 /** utif2 can lose its place after a row that ends in 64 black pixels or more. */
-async function unpackFaxRows(input, block) {
-    const output = await unpackWithUtif(input, block);
+function unpackFaxRows(input, block) {
+    const output = unpackWithUtif(input, block);
     const { rowLength, length } = block;
     for (let end = rowLength; rowLength >= 8 && end < length; end += rowLength) {
         if (output.subarray(end - 8, end - 1).every((byte) => byte === 0xff)) {
@@ -59,16 +59,16 @@ const adobeSegment = (isYCbCr) => [
     ...[0, 100, 0, 0, 0, 0, Number(isYCbCr)],
 ];
 
-async function unpackJpeg(input, { page, photometric, blockWidth, blockHeight }) {
+function unpackJpeg(input, { jpegTables, photometric, blockWidth, blockHeight }) {
     const whole = joinBytes([
         input.subarray(0, 2),
         adobeSegment(photometric === PHOTOMETRIC.yCbCr),
-        page.data(TAG.jpegTables)?.subarray(2, -2) ?? [],
+        jpegTables?.subarray(2, -2) ?? [],
         input.subarray(2),
     ]);
     const { width, height } = jpegHeader(whole, { isStartOnly: true });
     if (width !== blockWidth || height > blockHeight) throw new KisscutError('open.damaged');
-    return (await jpegSamples(whole, { inksAreInverted: false })).data;
+    return jpegSamples(whole, { inksAreInverted: false }).data;
 }
 
 const UNPACKERS = {
