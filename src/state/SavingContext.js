@@ -7,6 +7,8 @@ import useOriginalCopies from './saving/useOriginalCopies.js';
 import { useServices } from './ServicesContext.js';
 import { useSettings } from './SettingsContext.js';
 
+const UNSET = DEFAULT_PIPELINE.output;
+
 const SavingContext = createContext(null);
 
 /** Gives `{ chooseOutput, destination: { kind, folder }, chooseDestination, keepCopy }`. */
@@ -18,9 +20,8 @@ export function useOutputOf() {
     const { defaultFormat: format, defaultQuality: quality } = useSettings().settings;
     return useCallback(
         ({ output }) =>
-            mapValues(
-                { format, quality, maxKb: null, dpi: null },
-                (fallback, name) => output[name] ?? chosenOutput[name] ?? fallback,
+            mapValues({ ...UNSET, format, quality }, (fallback, name) =>
+                output[name] === UNSET[name] ? (chosenOutput[name] ?? fallback) : output[name],
             ),
         [chosenOutput, format, quality],
     );

@@ -1,9 +1,45 @@
+import { metadataOfNewFile, metadataOfOriginal } from '../formats/metadata/metadataRules.js';
+import openPicture from '../formats/openPicture.js';
+import { keepsTransparency } from '../formats/outputFormats.js';
+import encodeFile from '../formats/writers/encodeFile.js';
+import KisscutError from '../KisscutError.js';
 import paint from '../render/paint.js';
 import renderScene from '../render/renderScene.js';
+import { hasTransparency, onWhite } from '../render/transparency.js';
+import exportSvg from './exportSvg.js';
 
-/** The finished file of an item. */
-export default async function exportPicture({ pipeline, output }, job) {
+const PAINTED_SHARE = 0.75;
+
+/** Opens the new bytes as any file is opened, since they will be the user's only copy. */
+async function checkReplacement(bytes, { format, width, height }, job) {
+    const opened = await openPicture(bytes, { ...job, readBytes: () => bytes }).catch(() => null);
+    await job.breathe();
+    const { file, picture } = opened ?? {};
+    if (file?.format !== format || picture.width !== width || picture.height !== height) {
+        throw new KisscutError('save.encoderFailed');
+    }
+}
+
+/**
+ * The finished file of an item, for an `output` of `{ format, quality, maxKb, dpi }`, as a new file
+ * or to go `overOriginal`. In the result, `flattened` tells that transparency became white.
+ */
+export default async function exportPicture({ source, pipeline, output, overOriginal }, job) {
+    if (output.format === 'svg') return exportSvg({ pipeline, output }, job);
     const scene = await renderScene(pipeline, job);
-    const bytes = await job.raster.encode(await paint(scene, job), output);
-    return { bytes, format: output.format, width: scene.width, height: scene.height };
+    const { width, height, facts } = scene;
+    if (facts.keptShare === 0) throw new KisscutError('save.empty');
+
+    const flattened = !keepsTransparency(output.format) && (await hasTransparency(scene, job));
+    const picture = await paint(flattened ? await onWhite(scene, job) : scene, job);
+    const report = (fraction) => job.report(PAINTED_SHARE + (1 - PAINTED_SHARE) * fraction);
+    report(0);
+
+    const print = { width, height, dpi: output.dpi ?? facts.file.dpi };
+    const metadata = overOriginal
+        ? metadataOfOriginal(await job.readBytes(source), facts.file, print)
+        : metadataOfNewFile(facts.file, print);
+    const file = await encodeFile(picture, output, metadata, { ...job, report });
+    if (overOriginal) await checkReplacement(file.bytes, { ...output, width, height }, job);
+    return { ...file, width, height, facts, flattened };
 }

@@ -1,27 +1,24 @@
 import range from 'lodash/range.js';
 import tiffDirectories, { tiffDirectoryAt } from '../containers/tiffDirectories.js';
+import { TAG } from '../tiff/tiffTags.js';
 import { textBytes } from '../writers/fields.js';
 import { ascii, longs, ratio, shorts, UNDEFINED } from '../writers/writeTiff.js';
 import readText from './readText.js';
 
 const TAGS = {
-    orientation: 274,
-    xResolution: 282,
+    ...TAG,
     yResolution: 283,
-    resolutionUnit: 296,
     artist: 315,
     copyright: 33432,
-    photo: 34665,
     gps: 34853,
     version: 36864,
     capturedAt: 36867,
     timeZone: 36881,
     makerNote: 37500,
-    colorSpace: 40961,
-    width: 40962,
-    height: 40963,
+    photoWidth: 40962,
+    photoHeight: 40963,
 };
-const [UPRIGHT, INCH, SRGB] = [1, 2, 1];
+const [UPRIGHT, NO_UNIT, INCH, SRGB] = [1, 1, 2, 1];
 const LAST_PLAIN_TYPE = 12;
 // A JPEG has 64 KB for all of its EXIF.
 const FARTHEST_MAKER_NOTE = 16384;
@@ -41,7 +38,7 @@ const directory = (tag, fields) => (fields.length > 0 ? [{ tag, fields }] : []);
 
 export function exifCredits(exif) {
     const [main] = tiffDirectories(exif);
-    const photo = pointedTo(exif, main, TAGS.photo);
+    const photo = pointedTo(exif, main, TAGS.exifDirectory);
     const text = (from, tag) => (from?.entries.has(tag) ? readText(from.data(tag)) : undefined);
     return {
         author: text(main, TAGS.artist),
@@ -50,11 +47,14 @@ export function exifCredits(exif) {
     };
 }
 
-export const densityFields = (dpi) => [
+export const densityFields = (dpi, unit = INCH) => [
     ratio(TAGS.xResolution, Math.round(dpi * 100), 100),
     ratio(TAGS.yResolution, Math.round(dpi * 100), 100),
-    shorts(TAGS.resolutionUnit, INCH),
+    shorts(TAGS.resolutionUnit, unit),
 ];
+
+/** The density of a TIFF, which must state one, where none is known. */
+export const SQUARE_PIXELS = densityFields(1, NO_UNIT);
 
 /** EXIF for `writeTiff` that holds the credits and nothing else. */
 export function exifOfCredits({ author, copyright, capturedAt, timeZone }) {
@@ -64,7 +64,7 @@ export function exifOfCredits({ author, copyright, capturedAt, timeZone }) {
     return {
         fields: [
             ...texts([TAGS.artist, author], [TAGS.copyright, copyright]),
-            ...directory(TAGS.photo, capturedAt ? [version, ...capture] : []),
+            ...directory(TAGS.exifDirectory, capturedAt ? [version, ...capture] : []),
         ],
     };
 }
@@ -90,11 +90,11 @@ export function renewedExif(exif, { width, height }) {
         isLittleEndian: main.littleEndian,
         fields: [
             shorts(TAGS.orientation, UPRIGHT),
-            ...directory(TAGS.photo, [
+            ...directory(TAGS.exifDirectory, [
                 shorts(TAGS.colorSpace, SRGB),
-                longs(TAGS.width, width),
-                longs(TAGS.height, height),
-                ...kept(pointedTo(exif, main, TAGS.photo)),
+                longs(TAGS.photoWidth, width),
+                longs(TAGS.photoHeight, height),
+                ...kept(pointedTo(exif, main, TAGS.exifDirectory)),
             ]),
             ...directory(TAGS.gps, kept(pointedTo(exif, main, TAGS.gps))),
             ...kept(main).filter(({ tag }) => tag !== TAGS.gps),

@@ -1,11 +1,12 @@
 import { joinBytes } from '../containers/binary.js';
 import heifItems from '../containers/heifItems.js';
 import isoBoxes, { findBox } from '../containers/isoBoxes.js';
+import { EXIF_PREFIX } from '../headers/exifFacts.js';
 import { bigEndian, textBytes } from '../writers/fields.js';
 
 const VERSION_0 = [0, 0, 0, 0];
 const FOUR_BYTE_SPANS = [0x44, 0];
-const EXIF_LEAD_IN = textBytes('\0\0\0\x06Exif\0\0');
+const EXIF_LEAD_IN = joinBytes([bigEndian(4, EXIF_PREFIX.length), textBytes(EXIF_PREFIX)]);
 const BOX_HEAD_LENGTH = 8;
 
 const short = (number) => bigEndian(2, number);

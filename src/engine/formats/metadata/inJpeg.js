@@ -1,10 +1,11 @@
 import chunk from 'lodash/chunk.js';
 import { hasText, joinBytes } from '../containers/binary.js';
 import jpegSegments, { START_OF_SCAN } from '../containers/jpegSegments.js';
+import { EXIF_PREFIX } from '../headers/exifFacts.js';
 import { bigEndian, textBytes } from '../writers/fields.js';
 
 const JFIF = { marker: 0xe0, label: 'JFIF\0' };
-const EXIF = { marker: 0xe1, label: 'Exif\0\0' };
+const EXIF = { marker: 0xe1, label: EXIF_PREFIX };
 const XMP = { marker: 0xe1, label: 'http://ns.adobe.com/xap/1.0/\0' };
 const RESOURCES = { marker: 0xed, label: 'Photoshop 3.0\0' };
 const COMMENT = { marker: 0xfe, label: '' };

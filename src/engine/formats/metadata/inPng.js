@@ -1,6 +1,7 @@
 import { unzlibSync } from 'fflate';
 import { joinBytes, textAt } from '../containers/binary.js';
 import pngChunks from '../containers/pngChunks.js';
+import { METERS_AN_INCH } from '../headers/pngHeader.js';
 import { bigEndian, textBytes } from '../writers/fields.js';
 import pngChunk from '../writers/pngChunk.js';
 import readText from './readText.js';
@@ -11,7 +12,6 @@ const XMP_KEYWORD = 'XML:com.adobe.xmp';
 const OF_THE_OLD_PIXELS = /^(Raw profile type (?!iptc)|icc:|exif:(Orientation|thumbnail))/;
 // Deflate packs up to a thousandfold, so this bounds what a text can unpack to.
 const MOST_PACKED_BYTES = 32768;
-const INCHES_A_METER = 1 / 0.0254;
 
 const keywordOf = ({ data }) => textAt(data, 0, 80).split('\0')[0];
 
@@ -50,7 +50,7 @@ export default {
         const [header, ...ofThePixels] = [...pngChunks(bytes)].filter(
             ({ type }) => !['pHYs', 'eXIf', ...TEXT_TYPES].includes(type),
         );
-        const density = bigEndian(4, Math.round(dpi * INCHES_A_METER));
+        const density = bigEndian(4, Math.round(dpi / METERS_AN_INCH));
         const parts = [
             bytes.subarray(0, header.end),
             dpi && pngChunk('pHYs', joinBytes([density, density, [1]])),

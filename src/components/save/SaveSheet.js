@@ -1,0 +1,89 @@
+import mapKeys from 'lodash/mapKeys.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { baseName, fileToWrite } from '../../engine/formats/fileNames.js';
+import { planNames } from '../../state/batch/namePattern.js';
+import { useQueueStore } from '../../state/QueueContext.js';
+import useSaveActions from '../../state/saving/useSaveActions.js';
+import { useOutputOf, useSaving } from '../../state/SavingContext.js';
+import Button from '../Button.js';
+import FieldRow from '../FieldRow.js';
+import Notice from '../Notice.js';
+import Page from '../Page.js';
+import TextField from '../TextField.js';
+import DestinationField from './DestinationField.js';
+import OutputFields from './OutputFields.js';
+import SaveButtons from './SaveButtons.js';
+import SaveSummary from './SaveSummary.js';
+
+export default function SaveSheet({ item, onSaved }) {
+    const { t } = useTranslation();
+    const { dispatch, getState } = useQueueStore();
+    const { chooseOutput, destination, chooseDestination } = useSaving();
+    const output = useOutputOf()(item.pipeline);
+    const [plannedName] = useState(() => planNames(output.namePattern, getState().items));
+    const [typedName, setTypedName] = useState(null);
+    const nameOf = (size) =>
+        typedName === null ? plannedName(item.id, size) : baseName(typedName);
+    const actions = useSaveActions(item, { output, nameOf, onSaved });
+    const { result } = actions;
+    const name = nameOf(result ?? item.file);
+
+    // A save under way would no longer be the one that the screen shows.
+    const changing = (change) => (value) => {
+        actions.cancel();
+        actions.forgetFailure();
+        change(value);
+    };
+
+    function changeOutput(chosen) {
+        const changes = mapKeys(chosen, (value, setting) => `output.${setting}`);
+        dispatch({ type: 'edit', id: item.id, changes, gesture: 'output' });
+        chooseOutput(chosen);
+    }
+
+    return (
+        <Page
+            title={t('common.save')}
+            foot={<SaveButtons item={item} format={output.format} actions={actions} />}
+        >
+            <SaveSummary
+                item={item}
+                fileName={fileToWrite(name, result ?? output).name}
+                result={result}
+                isFailed={Boolean(actions.failure)}
+                onCopy={actions.copy}
+            />
+            <OutputFields
+                output={output}
+                size={result}
+                ownDpi={item.file.dpi}
+                onChange={changing(changeOutput)}
+            />
+            {result && result.format !== output.format && (
+                <Notice text={t('save.fallback', { format: t(`formats.${output.format}`) })} />
+            )}
+            <DestinationField
+                value={destination.kind}
+                onChange={changing((kind) => chooseDestination({ kind }))}
+            >
+                {destination.folder && (
+                    <FieldRow label={destination.folder.folderName}>
+                        <Button
+                            kind="link"
+                            label={t('save.changeFolder')}
+                            onPress={changing(actions.changeFolder)}
+                        />
+                    </FieldRow>
+                )}
+                <TextField
+                    label={t('save.name')}
+                    value={typedName ?? name}
+                    autoCorrect={false}
+                    autoCapitalize="none"
+                    onChange={changing(setTypedName)}
+                />
+            </DestinationField>
+        </Page>
+    );
+}

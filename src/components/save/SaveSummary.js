@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { newestFrame, useWorkbench } from '../../state/WorkbenchContext.js';
+import { layout } from '../../styles/theme.js';
+import useFormFactor from '../../styles/useFormFactor.js';
+import { fileSize } from '../../utilities/measures.js';
+import Button from '../Button.js';
+import Label from '../Label.js';
+import PictureBox from '../PictureBox.js';
+import Thumbnail from '../Thumbnail.js';
+
+const SIDES = { phone: 104, landscape: 88, tablet: 144, desktop: 176 };
+
+/** What will be saved. `result` is the export, once it is ready. */
+export default function SaveSummary({ item, fileName, result, isFailed, onCopy }) {
+    const { t, i18n } = useTranslation();
+    const side = SIDES[useFormFactor()];
+    const frame = useWorkbench(newestFrame);
+    // Nothing on this screen changes the picture, so its thumbnail is made once.
+    const [shownItem] = useState(item);
+    const waitingText = isFailed ? '' : t('save.measuring');
+
+    return (
+        <View style={[layout.row, styles.summary]}>
+            {frame?.view === 'result' ? (
+                <PictureBox source={frame.uri} side={side} />
+            ) : (
+                <Thumbnail item={shownItem} side={side} />
+            )}
+            <View style={[layout.fill, styles.words]}>
+                <Label kind="heading" numberOfLines={2}>
+                    {fileName}
+                </Label>
+                <Label color="quiet" aria-live="polite">
+                    {result
+                        ? t('save.summary', {
+                              width: result.width,
+                              height: result.height,
+                              fileSize: fileSize(result.bytes.length, i18n),
+                          })
+                        : waitingText}
+                </Label>
+                <Button
+                    kind="link"
+                    icon="content-copy"
+                    label={t('save.copy')}
+                    onPress={onCopy}
+                    style={styles.copy}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { gap: 16 },
+    words: { gap: 2 },
+    copy: { alignSelf: 'flex-start', marginLeft: -8 },
+});

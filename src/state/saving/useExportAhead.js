@@ -1,0 +1,48 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import useItemJobs from '../useItemJobs.js';
+
+const SETTLE_MS = 200;
+
+/**
+ * Makes an item's file while the user is still choosing, so that its size can be shown and saving
+ * has nothing left to wait for. Gives `{ result, error, progress }` and `exported()`, the promise
+ * of that same result, which tries again after a failure.
+ */
+export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
+    const runJob = useItemJobs();
+    const [state, setState] = useState({ progress: 0 });
+    const latest = useRef(null);
+
+    useEffect(() => {
+        const controller = new AbortController();
+        const { signal } = controller;
+        const show = (shown) => signal.aborted || setState({ progress: 1, ...shown });
+        let running = null;
+
+        function start() {
+            const request = { output: { format, quality, maxKb, dpi } };
+            const onProgress = (progress) => show({ progress });
+            onProgress(0);
+            running = runJob('exportPicture', id, request, { signal, onProgress });
+            running.then(
+                (result) => show({ result }),
+                (error) => {
+                    running = null;
+                    show({ error });
+                },
+            );
+            return running;
+        }
+
+        const wait = latest.current ? SETTLE_MS : 0;
+        latest.current = () => running ?? start();
+        const timer = setTimeout(latest.current, wait);
+        show({ progress: 0 });
+        return () => {
+            clearTimeout(timer);
+            controller.abort();
+        };
+    }, [runJob, id, format, quality, maxKb, dpi]);
+
+    return { ...state, exported: useCallback(() => latest.current(), []) };
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fileToWrite } from '../../engine/formats/fileNames.js';
+import { useNotify, useReportError } from '../NoticeContext.js';
+import { useQueueStore } from '../QueueContext.js';
+import { useSaving } from '../SavingContext.js';
+import { useServices } from '../ServicesContext.js';
+import useItemJobs from '../useItemJobs.js';
+import useQueueActions from '../useQueueActions.js';
+import useExportAhead from './useExportAhead.js';
+import useOverwrite from './useOverwrite.js';
+import useSaveAttempt from './useSaveAttempt.js';
+
+/** The ways to save one item as `output` under the base name `nameOf(size)`, and their state. */
+export default function useSaveActions(item, { output, nameOf, onSaved }) {
+    const { clipboard, destinations } = useServices();
+    const { destination, chooseDestination } = useSaving();
+    const { dispatch } = useQueueStore();
+    const { finishIfDone } = useQueueActions();
+    const { t } = useTranslation();
+    const notify = useNotify();
+    const report = useReportError();
+    const runJob = useItemJobs();
+    const prepareOverwrite = useOverwrite();
+    const ahead = useExportAhead(item.id, output);
+    const { attempt, failure, ...state } = useSaveAttempt();
+    const [overwriteProgress, setOverwriteProgress] = useState(null);
+
+    function finish(savedName, signal) {
+        notify({ text: t('save.saved', { name: savedName }), tone: 'success', topic: 'saved' });
+        // A write that had begun is finished, even if the user has moved on meanwhile.
+        if (!signal.aborted) onSaved();
+        dispatch({ type: 'saved', id: item.id });
+        finishIfDone();
+    }
+
+    async function openDestination(kind) {
+        const sink = await destinations.open(kind);
+        if (sink)
+            chooseDestination({ kind, folder: sink.folderName === undefined ? undefined : sink });
+        return sink;
+    }
+
+    const saveNewFile = (openSink) =>
+        attempt(async ({ signal, approved }) => {
+            const sink = await openSink();
+            if (!sink) return;
+            const result = await approved(ahead.exported());
+            const savedName = await sink.write(fileToWrite(nameOf(result), result));
+            if (sink.folderName === undefined) await sink.close();
+            if (result.format !== output.format) {
+                notify({ text: t('save.fallback', { format: t(`formats.${output.format}`) }) });
+            }
+            finish(savedName, signal);
+        });
+
+    const saveOverOriginal = () =>
+        attempt(async ({ signal, approved }) => {
+            setOverwriteProgress(0);
+            const replace = await prepareOverwrite(item);
+            if (!replace) return;
+            const request = { output: { ...output, format: item.file.format }, overOriginal: true };
+            const onProgress = (progress) => signal.aborted || setOverwriteProgress(progress);
+            const exporting = runJob('exportPicture', item.id, request, { signal, onProgress });
+            await replace((await approved(exporting)).bytes);
+            finish(item.name, signal);
+        }).finally(() => setOverwriteProgress(null));
+
+    function copy() {
+        const exporting =
+            output.format === 'png'
+                ? ahead.exported()
+                : runJob('exportPicture', item.id, { output: { format: 'png' } });
+        return clipboard
+            .copyPicture(exporting.then(({ bytes }) => bytes))
+            .then(() => notify({ text: t('save.copied'), tone: 'success' }), report);
+    }
+
+    const filesKind = destinations.kinds.find((kind) => kind !== 'photos');
+    return {
+        ...state,
+        result: ahead.result,
+        failure: failure ?? ahead.error,
+        progress: overwriteProgress ?? ahead.progress,
+        saveAs: () => saveNewFile(() => destination.folder ?? openDestination(destination.kind)),
+        saveAsNewPhoto: () => saveNewFile(() => destinations.open('photos')),
+        saveToFiles: () => saveNewFile(() => openDestination(filesKind)),
+        changeFolder: () => openDestination(destination.kind).catch(report),
+        saveOverOriginal,
+        copy,
+    };
+}
