@@ -77,13 +77,11 @@ export default function RectEditor({ frame, viewer, toViewer, zoom, ...props }) 
         onPoint?.(null);
     }
 
-    useShortcuts(
-        {
-            '[Shift]+(Arrow.*)': ({ key, shiftKey }) =>
-                nudge(active, ...ARROWS[key].map((sign) => sign * (shiftKey ? 10 : 1))),
-        },
-        useIsFocused(),
-    );
+    const nudgeBy =
+        (pixels) =>
+        ({ key }) =>
+            nudge(active, ...ARROWS[key].map((sign) => sign * pixels));
+    useShortcuts({ '(Arrow.*)': nudgeBy(1), 'Shift+(Arrow.*)': nudgeBy(10) }, useIsFocused());
 
     const outline = outlineOf(mapRect(toViewer, rect));
     return (
