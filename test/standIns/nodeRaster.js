@@ -5,7 +5,8 @@ import drawOnCanvas, { measureOnCanvas } from '../../src/api/raster/drawOnCanvas
 import fontPathOf from '../support/fontPathOf.js';
 import { decodeWithSharp, sharpOf } from '../support/pictures.js';
 
-const measuringContext = createCanvas(1, 1).getContext('2d');
+const createContext = ({ width, height }) => createCanvas(width, height).getContext('2d');
+const measuringContext = createContext({ width: 1, height: 1 });
 
 function drawableOf({ width, height, data, handle }) {
     if (handle) return handle;
@@ -43,7 +44,7 @@ export default {
         const handle = createCanvas(width, height);
         const context = handle.getContext('2d');
         if (opaque) context.fillRect(0, 0, width, height);
-        drawOnCanvas(context, layers, drawableOf);
+        drawOnCanvas(context, layers, { drawableOf, createContext });
         return { width, height, opaque, handle };
     },
 

@@ -18,8 +18,11 @@ export async function canvasOf(drawing) {
             uploads.set(picture, await createImageBitmap(imageDataOf(picture)));
         }
     }
-    const context = createContext(drawing);
-    drawOnCanvas(context, drawing.layers, (picture) => picture.handle ?? uploads.get(picture));
+    // On an opaque canvas, letters get colored fringes that suit only this screen.
+    const opaque = drawing.opaque && !drawing.layers.some(({ type }) => type === 'text');
+    const context = createContext({ ...drawing, opaque });
+    const drawableOf = (picture) => picture.handle ?? uploads.get(picture);
+    drawOnCanvas(context, drawing.layers, { drawableOf, createContext });
     uploads.forEach((upload) => upload.close());
     return context.canvas;
 }

@@ -1,3 +1,5 @@
+import createShrinker, { shrinksMuch } from './createShrinker.js';
+
 function setFont(context, { fonts, size }) {
     context.font = `${size}px ${fonts.map((name) => `"${name}"`).join(', ')}`;
     // Hinting would move letters by a different amount at every scale.
@@ -5,7 +7,8 @@ function setFont(context, { fonts, size }) {
 }
 
 const PAINTERS = {
-    picture(context, { picture, smooth = true, blur, matrix }, drawableOf) {
+    picture(context, { picture, smooth = true, blur, matrix }, { drawableOf, drawShrunk }) {
+        if (smooth && shrinksMuch(matrix)) return drawShrunk({ picture, matrix });
         // The best filter softens even a quarter turn or a shift by whole pixels.
         const onlyMoves =
             matrix.every(Number.isInteger) && matrix.slice(0, 4).every((n) => Math.abs(n) <= 1);
@@ -43,14 +46,18 @@ export function measureOnCanvas(context, line) {
     return { advance: metrics.width, ink: { x, y, width, height } };
 }
 
-/** Draws layers on a 2D context. `drawableOf` gives what `drawImage` takes for a picture. */
-export default function drawOnCanvas(context, layers, drawableOf) {
+/**
+ * Draws layers on a 2D context. `drawableOf(picture)` gives what `drawImage` takes, and
+ * `createContext(size)` a clear canvas to work on.
+ */
+export default function drawOnCanvas(context, layers, { drawableOf, createContext }) {
+    const drawShrunk = createShrinker(context, { drawableOf, createContext });
     for (const layer of layers) {
         context.save();
         context.setTransform(...layer.matrix);
         context.globalAlpha = layer.opacity ?? 1;
         if (layer.atop) context.globalCompositeOperation = 'source-atop';
-        PAINTERS[layer.type](context, layer, drawableOf);
+        PAINTERS[layer.type](context, layer, { drawableOf, drawShrunk });
         context.restore();
     }
 }
