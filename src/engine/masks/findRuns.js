@@ -1,4 +1,5 @@
 import { wordsOf } from '../bitmap.js';
+import { alphaMask, createRunFinder } from './byteMask.js';
 import { collectRuns } from './runs.js';
 
 const LARGEST_DISTANCE = Math.hypot(255, 255, 255);
@@ -6,24 +7,24 @@ const LARGEST_DISTANCE = Math.hypot(255, 255, 255);
 /** The RGB distance that a tolerance from 0 to 100 allows. */
 export const distanceFor = (tolerance) => (tolerance / 100) * LARGEST_DISTANCE;
 
-function runsOfBytes(size, data, stride, least, job) {
-    const { width } = size;
-    return collectRuns(size, job, (y, edges, count) => {
-        let isIn = false;
-        for (let x = 0, at = (y * width + 1) * stride - 1; x < width; x++, at += stride) {
-            if (data[at] >= least === isIn) continue;
-            isIn = !isIn;
-            edges[count++] = x;
+/** Where a one-byte mask is at `least` this value. */
+export function runsOfMask(mask, least, job) {
+    const { width, data } = mask;
+    const endOfRun = createRunFinder(data);
+    return collectRuns(mask, job, (y, edges, count) => {
+        const first = y * width;
+        for (let at = first, end = first + width; at < end;) {
+            const value = data[at];
+            if (value >= least !== (count % 2 === 1)) edges[count++] = at - first;
+            at = value === 0 || value === 255 ? endOfRun(at, end) : at + 1;
         }
         return count;
     });
 }
 
-/** Where a one-byte mask `{ width, height, data }` is at `least` this value. */
-export const runsOfMask = (mask, least, job) => runsOfBytes(mask, mask.data, 1, least, job);
-
 /** Where a bitmap's alpha is at `least` this value. */
-export const runsOfAlpha = (bitmap, least, job) => runsOfBytes(bitmap, bitmap.data, 4, least, job);
+export const runsOfAlpha = async (bitmap, least, job) =>
+    runsOfMask(await alphaMask(bitmap, 0, job), least, job);
 
 function scanUnlike(words, first, width, red, green, blue, limit, edges, count) {
     let isIn = false;

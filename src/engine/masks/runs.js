@@ -1,3 +1,10 @@
+/** The same numbers with as much room again. */
+export function doubled(numbers) {
+    const larger = new Int32Array(2 * numbers.length);
+    larger.set(numbers);
+    return larger;
+}
+
 /**
  * Runs are a yes-or-no mask as spans of pixels: `{ width, height, rows, edges }`. Row `y` holds
  * the runs numbered from `rows[y]` up to `rows[y + 1]`, left to right, and run `n` covers the
@@ -12,11 +19,7 @@ export async function collectRuns({ width, height }, job, scanRow) {
     let count = 0;
     await job.inBands({ width, height }, (top, bottom) => {
         for (let y = top; y < bottom; y++) {
-            if (count + width + 1 > edges.length) {
-                const larger = new Int32Array(edges.length * 2);
-                larger.set(edges);
-                edges = larger;
-            }
+            if (count + width + 1 > edges.length) edges = doubled(edges);
             count = scanRow(y, edges, count);
             if (count % 2) edges[count++] = width;
             rows[y + 1] = count / 2;

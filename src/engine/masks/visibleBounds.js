@@ -7,19 +7,23 @@ function firstVisible(words, from, to, step) {
     return at;
 }
 
-/** The smallest rectangle around a bitmap's pixels with alpha above 0, or null if all are clear. */
+/**
+ * The smallest rectangle around a bitmap's pixels with alpha above 0, or null if all are clear.
+ * A bitmap that is known to be `clearOutside` a rectangle is searched only there.
+ */
 export default async function visibleBounds(bitmap, job) {
     if (bitmap.opaque) return rectOf(bitmap);
-    const { width, height } = bitmap;
+    const area = bitmap.clearOutside ?? rectOf(bitmap);
     const words = wordsOf(bitmap);
-    let [left, right, top, bottom] = [width, 0, height, 0];
-    await job.inBands(bitmap, (from, to) => {
-        for (let y = from; y < to; y++) {
-            const row = y * width;
-            const first = firstVisible(words, row, row + width, 1) - row;
-            if (first === width) continue;
+    const end = area.x + area.width;
+    let [left, right, top, bottom] = [end, area.x, bitmap.height, 0];
+    await job.inBands(area, (from, to) => {
+        for (let y = area.y + from; y < area.y + to; y++) {
+            const row = y * bitmap.width;
+            const first = firstVisible(words, row + area.x, row + end, 1) - row;
+            if (first === end) continue;
             left = Math.min(left, first);
-            right = firstVisible(words, row + width - 1, row + right - 1, -1) + 1 - row;
+            right = firstVisible(words, row + end - 1, row + right - 1, -1) + 1 - row;
             top = Math.min(top, y);
             bottom = y + 1;
         }

@@ -1,39 +1,46 @@
-import { createBitmap, wordsOf } from '../bitmap.js';
-import { hexToRgba, rgbaToHex } from '../color.js';
-import { wordsNear } from '../cutout/colorWords.js';
-import readBorder from '../cutout/readBorder.js';
-import { distanceFor, runsUnlike } from '../masks/findRuns.js';
-import { areaOfRuns, forEachRun } from '../masks/runs.js';
+import once from 'lodash/once.js';
+import adjustEdge from '../cutout/adjustEdge.js';
+import cutByColor from '../cutout/cutByColor.js';
+import { keptShareOf } from '../cutout/cutFacts.js';
+import { applyMarks } from '../cutout/marks.js';
+import paintMarks from '../cutout/paintMarks.js';
+import { openedToPicture } from '../cutout/readBorder.js';
+import { clearSpecks, speckArea } from '../cutout/specks.js';
 import { withFacts } from '../render/artwork.js';
+import liftSubject from '../subject/liftSubject.js';
 
-const MOST_CLEAR_BORDER = 0.05;
+async function cutByMode(artwork, readSource, bg, marks, job) {
+    if (bg.mode === 'off') return {};
+    if (bg.mode === 'auto') return cutByColor(artwork, await readSource(), bg, marks, job);
+    return { cut: await liftSubject(artwork, job) };
+}
 
 export default {
     name: 'bg',
 
+    inputs: ({ bg }, request) => [bg, request.subjectMask?.id],
+
     async apply(artwork, { bg }, job) {
-        if (bg.mode !== 'auto') return artwork;
-        const source = await job.pixelsOf(artwork.picture);
-        const { width, height } = source;
-        const border = readBorder(artwork, source);
-        if (border.clearShare > MOST_CLEAR_BORDER) {
-            return withFacts(artwork, { alreadyCutOut: true });
+        const { picture, scale } = artwork;
+        const readSource = once(() => job.pixelsOf(picture));
+        const marks = await paintMarks(bg.protectMask, openedToPicture(artwork), picture, job);
+        const isMarked = marks.data.length > 0;
+        const isCutting = bg.mode !== 'off';
+
+        const found = await cutByMode(artwork, readSource, bg, marks, job);
+        const cut = found.cut ?? (await job.copyOf(picture));
+        if (isCutting && bg.removeSpecks) await clearSpecks(cut, speckArea(artwork), job);
+        if (isCutting && (bg.edgeShift || bg.edgeSoften)) {
+            const edge = { shift: bg.edgeShift * scale, soften: bg.edgeSoften * scale };
+            await adjustEdge(cut, await readSource(), edge, job);
         }
-        const color = bg.detectedColor ? hexToRgba(bg.detectedColor) : border.color;
-        const kept = await runsUnlike(source, color, bg.tolerance, job);
-        const picture = createBitmap(width, height);
-        const [from, to] = [wordsOf(source), wordsOf(picture)];
-        await forEachRun(kept, job, (y, left, right) =>
-            to.set(from.subarray(y * width + left, y * width + right), y * width + left),
-        );
-        const matching = wordsNear(border.words, color, distanceFor(bg.tolerance));
+        if (isMarked) await applyMarks(cut, await readSource(), marks, job);
+
+        const keptShare = await keptShareOf(cut, job);
         return withFacts(
-            { ...artwork, picture },
-            {
-                backgroundColor: rgbaToHex(color),
-                keptShare: areaOfRuns(kept) / (width * height),
-                borderShare: matching.length / border.words.length,
-            },
+            { ...artwork, picture: isMarked ? cut : { ...cut, clearOutside: found.area } },
+            // A touch of the Remove brush alone is no cut-out that failed to remove enough.
+            { ...found.facts, ...((isCutting || keptShare === 0) && { keptShare }) },
         );
     },
 };

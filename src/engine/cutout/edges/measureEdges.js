@@ -1,0 +1,69 @@
+import clamp from 'lodash/clamp.js';
+import { wordsOf } from '../../bitmap.js';
+import { squaredDistance } from '../colorWords.js';
+
+const SAMPLED_ROWS = 200;
+const SAMPLES_A_ROW = 6;
+const SPREADS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 16];
+const LEVEL = 0.9;
+// Grain that hovers around the tolerance makes edges too. A real one has open background before
+// it and rises well past the tolerance.
+const LEAST_GAP = 4;
+const LEAST_RISE = 40;
+// A JPEG rings as far as the block that holds the edge.
+const PAST_RINGING = 10;
+
+const quantile = (numbers, share) =>
+    Float64Array.from(numbers).sort()[Math.floor(numbers.length * share)] ?? 0;
+
+/** First and last pixels of runs, each with the way `inward` along its row. */
+function sampleEdges({ width, height, rows, edges }) {
+    const samples = [];
+    for (let y = 0; y < height; y += Math.ceil(height / SAMPLED_ROWS)) {
+        const row = edges.subarray(2 * rows[y], 2 * rows[y + 1]);
+        for (let at = 0, taken = 0; at < row.length && taken < SAMPLES_A_ROW; at++) {
+            const gap = at % 2 ? (row[at + 1] ?? width) - row[at] : row[at] - (row[at - 1] ?? 0);
+            if (gap < LEAST_GAP) continue;
+            samples.push({ x: row[at] - (at % 2), y, inward: at % 2 ? -1 : 1 });
+            taken++;
+        }
+    }
+    return samples;
+}
+
+/**
+ * What the edges of the kept runs are like. `spread`: over how many pixels the background fades
+ * into the artwork; 1 in a drawing, several in a large photo. `noise`: how far the background
+ * beside them strays from its color. `grain`: how much the artwork behind them varies.
+ */
+export default function measureEdges({ source, kept, color: [red, green, blue], distance }) {
+    const { width } = source;
+    const words = wordsOf(source);
+    function contrastAt({ x, y, inward }, depth) {
+        const at = y * width + clamp(x + depth * inward, 0, width - 1);
+        return Math.sqrt(squaredDistance(words[at], red, green, blue));
+    }
+    const levelsOff = (edge, depth) =>
+        contrastAt(edge, depth) >=
+        Math.max(distance + LEAST_RISE, LEVEL * contrastAt(edge, 2 * depth + 1));
+
+    const edges = sampleEdges(kept)
+        .map((edge) => ({ ...edge, spread: SPREADS.find((depth) => levelsOff(edge, depth)) }))
+        .filter((edge) => edge.spread);
+    const spread =
+        quantile(
+            edges.map((edge) => edge.spread),
+            0.5,
+        ) || 1;
+    const beside = edges.map((edge) => contrastAt(edge, -spread - 2));
+    const inside = edges.map((edge) =>
+        Math.abs(
+            contrastAt(edge, spread + PAST_RINGING) - contrastAt(edge, spread + PAST_RINGING + 3),
+        ),
+    );
+    return {
+        spread,
+        noise: Math.min(distance, 2 * quantile(beside, 0.75)),
+        grain: quantile(inside, 0.5),
+    };
+}

@@ -1,0 +1,53 @@
+import { lumaOf, squaredDistance, wordOf } from '../colorWords.js';
+import createMixTest from './createMixTest.js';
+import findEdgeBand from './findEdgeBand.js';
+import { pixelGrid } from './grids.js';
+import redrawEdge from './redrawEdge.js';
+import spreadColors from './spreadColors.js';
+
+// Color is stored at half size, so the background's bleeds this far into the artwork.
+const REACH = { outward: 1, inward: 4 };
+const COLOR_LEEWAY = { slack: 40, bulge: 0.7 };
+const LUMA_LEEWAY = 20;
+const RIPPLE = 20;
+const RAY_SAMPLES = 6;
+
+/** Averages the interior along a ray. Ripples die down away from the edge, so depth counts. */
+function colorAlong(words, states, start, step) {
+    const red = words[start] & 255;
+    const green = (words[start] >> 8) & 255;
+    const blue = (words[start] >> 16) & 255;
+    let r = 0;
+    let g = 0;
+    let b = 0;
+    let total = 0;
+    for (let depth = 1, at = start; depth <= RAY_SAMPLES; depth++, at += 2 * step) {
+        if (states[at] !== 0 || squaredDistance(words[at], red, green, blue) > RIPPLE ** 2) break;
+        const weight = depth * depth;
+        r += weight * (words[at] & 255);
+        g += weight * ((words[at] >> 8) & 255);
+        b += weight * ((words[at] >> 16) & 255);
+        total += weight;
+    }
+    return wordOf(r / total, g / total, b / total);
+}
+
+/** Sharp edges in a lossy file, where brightness is nearly right and color is smeared. */
+export default async function unmixCompressed(hardCut, edges, job) {
+    const { color } = hardCut;
+    const grid = pixelGrid(hardCut);
+    const band = await findEdgeBand(grid, hardCut, REACH, job);
+    const groundLuma = lumaOf(wordOf(...color));
+    const isNearMix = createMixTest(color, COLOR_LEEWAY);
+
+    function isMixOf(word, solid) {
+        const halfway = (lumaOf(solid) - groundLuma) / 2;
+        const isBetween =
+            Math.abs(lumaOf(word) - groundLuma - halfway) < Math.abs(halfway) + LUMA_LEEWAY;
+        return isBetween && isNearMix(word, solid);
+    }
+
+    const interiorColor = (at, step) => colorAlong(grid.from, band.states, at, step);
+    await spreadColors(grid, band, { color, isMixOf, interiorColor }, job);
+    await redrawEdge(grid, band, hardCut, job);
+}
