@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { expect, test } from '../support/browserTest.js';
 import { cameraFile, grain, PRIVATE_TEXTS, tagsOf, textsIn } from '../support/cameraFiles.js';
 import { fileOf, samplePath } from '../support/driveApp.js';
+import inWorkers from '../support/inWorkers.js';
 import {
     bitmapOf,
     decodeWithSharp,
@@ -101,14 +102,12 @@ test('HEIC has one fixed quality and keeps transparency', async ({ app, page }) 
     expect(difference(saved, disc).overall).toBeLessThan(2);
 });
 
-test('HEIC falls back to PNG, with a notice, where its encoder fails', async ({
-    app,
-    page,
-    context,
-}) => {
-    await context.route('**/heicWorker*', (route) => route.abort());
+test('HEIC falls back to PNG, with a notice, where its encoder fails', async ({ app, page }) => {
     const disc = await redDisc();
     await app.open(fileOf('disc.png', disc));
+    await inWorkers(page, () => {
+        self.Worker = Worker.bind(null, 'data:text/javascript,not a script');
+    });
     const { name, bytes } = await app.save('HEIC');
     await expect(app.button('Choose from Files')).toBeVisible();
     await expect(page.getByText("HEIC can't be written here")).toBeVisible();

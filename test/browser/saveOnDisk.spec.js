@@ -3,6 +3,7 @@ import { expect } from '../support/browserTest.js';
 import { cameraFile, grain, tagsOf } from '../support/cameraFiles.js';
 import { test } from '../support/diskTest.js';
 import { fileOf } from '../support/driveApp.js';
+import inWorkers from '../support/inWorkers.js';
 import { decodeWithSharp, pngOf, sizeOf } from '../support/pictures.js';
 
 const TURNED = [20, 30];
@@ -120,8 +121,6 @@ test('a wrongly named original gives way to Save As, with the reason', async ({
     const { name } = await app.downloadFrom(dialog.getByRole('button', { name: 'Save As PNG' }));
     expect([name, await disk.read('a.jpg')]).toEqual(['a.png', await original()]);
 });
-
-const inWorkers = (page, change) => Promise.all(page.workers().map((one) => one.evaluate(change)));
 
 /** The first bytes of a write reach the disk, and then it is full. */
 function fillDisk() {

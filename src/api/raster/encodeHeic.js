@@ -8,9 +8,12 @@ import KisscutError from '../../engine/KisscutError.js';
 export default function encodeHeic(bitmap, signal) {
     const worker = new Worker(new URL('./heicWorker', self.location.origin));
     return new Promise((resolve, reject) => {
-        const fail = () => resolve(null);
         signal?.addEventListener('abort', () => reject(new KisscutError('canceled')));
-        worker.addEventListener('error', fail);
-        wrap(worker)(bitmap).then(resolve, fail);
+        worker.addEventListener('error', (event) => {
+            // Unhandled, it would travel on and end the engine's worker too.
+            event.preventDefault();
+            resolve(null);
+        });
+        wrap(worker)(bitmap).then(resolve, () => resolve(null));
     }).finally(() => worker.terminate());
 }

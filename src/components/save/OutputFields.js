@@ -5,6 +5,7 @@ import { hasQuality } from '../../engine/formats/outputFormats.js';
 import { PICTURE_FORMATS, SETTINGS } from '../../engine/settings.js';
 import { useServices } from '../../state/ServicesContext.js';
 import { printedSize } from '../../utilities/measures.js';
+import Button from '../Button.js';
 import Card from '../Card.js';
 import ChoiceRow from '../ChoiceRow.js';
 import Fold from '../Fold.js';
@@ -47,7 +48,15 @@ export default function OutputFields(props) {
             {format === 'heic' && limits.heic === 'fixed' && <Hint>{t('save.fixedQuality')}</Hint>}
             {format !== 'svg' && (
                 <Fold startsOpen={maxKb !== null || output.dpi !== null}>
-                    <NumberField {...bind('dpi')} value={dpi} placeholder={t('save.noDpi')} />
+                    <NumberField {...bind('dpi')} value={dpi} placeholder={t('save.noDpi')}>
+                        {output.dpi !== null && (
+                            <Button
+                                kind="link"
+                                label={t('common.reset')}
+                                onPress={() => onChange({ dpi: null })}
+                            />
+                        )}
+                    </NumberField>
                     {size && dpi !== null && (
                         <Hint>{t('save.printedSize', printedSize(size, dpi, i18n.language))}</Hint>
                     )}

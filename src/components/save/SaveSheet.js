@@ -26,8 +26,8 @@ export default function SaveSheet({ item, onSaved }) {
     const nameOf = (size) =>
         typedName === null ? plannedName(item.id, size) : baseName(typedName);
     const actions = useSaveActions(item, { output, nameOf, onSaved });
-    const { result } = actions;
-    const name = nameOf(result ?? item.file);
+    const { result, size } = actions;
+    const name = nameOf(size ?? item.file);
 
     // A save under way would no longer be the one that the screen shows.
     const changing = (change) => (value) => {
@@ -56,12 +56,15 @@ export default function SaveSheet({ item, onSaved }) {
             />
             <OutputFields
                 output={output}
-                size={result}
+                size={size}
                 ownDpi={item.file.dpi}
                 onChange={changing(changeOutput)}
             />
             {result && result.format !== output.format && (
                 <Notice text={t('save.fallback', { format: t(`formats.${output.format}`) })} />
+            )}
+            {output.maxKb !== null && result?.quality < output.quality && (
+                <Notice text={t('save.lowered', { quality: result.quality })} />
             )}
             <DestinationField
                 value={destination.kind}

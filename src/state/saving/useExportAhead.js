@@ -1,12 +1,13 @@
+import pick from 'lodash/pick.js';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import useItemJobs from '../useItemJobs.js';
 
 const SETTLE_MS = 200;
 
 /**
- * Makes an item's file while the user is still choosing, so that its size can be shown and saving
- * has nothing left to wait for. Gives `{ result, error, progress }` and `exported()`, the promise
- * of that same result, which tries again after a failure.
+ * Makes an item's file while the user is still choosing, so that its bytes can be counted and saving
+ * has nothing left to wait for. Gives `{ result, error, progress }`, the picture's `size` once it
+ * is known, and `exported()`: the promise of that same result, which tries again after a failure.
  */
 export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
     const runJob = useItemJobs();
@@ -16,7 +17,8 @@ export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
     useEffect(() => {
         const controller = new AbortController();
         const { signal } = controller;
-        const show = (shown) => signal.aborted || setState({ progress: 1, ...shown });
+        const show = (shown) =>
+            signal.aborted || setState(({ size }) => ({ size, progress: 1, ...shown }));
         let running = null;
 
         function start() {
@@ -25,7 +27,7 @@ export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
             onProgress(0);
             running = runJob('exportPicture', id, request, { signal, onProgress });
             running.then(
-                (result) => show({ result }),
+                (result) => show({ result, size: pick(result, 'width', 'height') }),
                 (error) => {
                     running = null;
                     show({ error });

@@ -80,6 +80,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
     return {
         ...state,
         result: ahead.result,
+        size: ahead.size,
         failure: failure ?? ahead.error,
         progress: overwriteProgress ?? ahead.progress,
         saveAs: () => saveNewFile(() => destination.folder ?? openDestination(destination.kind)),
