@@ -13,8 +13,17 @@ const CLEAR = [0, 0, 0, 0];
 const LEAST_ALPHA = 4;
 const SAMPLES_A_SIDE = 100;
 const LEAST_EVEN_SHARE = 0.85;
+const LEAST_SECOND_SHARE = 0.02;
 
 export const NO_TILES = { gaps: [], shape: [] };
+
+/** A scrap beside one subject does not make a sheet. */
+function holdsSeveral(tiles) {
+    const [largest, second] = tiles
+        .map(({ width, height }) => width * height)
+        .sort((a, b) => b - a);
+    return second >= largest * LEAST_SECOND_SHARE;
+}
 
 /** Paper is all one color around its tiles. A wall or a sky only drifts in and out of tolerance. */
 async function liesOnEvenGround(tiles, bitmap, color, tolerance, job) {
@@ -43,7 +52,7 @@ export default async function searchSheet(sheet, { bg, split }, job) {
         const ink = await runsOffGround(bitmap, color, threshold, job);
         const { pieces } = await findPieces(ink, job);
         const ifSheet = async (tiles) =>
-            tiles.length > 1 &&
+            holdsSeveral(tiles) &&
             (!color || (await liesOnEvenGround(tiles, bitmap, color, bg.tolerance, job)))
                 ? tiles
                 : [];

@@ -1,42 +1,41 @@
 import { cropBitmap } from '../bitmap.js';
+import { OPAQUE } from './colors/tones.js';
 import fitOutline from './curves/fitOutline.js';
 import precisionFor from './curves/precisionFor.js';
 import createContourFinder from './layers/createContourFinder.js';
 import labelPixels from './layers/labelPixels.js';
-import { edgePixels, MARGIN } from './layers/pixelLists.js';
+import { edgePixels, withMargin } from './layers/pixelLists.js';
 import removeSpecks from './layers/removeSpecks.js';
 import stackLayers, { BELOW, OWN } from './layers/stackLayers.js';
-
-const BLACK = 0xff000000;
 
 // In pixels, at no smoothing and at the most.
 const FINEST_TOLERANCE = 0.1;
 const COARSEST_TOLERANCE = 2.4;
 
 // Noise makes specks, and makes a third color on an edge less believable.
-const CLEAN = { leastArea: 2, doubtCost: 12, leastTolerance: 0 };
-const NOISY = { leastArea: 10, doubtCost: 24, leastTolerance: 0.15 };
+const CLEAN = { stain: 3, shade: 4, doubtCost: 12, leastJitter: 0 };
+const NOISY = { stain: 16, shade: 80, doubtCost: 24, leastJitter: 0.25 };
 
 /**
- * Traces a bitmap in the colors of a palette, or all of them as one `isSilhouette`. Gives layers
+ * Traces a bitmap in the colors of a palette, or all of them in black if it `isSilhouette`. Gives layers
  * `{ word, outlines }` from the bottom up, to be filled by the nonzero rule.
  */
 export default async function traceBitmap(source, palette, options, job) {
     const { smoothing, isSilhouette, isClean } = options;
     const rules = isClean ? CLEAN : NOISY;
     const tolerance =
-        rules.leastTolerance +
         FINEST_TOLERANCE * (COARSEST_TOLERANCE / FINEST_TOLERANCE) ** (smoothing / 100);
 
-    const [width, height] = [source.width + 2 * MARGIN, source.height + 2 * MARGIN];
-    const bitmap = await cropBitmap(source, { x: -MARGIN, y: -MARGIN, width, height }, job);
+    const bitmap = await cropBitmap(source, withMargin(source), job);
     const labels = await labelPixels(bitmap, palette, rules.doubtCost, job);
-    await removeSpecks(labels, palette.length, rules.leastArea + (4 * tolerance) ** 2, job);
+    const dot = (4 * tolerance) ** 2;
+    const leastArea = { dot, stain: dot + rules.stain, shade: dot + rules.shade };
+    await removeSpecks(labels, palette, leastArea, job);
     const edges = await edgePixels(labels, job);
     const stack = isSilhouette
         ? [
               {
-                  word: BLACK,
+                  word: OPAQUE,
                   roles: Uint8Array.from(palette, ({ isGround }) => (isGround ? BELOW : OWN)),
               },
           ]
@@ -47,7 +46,11 @@ export default async function traceBitmap(source, palette, options, job) {
     for (const { word, roles } of stack) {
         const outlines = [];
         for (const contour of await contoursOf(roles)) {
-            const outline = await fitOutline(contour, precisionFor(contour, tolerance), job);
+            const outline = await fitOutline(
+                contour,
+                precisionFor(contour, tolerance, rules.leastJitter),
+                job,
+            );
             if (outline) outlines.push(outline);
         }
         if (outlines.length > 0) layers.push({ word, outlines });

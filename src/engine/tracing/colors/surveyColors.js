@@ -1,5 +1,5 @@
 import { wordsOf } from '../../bitmap.js';
-import { agreement, stepBetween, toneOf } from './tones.js';
+import { agreement, OPAQUE, stepBetween, toneOf } from './tones.js';
 
 // Neighbors that differ by more than this lie on an edge, and their colors are blends.
 const EDGE_STEP = 8;
@@ -7,7 +7,6 @@ const RIDGE_HEIGHT = 24;
 const MOST_SAMPLES = 1_200_000;
 const FAINTEST_FILL = 16;
 const NEARLY_OPAQUE = 244;
-const OPAQUE = 0xff000000;
 
 function vote(cells, word, count) {
     const key = word & 0xf8f8f8f8;
@@ -61,9 +60,9 @@ function surveyRow(words, width, y, survey) {
 }
 
 /**
- * Counts the colors of a bitmap's flat areas, as `cells` of `{ word, count }`. `ridges` are pixels
- * of lines too thin to be flat anywhere. A picture `isClean` without noise, blur or gradients, and
- * `busyPixels` is about how many differ from a neighbor.
+ * Counts the colors of a bitmap's flat areas, as `cells` of `{ word, count, isExact }`.
+ * `ridges` are pixels of lines too thin to be flat anywhere. A picture `isClean` without noise,
+ * blur or gradients, and `busyPixels` is about how many differ from a neighbor.
  */
 export default async function surveyColors(bitmap, job) {
     const { width, height } = bitmap;
@@ -79,7 +78,10 @@ export default async function surveyColors(bitmap, job) {
     const { cells, unevenCells, ridges, onEdges, uneven } = survey;
     const isClean = uneven <= onEdges / 2;
     return {
-        cells: [...cells.values(), ...(isClean ? [] : unevenCells.values())],
+        cells: [
+            ...Array.from(cells.values(), (cell) => ({ ...cell, isExact: isClean })),
+            ...unevenCells.values(),
+        ],
         ridges,
         isClean,
         busyPixels: (onEdges + uneven) * rowStep,

@@ -1,8 +1,10 @@
 // A tone is a premultiplied color in a space where blends lie on straight lines. Lightness counts
 // most, since JPEG keeps it sharp and smears the rest; no opaque color is near to clear.
-const BLUE_WEIGHT = 0.35;
-const RED_WEIGHT = 0.45;
+const BLUE_WEIGHT = 0.5;
+const RED_WEIGHT = 0.65;
 const ALPHA_WEIGHT = 1.5;
+
+export const OPAQUE = 255 << 24;
 
 export function toneOf(word) {
     const alpha = (word >>> 24) / 255;
@@ -15,6 +17,13 @@ export function toneOf(word) {
         red: (red - light) * RED_WEIGHT,
         alpha: alpha * 255 * ALPHA_WEIGHT,
     };
+}
+
+/** The same without premultiplying: a half-clear white is still white. */
+export function solidToneOf(word) {
+    const tone = toneOf(word | OPAQUE);
+    tone.alpha = (word >>> 24) * ALPHA_WEIGHT;
+    return tone;
 }
 
 /** The dot product of the ways from `origin` to two tones. */

@@ -5,7 +5,8 @@ const WIDEST_TANGENT = 32;
 const GENTLE_TURN = 0.16;
 // The weights of a parabola through five points, which evens out noise and keeps the bend.
 const PARABOLA = [-3, 12, 17, 12, -3].map((weight) => weight / 35);
-const BALANCING_STEPS = 4;
+const BALANCING_STEPS = 3;
+const FIRST_TRY = 256;
 
 /** A knot through which the curve runs smoothly. */
 export function smoothKnot(points, at) {
@@ -34,7 +35,10 @@ export default async function fitChain(points, first, last, { tolerance, knotAt 
     function longestFrom(start) {
         let best = null;
         let [reached, failed] = [0, Infinity];
-        for (let span = 16; failed - reached > Math.max(1, reached / 16);) {
+        for (
+            let span = Math.min(FIRST_TRY, last.at - start.at);
+            failed - reached > Math.max(1, reached / 10);
+        ) {
             const tried = linkTo(start, start.at + span);
             if (tried.strain > 1) failed = tried.end.at - start.at;
             else if (tried.end === last) return tried;
@@ -61,8 +65,7 @@ export default async function fitChain(points, first, last, { tolerance, knotAt 
 
     const links = [];
     for (let start = first; start !== last; start = links.at(-1).end) {
-        const rest = link(start, last);
-        links.push(rest.strain <= 1 ? rest : longestFrom(start));
+        links.push(longestFrom(start));
         await job.breathe();
     }
     for (let at = links.length - 2; at >= 0; at--) {

@@ -1,12 +1,15 @@
 import { distance, minus, moved, reversed, unit } from './plane.js';
 
-const MOST_SAMPLES = 28;
+const MOST_SAMPLES = 20;
 const ROUNDS = 5;
 const DAMPING = 0.0005;
 const FIXED = 1e9;
 
-/** Solves four equations, each a row of four factors and a result, in place. */
-function solve(rows) {
+// Four equations, each a row of four factors and a result.
+const rows = new Float64Array(20);
+const terms = new Float64Array(5);
+
+function solve() {
     for (let pivot = 0; pivot < 4; pivot++) {
         for (let row = 0; row < 4; row++) {
             if (row === pivot) continue;
@@ -38,8 +41,7 @@ function approach(foot, { a, b, c, d }, point) {
 
 /** One step of Gauss-Newton: how far to move each handle's end along its direction and across. */
 function correction(cubic, samples, times, first, second, isFixed) {
-    const rows = new Float64Array(20);
-    const terms = new Float64Array(5);
+    rows.fill(0);
     const foot = { t: 0.5, x: 0.5, y: 0.5, across: 0.5, along: 0.5 };
     for (let index = 0; index < samples.length; index++) {
         foot.t = times[index];
@@ -59,7 +61,7 @@ function correction(cubic, samples, times, first, second, isFixed) {
     }
     for (let row = 0; row < 4; row++)
         rows[row * 6] += row % 2 && isFixed[row >> 1] ? FIXED : DAMPING;
-    return solve(rows);
+    return solve();
 }
 
 /** The farthest that any point lies from the cubic, as a share of what is allowed there. */
@@ -101,10 +103,10 @@ export default function fitCubic(points, start, end, tolerance) {
     const [first, second] = handles;
     const isFixed = [Boolean(start.tangent), Boolean(end.tangent)];
     const cubicNow = () => ({
-        a: start.point,
+        a: moved(start.point, first.direction, 0),
         b: moved(start.point, first.direction, first.reach),
         c: moved(end.point, second.direction, second.reach),
-        d: end.point,
+        d: moved(end.point, second.direction, 0),
     });
 
     for (let round = 0; round < ROUNDS; round++) {
@@ -130,8 +132,10 @@ export default function fitCubic(points, start, end, tolerance) {
     }
 
     const cubic = cubicNow();
+    // Most tries fail, which the samples are enough to show.
+    const failed = strainOf(cubic, samples, -1, samples.length, tolerance) > 1;
     return {
         segment: [cubic.b, cubic.c, cubic.d],
-        strain: strainOf(cubic, points, start.at, end.at, tolerance),
+        strain: failed ? Infinity : strainOf(cubic, points, start.at, end.at, tolerance),
     };
 }

@@ -1,11 +1,11 @@
 import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import findStraights from './findStraights.js';
+import fitBlocks from './fitBlocks.js';
 import fitChain, { cornerKnot, smoothKnot } from './fitChain.js';
 import { distance, evenlySpaced, lineThrough, nearestOn, offsetFrom, turnAt } from './plane.js';
 import splitAtCorners from './splitAtCorners.js';
 
-const FINEST_STEP = 0.75;
 const FEWEST_POINTS = 16;
 const SHORTEST_RUN = 3;
 
@@ -57,7 +57,12 @@ function fitRing(ring, precision, job) {
 }
 
 async function fitVisible(run, isClosed, precision, job) {
-    const step = Math.min(precision.step, isClosed ? run.length / FEWEST_POINTS / 2 : Infinity);
+    const blocks = fitBlocks(run, isClosed);
+    if (blocks) return blocks;
+    const step = Math.min(
+        precision.step,
+        isClosed ? (0.75 * run.length) / FEWEST_POINTS : Infinity,
+    );
     const points = evenlySpaced(run, step);
     if (isClosed && points.length < FEWEST_POINTS / 2) return null;
     const parts = splitAtCorners(points, isClosed, precision.flatness);
@@ -90,11 +95,10 @@ function fitHidden(points, { tolerance }, job) {
 }
 
 /**
- * A closed outline within `tolerance` pixels of a contour, or null for a mere dot: its `start`, and
+ * A closed outline along a contour, or null for a mere dot: its `start`, and
  * `segments` that are `[end]` for a line and `[handle, handle, end]` for a cubic.
  */
-export default async function fitOutline(contour, { tolerance, flatness }, job) {
-    const precision = { tolerance, flatness, step: Math.max(FINEST_STEP, 2 * tolerance) };
+export default async function fitOutline(contour, precision, job) {
     const ring = startingAt(contour, 0);
     if (!contour.some(({ slack }) => slack)) return fitVisible(ring, true, precision, job);
     const runs = visibleAndHidden(contour);

@@ -1,30 +1,50 @@
+import meanBy from 'lodash/meanBy.js';
 import { cross, minus, unit } from './plane.js';
 
 // The steps of an edge without soft pixels lie up to half a pixel off the true line.
 const STAIRS = 0.5;
-const MOST_NOISE = 0.6;
+const MOST_JITTER = 0.6;
+const SHARP_ENOUGH = 1.15;
+// The bends of a small letter look like jitter, so only this share of its thickness may be.
+const JITTER_A_THICKNESS = 0.06;
+const FINEST_STEP = 0.75;
 
-/** How far the visible points of a contour jitter around any smooth line, in pixels. */
-function noiseOf(points) {
-    if (points.filter(({ isSoft }) => isSoft).length < points.length / 100) return STAIRS;
+function thicknessOf(contour) {
+    const twiceArea = contour.reduce((sum, point, at) => sum + cross(contour.at(at - 1), point), 0);
+    return Math.abs(twiceArea) / contour.length;
+}
+
+/** How far points stray from any smooth line, in pixels. */
+function jitterOf(points) {
     const bulgeAt = (at) =>
         cross(unit(minus(points[at + 2], points[at - 2])), minus(points[at], points[at - 2]));
-    const jitters = [];
+    const changes = [];
     for (let at = 2; at < points.length - 4; at += 2) {
-        jitters.push(Math.abs(bulgeAt(at + 2) - bulgeAt(at)));
+        changes.push(Math.abs(bulgeAt(at + 2) - bulgeAt(at)));
     }
-    const median = Float32Array.from(jitters).sort()[jitters.length >> 1] ?? 0;
-    return Math.min(MOST_NOISE, 2.5 * median);
+    return 3 * (Float32Array.from(changes).sort()[changes.length >> 1] ?? 0);
+}
+
+function noiseOf(contour, leastJitter) {
+    const shown = contour.filter(({ slack }) => !slack);
+    if (shown.filter(({ isSoft }) => isSoft).length <= shown.length / 100) return STAIRS;
+    // An enlarged picture's edges are blurred, and ripple with the pixels that it once had.
+    const blur = Math.max(0, 1 / meanBy(shown, ({ sharpness }) => sharpness) - SHARP_ENOUGH);
+    if (leastJitter === 0 && !blur) return 0;
+    const jitter = Math.max(leastJitter, blur / 2, jitterOf(shown));
+    return Math.min(jitter, MOST_JITTER, JITTER_A_THICKNESS * thicknessOf(contour));
 }
 
 /**
- * How far curves may stray from a contour (`tolerance`), and how far its points from a line that
- * they count as (`flatness`). Neither is finer than the contour's own noise.
+ * How far curves may stray from a contour (`tolerance`), how far its points from a line that they
+ * count as (`flatness`), and at what `step` it is looked at. None is finer than its own noise.
  */
-export default function precisionFor(contour, tolerance) {
-    const noise = noiseOf(contour.filter(({ slack }) => !slack));
+export default function precisionFor(contour, wanted, leastJitter) {
+    const noise = noiseOf(contour, leastJitter);
+    const tolerance = Math.max(wanted, 1.3 * noise);
     return {
-        tolerance: Math.max(tolerance, 1.3 * noise),
-        flatness: Math.max(tolerance / 3, noise),
+        tolerance,
+        flatness: Math.max(wanted / 3, noise),
+        step: Math.max(FINEST_STEP, 1.6 * tolerance),
     };
 }

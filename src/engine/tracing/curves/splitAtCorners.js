@@ -1,23 +1,28 @@
+import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
 import { crossing, distance, fitLine, nearestOn, offsetFrom, turnAt } from './plane.js';
 
 // Lengths are counted in points, which lie about a pixel apart.
 const NEAR = 3;
-const FAR = 6;
+
 const ROUNDED = 2;
 const LONGEST_ARM = 48;
 const LONGEST_TIP = 3.5;
 
 const LEAST_TURN = 0.4;
+const SHARP_TURN = 1.1;
 // Seen from twice as far, an arc turns twice as much, and a corner hardly more.
 const LEAST_FOCUS = 0.68;
 
 function findCorners(pointAt, indexes) {
     const turn = (at, reach) => turnAt(pointAt(at - reach), pointAt(at), pointAt(at + reach));
-    const sharpness = (at) => Math.abs(turn(at, NEAR)) + Math.abs(turn(at, ROUNDED));
+    const sharpness = (at) => Math.abs(turn(at, ROUNDED)) + Math.abs(turn(at, 1)) / 2;
+    const isFocused = (at, reach) => turn(at, 2 * reach) / turn(at, reach) < 1 / LEAST_FOCUS;
     return indexes.filter((at) => {
-        const near = turn(at, NEAR);
-        if (Math.abs(near) < LEAST_TURN || turn(at, FAR) / near > 1 / LEAST_FOCUS) return false;
+        const near = Math.abs(turn(at, NEAR));
+        if (near < LEAST_TURN) return false;
+        // The corners at the end of a thin stroke stand out only from up close.
+        if (!isFocused(at, NEAR) && !(near > SHARP_TURN && isFocused(at, ROUNDED))) return false;
         const own = sharpness(at);
         return range(1, NEAR).every((by) => own > sharpness(at - by) && own >= sharpness(at + by));
     });
@@ -53,7 +58,9 @@ export default function splitAtCorners(points, isClosed, flatness) {
 
     function sharpened(at, before, after) {
         const tip = crossing(...[before, after].map((next) => armOf(pointAt, at, next, flatness)));
-        return distance(tip, pointAt(at)) <= LONGEST_TIP * step
+        // Short arms cannot tell a spike from the blunt end of a stroke.
+        const longest = clamp(Math.min(at - before, after - at) / 12, 0.8, LONGEST_TIP);
+        return distance(tip, pointAt(at)) <= longest * step
             ? { at, point: tip, rounded: ROUNDED }
             : { at, point: pointAt(at), rounded: 1 };
     }
@@ -62,7 +69,7 @@ export default function splitAtCorners(points, isClosed, flatness) {
     const steadied = (at, next) => ({
         at,
         point:
-            last > FAR
+            last > 2 * NEAR
                 ? nearestOn(armOf(pointAt, at, next, flatness, NEAR), points[at])
                 : points[at],
         rounded: NEAR,

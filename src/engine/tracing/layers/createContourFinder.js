@@ -7,13 +7,15 @@ import tuckUnder from './tuckUnder.js';
 const LEFT = 3;
 const OUTWARD_X = [0, 1, 0, -1];
 const OUTWARD_Y = [-1, 0, 1, 0];
+const HARD = { reach: 0.5, sharpness: 1 };
 const SLACK_A_DEPTH = 0.45;
 // Where two colors cross corner to corner, the rarer one is likely a thin line and stays whole.
 const THIN_LINE_BIAS = 0.15;
 
 /**
  * Gives `contoursOf(roles)`: a layer's closed contours, clockwise around shapes and the other way
- * around holes. A point is `{ x, y, slack, isSoft }`; one with slack is hidden and may move so far.
+ * around holes. A point is `{ x, y, slack, sharpness, isSoft }`: one with slack is hidden and may
+ * move so far, and a soft one lies off the grid of pixels.
  */
 export default function createContourFinder(bitmap, labels, edges, palette, job) {
     const { width, data } = labels;
@@ -55,22 +57,31 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
         return contour;
     }
 
-    /** The coverage of the pixels on both sides tells where between their centers the edge lies. */
+    /** The `reach` of the edge from a pixel's center toward the next one's, a `step` away. */
+    function edgeBeside(at, step) {
+        if (words[at] === words[at - step] && words[at + step] === words[at + 2 * step])
+            return HARD;
+        const inner = palette[data[at]];
+        const outer = palette[data[at + step]];
+        const far = coverage(at + step, inner, outer);
+        let near = coverage(at, inner, outer);
+        const behind = near < 1 ? coverage(at - step, inner, outer) : 1;
+        // Both edges of a thin line cut into this pixel, each the less the more it spills over.
+        if (behind < near) near = 1 - ((1 - near) * (behind + 0.01)) / (behind + far + 0.02);
+        // A sharp edge shares its coverage between two pixels; a blurred one is a ramp.
+        const sharpness = Math.min(1, 2 * (near - far));
+        if (sharpness <= 0) return HARD;
+        return { reach: Math.max(0, Math.min(1, 0.5 + (near + far - 1) / sharpness)), sharpness };
+    }
+
     function pointOn(at, side) {
-        const beyond = at + sides[side];
-        const isHidden = roles[data[beyond]] === ABOVE;
-        let reach = 0.5;
-        if (!isHidden) {
-            const near = coverage(at, palette[data[at]], palette[data[beyond]]);
-            const far = coverage(beyond, palette[data[at]], palette[data[beyond]]);
-            // A sharp edge shares its coverage between two pixels; a blurred one is a ramp.
-            const sharpness = Math.min(1, 2 * (near - far));
-            if (sharpness > 0) reach = Math.max(0, Math.min(1, 0.5 + (near + far - 1) / sharpness));
-        }
+        const isHidden = roles[data[at + sides[side]]] === ABOVE;
+        const { reach, sharpness } = isHidden ? HARD : edgeBeside(at, sides[side]);
         return {
             x: (at % width) + 0.5 + OUTWARD_X[side] * reach - MARGIN,
             y: Math.floor(at / width) + 0.5 + OUTWARD_Y[side] * reach - MARGIN,
             slack: isHidden ? Math.max(1, depths[at]) * SLACK_A_DEPTH : 0,
+            sharpness,
             isSoft: Math.abs(reach - 0.5) > 0.05,
         };
     }
@@ -79,9 +90,9 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
         roles = layerRoles;
         depths.fill(0);
         isWalked.fill(0);
-        const tucked = await tuckUnder(labels, edges, roles, depths, job);
+        const rim = await tuckUnder(labels, edges, roles, depths, job);
         const contours = [];
-        await forEachPixel(edges.concat(...tucked), job, (at) => {
+        await forEachPixel(rim, job, (at) => {
             if (!isWalked[at] && isIn(at) && !isIn(at - 1)) contours.push(walk(at));
         });
         return contours;

@@ -3,6 +3,7 @@ import {
     agreement,
     distanceToBlend,
     shareOf,
+    solidToneOf,
     stepBetween,
     toneDistance,
     toneOf,
@@ -15,11 +16,12 @@ const WIDEST_BLUR = 6;
 // Of two blends that explain a pixel, the one of the more distant colors is likelier.
 const CONTRAST_BONUS = 0.03;
 
-function nearestLabel(word, palette) {
-    const tone = toneOf(word);
+/** The first of the `tones` is clear, which has no color to differ in. */
+function nearestLabel(word, tones) {
+    const tone = solidToneOf(word);
     let nearest = 0;
-    for (let label = 0, least = Infinity; label < palette.length; label++) {
-        const squared = agreement(tone, palette[label].tone, palette[label].tone);
+    for (let label = 1, least = tone.alpha * tone.alpha; label < tones.length; label++) {
+        const squared = agreement(tone, tones[label], tones[label]);
         if (squared >= least) continue;
         least = squared;
         nearest = label;
@@ -27,10 +29,14 @@ function nearestLabel(word, palette) {
     return nearest;
 }
 
-function labelByNearest(words, from, to, palette, labels) {
-    for (let at = from, previous = 0, label = 0; at < to; at++) {
-        if (words[at] !== previous) label = nearestLabel((previous = words[at]), palette);
-        labels[at] = label;
+function labelByNearest(words, at, end, tones, labels) {
+    while (at < end) {
+        const start = at++;
+        const word = words[start];
+        while (at < end && words[at] === word) at++;
+        const label = nearestLabel(word, tones);
+        if (at - start === 1) labels[start] = label;
+        else if (label > 0) labels.fill(label, start, at);
     }
 }
 
@@ -65,9 +71,10 @@ function labelByBlend(tone, seen, sure, doubtCost, palette) {
 export default async function labelPixels(bitmap, palette, doubtCost, job) {
     const { width, height } = bitmap;
     const words = wordsOf(bitmap);
+    const tones = palette.map(({ word }) => solidToneOf(word));
     const nearest = new Uint8Array(words.length);
     await job.inBands(bitmap, (top, bottom) =>
-        labelByNearest(words, top * width, bottom * width, palette, nearest),
+        labelByNearest(words, top * width, bottom * width, tones, nearest),
     );
     const labels = { width, height, data: nearest };
     if (palette.length <= 2) return labels;

@@ -4,6 +4,14 @@ export const MARGIN = 4;
 
 const PIXELS_A_STRETCH = 2048;
 
+/** Rows come out a multiple of four long, so that their labels can be compared four at a time. */
+export const withMargin = ({ width, height }) => ({
+    x: -MARGIN,
+    y: -MARGIN,
+    width: Math.ceil(width / 4) * 4 + 2 * MARGIN,
+    height: height + 2 * MARGIN,
+});
+
 /** The steps to the neighbors above, right, below and left. */
 export const sidesOf = ({ width }) => [-width, 1, width, -1];
 
@@ -21,25 +29,33 @@ export async function forEachPixel(list, job, visit) {
     }
 }
 
-function collectEdges(data, width, from, to, edges) {
-    for (let at = from; at < to; at++) {
-        const label = data[at];
-        if (
-            data[at - 1] !== label ||
-            data[at + 1] !== label ||
-            data[at - width] !== label ||
-            data[at + width] !== label
-        ) {
-            edges.push(at);
-        }
+const isOnEdge = (data, width, at) =>
+    data[at - 1] !== data[at] ||
+    data[at + 1] !== data[at] ||
+    data[at - width] !== data[at] ||
+    data[at + width] !== data[at];
+
+function collectEdges({ width, data }, top, bottom, edges) {
+    const fours = new Int32Array(data.buffer);
+    const row = width >> 2;
+    for (let four = top * row, end = bottom * row; four < end; four++) {
+        const even = Math.imul(data[4 * four - 1], 0x01010101);
+        const differences =
+            (fours[four] ^ even) |
+            (fours[four + 1] ^ even) |
+            (fours[four - row] ^ even) |
+            (fours[four + row] ^ even);
+        if (differences === 0) continue;
+        for (let at = 4 * four; at < 4 * four + 4; at++)
+            if (isOnEdge(data, width, at)) edges.push(at);
     }
 }
 
-/** The pixels with a neighbor of another label. */
-export async function edgePixels({ width, height, data }, job) {
+/** The pixels with a neighbor of another label, in reading order. */
+export async function edgePixels(labels, job) {
     const edges = [];
-    await job.inBands({ width, height: height - 2 }, (top, bottom) =>
-        collectEdges(data, width, (top + 1) * width, (bottom + 1) * width, edges),
+    await job.inBands({ width: labels.width, height: labels.height - 2 }, (top, bottom) =>
+        collectEdges(labels, top + 1, bottom + 1, edges),
     );
     return edges;
 }

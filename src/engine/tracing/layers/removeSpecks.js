@@ -1,38 +1,62 @@
+import { toneDistance } from '../colors/tones.js';
 import { edgePixels, forEachPixel, ringOf } from './pixelLists.js';
 
 const [UNSEEN, IN_HAND, KEPT] = [0, 1, 2];
 
-/** Gives each patch of less than `leastArea` pixels the label that it touches most. */
-export default async function removeSpecks(labels, labelCount, leastArea, job) {
+const DOT_CONTRAST = 110;
+const STAIN_CONTRAST = 40;
+
+/**
+ * Gives each patch that is too small the label that it touches most. There is a least area for a
+ * `dot` that stands out alone, like that of an i; for a faint `shade`; and for any other `stain`.
+ */
+export default async function removeSpecks(labels, palette, leastArea, job) {
     const { data } = labels;
     const ring = ringOf(labels);
     const states = new Uint8Array(data.length);
-    const touches = new Int32Array(labelCount);
+    const touches = new Int32Array(palette.length);
+
+    const patch = [];
+    let area = 0;
+
+    /** Gathers a pixel's patch, and stops as soon as it proves large. */
+    function isLarge(first) {
+        patch[0] = first;
+        states[first] = IN_HAND;
+        area = 1;
+        for (let index = 0; index < area; index++) {
+            for (let way = 0; way < 8; way++) {
+                const next = patch[index] + ring[way];
+                if (data[next] !== data[first] || states[next] === IN_HAND) continue;
+                if (states[next] === KEPT || area >= leastArea.shade) return true;
+                states[next] = IN_HAND;
+                patch[area++] = next;
+            }
+        }
+        return false;
+    }
+
+    function heirOf(label) {
+        touches.fill(0);
+        for (let index = 0; index < area; index++) {
+            for (let way = 0; way < 8; way++) touches[data[patch[index] + ring[way]]]++;
+        }
+        touches[label] = 0;
+        const heir = touches.indexOf(Math.max(...touches));
+        const contrast = toneDistance(palette[label].tone, palette[heir].tone);
+        const isAlone = touches.every((count, other) => count === 0 || other === heir);
+        let kind = contrast > STAIN_CONTRAST ? 'stain' : 'shade';
+        if (isAlone && contrast > DOT_CONTRAST) kind = 'dot';
+        return area >= leastArea[kind] ? label : heir;
+    }
 
     await forEachPixel(await edgePixels(labels, job), job, (first) => {
         if (states[first] !== UNSEEN) return;
         const label = data[first];
-        const patch = [first];
-        let isKept = false;
-        states[first] = IN_HAND;
-        touches.fill(0);
-        for (let index = 0; index < patch.length && !isKept; index++) {
-            for (let way = 0; way < 8; way++) {
-                const next = patch[index] + ring[way];
-                if (next < 0 || next >= data.length) isKept = true;
-                else if (data[next] !== label) touches[data[next]]++;
-                else if (states[next] === KEPT) isKept = true;
-                else if (states[next] === UNSEEN) {
-                    states[next] = IN_HAND;
-                    patch.push(next);
-                }
-            }
-            isKept ||= patch.length >= leastArea;
-        }
-        const heir = isKept ? label : touches.indexOf(Math.max(...touches));
-        for (const at of patch) {
-            data[at] = heir;
-            states[at] = isKept ? KEPT : UNSEEN;
+        const heir = isLarge(first) ? label : heirOf(label);
+        for (let index = 0; index < area; index++) {
+            data[patch[index]] = heir;
+            states[patch[index]] = heir === label ? KEPT : UNSEEN;
         }
     });
 }

@@ -4,6 +4,7 @@ import { forEachPixel, sidesOf } from './pixelLists.js';
 import { ABOVE, BELOW, OWN } from './stackLayers.js';
 
 const DEEPEST_TUCK = 8;
+const HEAD_START = 2;
 
 /** The runs of a layer's holes that the layers above fill completely, and so need not be cut. */
 async function hiddenHoles(labels, edges, roles, job) {
@@ -29,10 +30,10 @@ async function hiddenHoles(labels, edges, roles, job) {
 /**
  * Two shapes that only meet leave a hairline, so a layer goes on under those above it: half way to
  * where it would show again, at most. Sets `depths` above 0 for the pixels that it takes, and
- * returns lists that hold all of those on its new edge.
+ * returns a list that holds all those on its rim.
  */
 export default async function tuckUnder(labels, edges, roles, depths, job) {
-    if (!roles.includes(ABOVE)) return [];
+    if (!roles.includes(ABOVE)) return edges;
     const { data } = labels;
     const sides = sidesOf(labels);
     await fillRuns(await hiddenHoles(labels, edges, roles, job), depths, DEEPEST_TUCK, job);
@@ -50,13 +51,16 @@ export default async function tuckUnder(labels, edges, roles, depths, job) {
         return reached;
     }
 
-    const edgesOf = (role) => edges.filter((at) => roles[data[at]] === role);
-    // A head start, so that the overlap reaches all the way to where three colors meet.
-    const taken = [await spread(edgesOf(OWN), 1)];
-    let barred = edgesOf(BELOW);
-    for (let depth = 2; depth <= DEEPEST_TUCK && taken.at(-1).length > 0; depth++) {
+    const taken = [[]];
+    let barred = [];
+    await forEachPixel(edges, job, (at) => {
+        const role = roles[data[at]];
+        if (role !== ABOVE) (role === OWN ? taken[0] : barred).push(at);
+    });
+    for (let depth = 1; depth <= DEEPEST_TUCK && taken.at(-1).length > 0; depth++) {
+        // The layer has a head start, so that the overlap reaches to where three colors meet.
+        if (depth > HEAD_START) barred = await spread(barred, -1);
         taken.push(await spread(taken.at(-1), depth));
-        barred = await spread(barred, -1);
     }
-    return taken;
+    return [].concat(...taken);
 }
