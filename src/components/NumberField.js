@@ -18,7 +18,7 @@ export default function NumberField(props) {
     const { inputProps, error } = useValidatedInput({
         ...props,
         text: value === null ? '' : t(`units.${unit}`, { value: written(value) }),
-        message: t('fields.numberRange', { min: written(min), max: written(max) }),
+        message: props.message ?? t('fields.numberRange', { min: written(min), max: written(max) }),
         parse(typed) {
             const number = parseNumber(typed, { allowsThousands: max >= 1000 });
             return number >= min && number <= max ? snapToStep(number, step) : null;
