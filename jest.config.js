@@ -7,6 +7,17 @@ const shared = {
     sandboxInjectedGlobals: ['Math'],
 };
 
+// As Metro compiles for Hermes, which leaves most syntax alone. Jest cannot run `import()`.
+const compiledFor = (platform) => ({
+    '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+            caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+    ],
+});
+
 const phone = (platform) => ({
     ...shared,
     displayName: platform,
@@ -15,7 +26,10 @@ const phone = (platform) => ({
     testEnvironment: '<rootDir>/test/support/phone/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phone/setUp.js'],
     resolver: '<rootDir>/test/support/phone/resolver.js',
-    transform: { '\\.(png|jpg|ttf)$': '<rootDir>/test/support/phone/assetTransformer.js' },
+    transform: {
+        '\\.(png|jpg|ttf)$': '<rootDir>/test/support/phone/assetTransformer.js',
+        ...compiledFor(platform),
+    },
 });
 
 module.exports = {
@@ -24,6 +38,7 @@ module.exports = {
         {
             ...shared,
             displayName: 'logic',
+            transform: compiledFor('ios'),
             testMatch: ['<rootDir>/test/{engine,native,state,utilities}/**/*.test.js'],
         },
         phone('ios'),

@@ -36,12 +36,16 @@ JsiSkImage.prototype.readPixels = function (x, y, { width, height, colorType, al
         colorType: enumOf('ColorType', colorType),
         alphaType: enumOf('AlphaType', alphaType),
     };
-    const rowBytes = width * (types.colorType === CanvasKit.ColorType.Alpha_8 ? 1 : 4);
-    return this.ref.readPixels(x, y, { width, height, ...types, colorSpace: null }, null, rowBytes);
+    return this.ref.readPixels(x, y, { width, height, ...types, colorSpace: null });
 };
 
 const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
 Skia.Data.fromBytes = ({ buffer }) => fromBytes(new Uint8Array(buffer).slice());
+
+// CanvasKit does not know an array from Jest's sandbox for one.
+const { MakeLinearGradient } = CanvasKit.Shader;
+CanvasKit.Shader.MakeLinearGradient = (from, to, colors, ...rest) =>
+    MakeLinearGradient(from, to, Float32Array.from(colors.flatMap((color) => [...color])), ...rest);
 
 /** The images that have not been disposed of. */
 export const liveImages = new Set();

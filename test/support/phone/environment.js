@@ -6,6 +6,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     async setup() {
         await super.setup();
         this.global.CanvasKit = await startCanvasKit();
+        // CanvasKit knows a color by this class.
+        this.global.Float32Array = Float32Array;
         this.global.requireOutside = require;
     }
 };

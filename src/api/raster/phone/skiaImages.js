@@ -50,9 +50,12 @@ export const paintedImage = ({ width, height }, paint) =>
         return surface.makeImageSnapshot();
     });
 
-export async function read({ width, height, opaque, handle }) {
-    const { buffer } = allocated(handle.image.readPixels(0, 0, layoutOf({ width, height })));
-    return { width, height, opaque, data: new Uint8ClampedArray(buffer) };
+export function bitmapOfImage(image) {
+    const size = { width: image.width(), height: image.height() };
+    const { buffer } = allocated(image.readPixels(0, 0, layoutOf(size)));
+    return { ...size, data: new Uint8ClampedArray(buffer) };
 }
+
+export const read = async ({ opaque, handle }) => ({ ...bitmapOfImage(handle.image), opaque });
 
 export const release = ({ handle }) => handle.image.dispose();

@@ -1,13 +1,14 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { File } from 'expo-file-system';
 import memoize from 'lodash/memoize.js';
+import { wordsOf } from '../../../engine/bitmap.js';
 import { mapRect, scaling } from '../../../engine/geometry.js';
 import fontFiles from '../../../styles/fontFiles.js';
 import localUriOf from '../../phone/localUriOf.js';
-import { allocated, dataOf } from './skiaImages.js';
+import { allocated, bitmapOfImage, dataOf } from './skiaImages.js';
 
-// Text is set at one size and scaled, so that hinting cannot make a draft differ from the save.
-const SET_SIZE = 256;
+// A paragraph rounds each glyph's advance to whole pixels, so text is set large and scaled down.
+const SET_SIZE = 2000;
 const NEVER_WRAPS = 1e8;
 const INK_PROBE_PIXELS = 400_000;
 
@@ -38,10 +39,12 @@ export function drawText(canvas, layer, paint) {
     );
 }
 
-function boundsOfInk(alphas, width) {
+function boundsOfInk(bitmap) {
+    const { width } = bitmap;
+    const words = wordsOf(bitmap);
     let [left, right, first, last] = [width, 0, -1, 0];
-    for (let at = 0; at < alphas.length; at++) {
-        if (alphas[at] === 0) continue;
+    for (let at = 0; at < words.length; at++) {
+        if (words[at] === 0) continue;
         const x = at % width;
         if (x < left) left = x;
         if (x >= right) right = x + 1;
@@ -64,8 +67,7 @@ const inkOf = memoize(
         canvas.translate(origin.x, origin.y);
         drawText(canvas, { ...line, size }, Skia.Paint());
         const image = surface.makeImageSnapshot();
-        const layout = { width, height, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
-        const ink = boundsOfInk(image.readPixels(0, 0, layout), width) ?? {
+        const ink = boundsOfInk(bitmapOfImage(image)) ?? {
             ...origin,
             width: 0,
             height: 0,
