@@ -1,19 +1,48 @@
 import { useTranslation } from 'react-i18next';
 import { usePipeline } from '../../state/QueueContext.js';
+import { useFact } from '../../state/WorkbenchContext.js';
+import BackgroundColor from '../background/BackgroundColor.js';
+import BrushCard from '../background/BrushCard.js';
 import Card from '../Card.js';
+import Fold from '../Fold.js';
+import Notice from '../Notice.js';
+import ModePicker from '../subject/ModePicker.js';
 import Setting from './Setting.js';
 
 export default function BackgroundPanel() {
     const { t } = useTranslation();
     const mode = usePipeline('bg.mode');
-    const options = ['off', 'auto'].map((value) => ({
-        value,
-        label: t(`background.modes.${value}`),
-    }));
+    const isRefined = usePipeline(({ bg }) =>
+        Boolean(bg.removeSpecks || bg.edgeShift || bg.edgeSoften),
+    );
+    const isEmpty = useFact('keptShare') === 0;
     return (
-        <Card label={t('background.mode')}>
-            <Setting path="bg.mode" label={t('background.mode')} options={options} />
-            {mode === 'auto' && <Setting path="bg.tolerance" label={t('background.tolerance')} />}
-        </Card>
+        <>
+            <Card label={t('background.removal')}>
+                <ModePicker />
+                {mode === 'auto' && (
+                    <>
+                        <Setting path="bg.tolerance" label={t('background.tolerance')} />
+                        <BackgroundColor />
+                        <Setting path="bg.keepEnclosed" label={t('background.keepEnclosed')} />
+                    </>
+                )}
+            </Card>
+            {isEmpty && <Notice tone="warning" text={t('background.nothingLeft')} />}
+            <BrushCard />
+            {mode !== 'off' && (
+                <Fold startsOpen={isRefined}>
+                    <Card title={t('background.edge')}>
+                        <Setting path="bg.edgeShift" label={t('background.edgeShift')} unit="px" />
+                        <Setting
+                            path="bg.edgeSoften"
+                            label={t('background.edgeSoften')}
+                            unit="px"
+                        />
+                        <Setting path="bg.removeSpecks" label={t('background.removeSpecks')} />
+                    </Card>
+                </Fold>
+            )}
+        </>
     );
 }

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useEdit, usePipeline } from '../../state/QueueContext.js';
+import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
+import { layout } from '../../styles/theme.js';
+import { hasKeyboard } from '../../utilities/pointerAndKeys';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import ChoiceRow from '../ChoiceRow.js';
+import Hint from '../Hint.js';
+import SliderField from '../SliderField.js';
+import useBrush from './useBrush.js';
+
+const KINDS = ['protect', 'erase', 'remove'];
+
+export default function BrushCard() {
+    const { t } = useTranslation();
+    const [{ kind, size }, changeBrush] = useBrush();
+    const isPainting = useWorkbench(({ tool }) => tool === 'brush');
+    const hasMarks = usePipeline(({ bg }) => bg.protectMask.length > 0);
+    const changeWorkbench = useChangeWorkbench();
+    const { edit } = useEdit();
+
+    function takeUp(changes) {
+        changeBrush(changes);
+        changeWorkbench({ tool: 'brush' });
+    }
+
+    return (
+        <Card title={t('background.brush')}>
+            <ChoiceRow
+                label={t('background.brush')}
+                options={KINDS.map((value) => ({ value, label: t(`background.brushes.${value}`) }))}
+                value={isPainting ? kind : null}
+                onChange={(chosen) => takeUp({ kind: chosen })}
+            />
+            <SliderField
+                label={t('background.size')}
+                name={t('background.sizeName')}
+                unit="px"
+                min={4}
+                max={100}
+                value={size}
+                onChange={(chosen) => takeUp({ size: chosen })}
+            />
+            {isPainting && <Hint>{t(`background.hints.${kind}`)}</Hint>}
+            {isPainting && (
+                <Hint>{t(hasKeyboard ? 'background.keysHint' : 'background.touchHint')}</Hint>
+            )}
+            {(isPainting || hasMarks) && (
+                <View style={[layout.wrap, styles.buttons]}>
+                    {isPainting && (
+                        <Button
+                            kind="primary"
+                            icon="check"
+                            label={t('common.done')}
+                            onPress={() => changeWorkbench({ tool: null })}
+                            style={layout.grow}
+                        />
+                    )}
+                    <Button
+                        kind="link"
+                        label={t('background.clearMarks')}
+                        disabled={!hasMarks}
+                        onPress={() => edit({ 'bg.protectMask': [] })}
+                    />
+                </View>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    buttons: { justifyContent: 'flex-end', paddingBottom: 6 },
+});
