@@ -1,4 +1,8 @@
-import createShrinker, { shrinksMuch } from './createShrinker.js';
+import memoize from 'lodash/memoize.js';
+import { doublingFor, drawAveraged, halved } from './areaAveraging.js';
+
+// Level text up to this size snaps to whole pixels, so a preview would differ from the file.
+const LARGEST_SNAPPED_TEXT = 256;
 
 function setFont(context, { fonts, size }) {
     context.font = `${size}px ${fonts.map((name) => `"${name}"`).join(', ')}`;
@@ -6,16 +10,33 @@ function setFont(context, { fonts, size }) {
     context.textRendering = 'geometricPrecision';
 }
 
+/** A canvas's own mipmaps let a quarter of a fine pattern through as moiré. */
+function drawShrunk(context, { picture, matrix }, { halvedOf, createContext }) {
+    const { image, across, down } = halvedOf(picture, matrix);
+    const { width, height } = picture;
+    const place = { bounds: { width, height }, matrix, doubling: doublingFor(matrix) };
+    drawAveraged(context, place, createContext, (strip) =>
+        strip.drawImage(image, 0, 0, width / across, height / down, 0, 0, width, height),
+    );
+}
+
+function write(context, layer) {
+    setFont(context, layer);
+    context.fillStyle = layer.color;
+    context.fillText(layer.text, 0, 0);
+}
+
 const PAINTERS = {
-    picture(context, { picture, smooth = true, blur, matrix }, { drawableOf, drawShrunk }) {
-        if (smooth && shrinksMuch(matrix)) return drawShrunk({ picture, matrix });
+    picture(context, layer, canvases) {
+        const { picture, smooth = true, blur, matrix } = layer;
+        if (smooth && doublingFor(matrix).includes(2)) return drawShrunk(context, layer, canvases);
         // The best filter softens even a quarter turn or a shift by whole pixels.
         const onlyMoves =
             matrix.every(Number.isInteger) && matrix.slice(0, 4).every((n) => Math.abs(n) <= 1);
         context.imageSmoothingEnabled = smooth && !onlyMoves;
         context.imageSmoothingQuality = 'high';
         if (blur) context.filter = `blur(${blur}px)`;
-        context.drawImage(drawableOf(picture), 0, 0);
+        context.drawImage(canvases.drawableOf(picture), 0, 0);
     },
 
     fill(context, { color, width, height }) {
@@ -29,10 +50,12 @@ const PAINTERS = {
         PAINTERS.fill(context, { color, width, height });
     },
 
-    text(context, layer) {
-        setFont(context, layer);
-        context.fillStyle = layer.color;
-        context.fillText(layer.text, 0, 0);
+    text(context, layer, { createContext }) {
+        const { matrix, size } = layer;
+        if (matrix[1] !== 0 || matrix[3] * size > LARGEST_SNAPPED_TEXT)
+            return write(context, layer);
+        const place = { bounds: measureOnCanvas(context, layer).ink, matrix, doubling: [2, 2] };
+        drawAveraged(context, place, createContext, (strip) => write(strip, layer));
     },
 };
 
@@ -51,13 +74,16 @@ export function measureOnCanvas(context, line) {
  * `createContext(size)` a clear canvas to work on.
  */
 export default function drawOnCanvas(context, layers, { drawableOf, createContext }) {
-    const drawShrunk = createShrinker(context, { drawableOf, createContext });
+    // The tiles of a watermark share one picture at one scale.
+    const halvedOf = memoize((picture, matrix) =>
+        halved(drawableOf(picture), matrix, createContext),
+    );
     for (const layer of layers) {
         context.save();
         context.setTransform(...layer.matrix);
         context.globalAlpha = layer.opacity ?? 1;
         if (layer.atop) context.globalCompositeOperation = 'source-atop';
-        PAINTERS[layer.type](context, layer, { drawableOf, drawShrunk });
+        PAINTERS[layer.type](context, layer, { drawableOf, halvedOf, createContext });
         context.restore();
     }
 }

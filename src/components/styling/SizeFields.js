@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_SIDE } from '../../engine/settings.js';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import { linkedSides, rangeOfSide, sideChanges } from '../../state/sizeFields.js';
 import NumberField from '../NumberField.js';
@@ -26,6 +27,7 @@ export default function SizeFields({ stage, names, shape, percentOf }) {
             value={value}
             unit={percentOf ? 'percent' : 'px'}
             {...rangeOfSide(side, { shape, percentOf })}
+            message={t('resize.outOfRange', { limit: MAX_SIDE })}
             onChange={(typed) => change(side, typed)}
             onCommit={endGesture}
         />

@@ -1,12 +1,12 @@
 import { wordsOf } from '../bitmap.js';
 import { rgbaToHex } from '../color.js';
-import { IDENTITY, scaledSize, scaleWithin } from '../geometry.js';
+import { scaledSize, scaleWithin } from '../geometry.js';
 import { alphaMask } from '../masks/byteMask.js';
 import { runsOfMask } from '../masks/findRuns.js';
 import growMask from '../masks/growMask.js';
 import { areaOfRuns, fillRuns } from '../masks/runs.js';
 import { resample } from '../render/artwork.js';
-import { pictureLayer } from '../render/scene.js';
+import { fillLayer, pictureLayer } from '../render/scene.js';
 import { scaleForBlur } from './blurPicture.js';
 
 // Enough to tell the subject from the gaps in it, however wide the blur.
@@ -19,7 +19,7 @@ async function spreadColors(picture, job) {
     const { width, height } = picture;
     if (width === 1 && height === 1) {
         const color = rgbaToHex((await job.pixelsOf(picture)).data.slice(0, 3));
-        return { type: 'fill', color, width, height, matrix: IDENTITY };
+        return fillLayer(picture, [color]);
     }
     const size = scaledSize(picture, 0.5);
     const half = await resample(picture, size, job);

@@ -10,11 +10,10 @@ import {
     scaling,
     translation,
 } from '../geometry.js';
-import { mapScene } from './scene.js';
+import { isCovered, mapScene } from './scene.js';
 
 // Resampling reads a few pixels past the edge of what it draws.
 const FILTER_REACH = 8;
-const ROUNDING = 1e-6;
 
 /** Handing a bitmap to the raster service copies it, so a close-up hands over only its part. */
 async function visiblePart(layer, canvas, job) {
@@ -31,13 +30,6 @@ async function visiblePart(layer, canvas, job) {
             matrix: chain(translation(part.x, part.y), matrix),
         },
     ];
-}
-
-function hidesAll(layer, canvas) {
-    const { picture: area = layer, opacity = 1, matrix } = layer;
-    if (!area.opaque || opacity < 1 || matrix[1] !== 0) return false;
-    const { x, y, width, height } = mapRect(matrix, area);
-    return Math.max(x, y, canvas.width - x - width, canvas.height - y - height) < ROUNDING;
 }
 
 /** Draws a region of a scene at a scale. */
@@ -61,6 +53,6 @@ export default async function paint(scene, job, { scale = 1, region = rectOf(sce
 
     const visible = [];
     for (const layer of layers) visible.push(...(await visiblePart(layer, size, job)));
-    const opaque = layers.some((layer) => hidesAll(layer, size));
+    const opaque = isCovered({ ...size, layers });
     return job.raster.draw({ ...size, opaque, layers: visible });
 }

@@ -1,4 +1,6 @@
-import { chain, scaling, translation } from '../geometry.js';
+import { chain, IDENTITY, mapRect, scaling, translation } from '../geometry.js';
+
+const ROUNDING = 1e-6;
 
 /**
  * A scene is what the layout stages hand each other: `layers` for the raster service, bottom
@@ -29,6 +31,17 @@ export const pictureLayer = (picture, { x = 0, y = 0, width, height }) => ({
     matrix: chain(scaling(width / picture.width, height / picture.height), translation(x, y)),
 });
 
+/** One color over a whole canvas, or a gradient of two that runs between two `ends`. */
+export const fillLayer = ({ width, height }, colors, ends) => ({
+    ...(ends
+        ? { type: 'gradient', colors, from: ends[0], to: ends[1] }
+        : { type: 'fill', color: colors[0] }),
+    width,
+    height,
+    matrix: IDENTITY,
+    opaque: colors.every((color) => color.endsWith('FF')),
+});
+
 export const mapLayer = (layer, matrix) => ({ ...layer, matrix: chain(layer.matrix, matrix) });
 
 /** The scene with all that it holds mapped onto a canvas of another size. */
@@ -41,3 +54,13 @@ export function mapScene(scene, matrix, { width, height }) {
         layers: scene.layers.map((layer) => mapLayer(layer, matrix)),
     };
 }
+
+function hidesAll(layer, canvas) {
+    const { picture: area = layer, opacity = 1, matrix } = layer;
+    if (!area.opaque || opacity < 1 || matrix[1] !== 0) return false;
+    const { x, y, width, height } = mapRect(matrix, area);
+    return Math.max(x, y, canvas.width - x - width, canvas.height - y - height) < ROUNDING;
+}
+
+/** Whether one opaque layer is known to cover the whole canvas. */
+export const isCovered = (scene) => scene.layers.some((layer) => hidesAll(layer, scene));

@@ -1,23 +1,11 @@
-import { chain, IDENTITY, invert } from '../geometry.js';
+import { chain, invert } from '../geometry.js';
 import blurPicture from '../layout/blurPicture.js';
 import openExtraPicture from '../layout/openExtraPicture.js';
 import paintOutSubject from '../layout/paintOutSubject.js';
 import { gradientEnds } from '../layout/sizes.js';
 import { isInUse } from '../pipeline.js';
 import renderArtwork from '../render/renderArtwork.js';
-import { mapLayer, pictureLayer } from '../render/scene.js';
-
-const areaOf = ({ width, height }, colors) => ({
-    width,
-    height,
-    matrix: IDENTITY,
-    opaque: colors.every((color) => color.endsWith('FF')),
-});
-
-function gradientLayer(scene, { c1, c2, angle }) {
-    const [from, to] = gradientEnds(scene, angle);
-    return { type: 'gradient', colors: [c1, c2], from, to, ...areaOf(scene, [c1, c2]) };
-}
+import { fillLayer, mapLayer, pictureLayer } from '../render/scene.js';
 
 async function coverLayer(scene, imageUri, blur, job, draftPixels) {
     const opened = await openExtraPicture('backdrop', imageUri, job, draftPixels);
@@ -54,11 +42,12 @@ async function ownBackgroundLayer(scene, pipeline, blur, job, draftPixels) {
 
 function layerFor(scene, pipeline, job, draftPixels) {
     const { fill, color, gradient, imageUri, blur } = pipeline.backdrop;
+    const { c1, c2, angle } = gradient;
     // The radius is in pixels from before Resize, as the margin is.
     const zoom = isInUse(pipeline, 'resize') ? scene.facts.enlargement : 1;
     const radius = blur.on ? blur.radius * zoom : 0;
-    if (fill === 'color') return { type: 'fill', color, ...areaOf(scene, [color]) };
-    if (fill === 'gradient') return gradientLayer(scene, gradient);
+    if (fill === 'color') return fillLayer(scene, [color]);
+    if (fill === 'gradient') return fillLayer(scene, [c1, c2], gradientEnds(scene, angle));
     if (fill === 'image') return imageUri && coverLayer(scene, imageUri, radius, job, draftPixels);
     const hasOwn = blur.on && isInUse(pipeline, 'bg') && !scene.facts.alreadyCutOut;
     return hasOwn && ownBackgroundLayer(scene, pipeline, radius, job, draftPixels);
