@@ -1,6 +1,6 @@
 import { isCanceled } from '../engine/KisscutError.js';
 
-const REST_MS = 150;
+export const REST_MS = 150;
 
 /**
  * Keeps a preview up with changing requests: a draft of the latest one whenever the engine is
