@@ -17,6 +17,7 @@ export default function BatchFrame({ options, gist, actions, isLocked, children 
     const styles = useStyles();
     const isUpright = useFormFactor() === 'phone';
     const [isUnfolded, setUnfolded] = useState(false);
+    if (isLocked && isUnfolded) setUnfolded(false);
     const showsOptions = !isLocked && (isUnfolded || !isUpright);
 
     const fields = showsOptions && (
@@ -72,7 +73,13 @@ export default function BatchFrame({ options, gist, actions, isLocked, children 
 
 const useStyles = themedStyles((theme) => ({
     columns: { flex: 1, flexDirection: 'row' },
-    side: { width: 348, borderLeftWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+    side: {
+        width: 400,
+        maxWidth: '50%',
+        borderLeftWidth: 1,
+        borderColor: theme.line,
+        backgroundColor: theme.card,
+    },
     padded: { gap: 10, padding: 14 },
     actions: { borderTopWidth: 1, borderColor: theme.line },
     fold: { marginTop: -6, paddingHorizontal: 4, borderRadius: RADIUS.field },

@@ -11,7 +11,7 @@ import Card from '../Card.js';
 import PresetPreview from './PresetPreview.js';
 import PresetWords from './PresetWords.js';
 
-/** With no picture open, Apply keeps the preset for those that come next. `children` end the row. */
+/** With no picture open, Apply keeps the preset for those that come next. `children` follow its name. */
 export default function PresetCard({ preset, children }) {
     const { t } = useTranslation();
     const { goBack } = useNavigation();
@@ -31,13 +31,13 @@ export default function PresetCard({ preset, children }) {
             <View style={[layout.fill, layout.wrap]}>
                 <View style={[layout.row, styles.words]}>
                     <PresetWords preset={preset} />
+                    {children}
                 </View>
                 <View style={[layout.wrap, styles.buttons]}>
                     <Button label={t('presets.apply')} onPress={andLeave(item ? apply : choose)} />
                     {isBatch && (
                         <Button label={t('presets.applyToAll')} onPress={andLeave(applyToAll)} />
                     )}
-                    {children}
                 </View>
             </View>
         </Card>

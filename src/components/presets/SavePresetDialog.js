@@ -21,10 +21,7 @@ export default function SavePresetDialog({ onClose }) {
 
     const save = handleSubmit((form) => {
         const name = tidyName(form.name);
-        const look = lookOf(
-            { ...pipeline, output: { ...pipeline.output, ...output } },
-            form.stages,
-        );
+        const look = lookOf({ ...pipeline, output }, form.stages);
         change({ type: 'add', preset: createPreset({ name, ...look }) });
         notify({ text: t('presets.saved', { name }), tone: 'success' });
         onClose();

@@ -63,8 +63,7 @@ const useStyles = themedStyles((theme) => ({
     field: { gap: 6 },
     choice: {
         flexGrow: 1,
-        minWidth: '45%',
-        maxWidth: '100%',
+        flexBasis: '45%',
         paddingHorizontal: 10,
         borderRadius: RADIUS.card,
         backgroundColor: theme.well,

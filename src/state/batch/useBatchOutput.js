@@ -14,10 +14,7 @@ export default function useBatchOutput() {
     const { getState } = useQueueStore();
     const { chooseOutput } = useSaving();
     const outputOf = useOutputOf();
-    const [output, setOutput] = useState(() => {
-        const pipeline = commonestPipeline(getState().items);
-        return { ...pipeline.output, ...outputOf(pipeline) };
-    });
+    const [output, setOutput] = useState(() => outputOf(commonestPipeline(getState().items)));
 
     function change(changes) {
         setOutput((before) => ({ ...before, ...changes }));

@@ -1,0 +1,141 @@
+import times from 'lodash/times.js';
+import sharp from 'sharp';
+import { expect, test } from '../support/browserTest.js';
+import { SCREENS } from '../support/chromium.js';
+import { fileOf } from '../support/driveApp.js';
+import { presetFile, zipFrom } from '../support/driveBatch.js';
+import { decodeWithSharp, drawShapes, pixelAt } from '../support/pictures.js';
+
+const onGray = (shapes) =>
+    drawShapes(300, 200, `<rect width="300" height="200" fill="#ccc"/>${shapes}`);
+const box = (color = 'red', width = 160, height = 80) =>
+    onGray(`<rect x="40" y="30" width="${width}" height="${height}" fill="${color}"/>`);
+
+const tilesOf = (page) =>
+    page.getByRole('region', { name: 'Results' }).getByRole('button', { name: /\.(png|jpg)/ });
+
+async function saveAllWithTemplate({ app, page }, name) {
+    await app.button('Presets').click();
+    await page.getByRole('group', { name }).getByRole('button', { name: 'Apply to all' }).click();
+    await app.button('Save all').click();
+}
+
+test('the marketplace template saves all that opens, and names the rest', async ({ app, page }) => {
+    await app.open(
+        fileOf('a.jpg', await box('red')),
+        fileOf('a.png', await box('blue', 50, 150)),
+        fileOf('broken.jpg', 'no picture'),
+    );
+    await saveAllWithTemplate({ app, page }, 'Marketplace photo');
+    const files = await zipFrom(app, app.button('Save 2 files'));
+
+    expect(Object.keys(files).sort()).toEqual(['a-2.jpg', 'a.jpg']);
+    for (const [name, longSide] of Object.entries({ 'a.jpg': 'width', 'a-2.jpg': 'height' })) {
+        expect(await sharp(files[name]).metadata()).toMatchObject({
+            format: 'jpeg',
+            width: 2000,
+            height: 2000,
+        });
+        expect(pixelAt(await decodeWithSharp(files[name]), 20, 20)).toEqual([255, 255, 255, 255]);
+        const subject = await sharp(files[name])
+            .trim({ threshold: 40 })
+            .toBuffer({ resolveWithObject: true });
+        expect(subject.info[longSide] / 2000).toBeCloseTo(0.85, 2);
+    }
+    const summary = page.getByRole('dialog');
+    await expect(summary).toContainText('Saved 2 files');
+    await expect(summary).toContainText("Couldn't open broken.jpg");
+    await app.button('Retry').click();
+    await expect(summary).toContainText('Nothing was saved');
+    await app.button('Close').click();
+    await app.button('Done').click();
+    await expect(app.button('Choose from Files')).toBeVisible();
+});
+
+for (const [template, expected, mostBytes = Infinity] of [
+    ['WhatsApp sticker', { format: 'webp', width: 512, height: 512 }, 100_000],
+    ['Shirt print', { format: 'png', width: 4500, height: 5400, density: 300 }],
+    ['Transparent product', { format: 'png', width: 160, height: 80 }],
+]) {
+    test(`the template ${template} gives what it promises`, async ({ app, page }) => {
+        await app.open(fileOf('a.png', await box()), fileOf('broken.png', ''));
+        await saveAllWithTemplate({ app, page }, template);
+        const { bytes } = await app.downloadFrom(app.button('Save 1 file'));
+        expect(await sharp(bytes).metadata()).toMatchObject(expected);
+        expect(bytes.length).toBeLessThan(mostBytes);
+    });
+}
+
+test('a doubtful result comes first, and is put right by a touch-up', async ({ app, page }) => {
+    await app.open(
+        fileOf('a.png', await box()),
+        fileOf('faint.png', await box('#bbb')),
+        presetFile({ bg: { mode: 'auto' } }),
+    );
+    await app.button('Save all').click();
+    await expect(tilesOf(page)).toHaveText([/faint\.png.*Nothing is left/, /a\.png.*Ready/]);
+    await app.field('File names').fill('{number}-{name}-{size}');
+    await expect(page.getByText('Example: 01-a-300x200.png')).toBeVisible();
+
+    await tilesOf(page).first().click();
+    await app.stage('Background');
+    await app.type('Tolerance value', 2);
+    await app.button('Done').click();
+    await expect(tilesOf(page).first()).not.toContainText('Nothing is left');
+    const files = await zipFrom(app, app.button('Save 2 files'));
+    const faint = await decodeWithSharp(files['02-faint-300x200.png']);
+    expect(pixelAt(faint, 100, 60)).toEqual([187, 187, 187, 255]);
+});
+
+test('flattening is asked about once, and SVG is on offer', async ({ app, page }) => {
+    const picture = await box();
+    const files = times(9, (at) => fileOf(`${at}.png`, picture));
+    await app.open(...files, presetFile({ bg: { mode: 'auto' }, output: { format: 'jpeg' } }));
+    await app.button('Save all').click();
+    await app.button('Save 9 files').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
+    await app.button('Save 9 files').click();
+    expect(Object.keys(await zipFrom(app, app.button('Continue')))).toHaveLength(9);
+
+    await app.button('Close').click();
+    await app.radio('SVG').click();
+    const traced = await zipFrom(app, app.button('Save all again'));
+    expect(pixelAt(await decodeWithSharp(traced['8.svg']), 100, 60)).toEqual([255, 0, 0, 255]);
+});
+
+test.describe('on a phone', () => {
+    test.use(SCREENS.phone);
+
+    test('Cancel delivers whole files, and a second run does the rest', async ({ app, page }) => {
+        // With two cores, and Cancel pressed from inside the page, no machine finishes first.
+        await page.addInitScript(() =>
+            Object.defineProperty(navigator, 'hardwareConcurrency', { value: 2 }),
+        );
+        await page.reload();
+        const picture = await fileOf('', await box());
+        const names = times(20, (at) => `${at}.jpg`);
+        await app.open(
+            ...names.map((name) => ({ ...picture, name })),
+            presetFile({ resize: { on: true, w: 3000, h: 2000 }, output: { format: 'jpeg' } }),
+        );
+        await app.button('More actions').click();
+        await app.button('Save all').click();
+        await app.button('Save 20 files').click();
+
+        const cancelOnceUnderWay = () =>
+            app.button('Cancel').evaluate(async (button) => {
+                while (!/\b[1-9]\d* of 20 done/.test(button.parentNode.textContent)) {
+                    await new Promise(requestAnimationFrame);
+                }
+                button.click();
+            });
+        const first = await zipFrom(app, { click: cancelOnceUnderWay });
+        for (const bytes of Object.values(first)) await sharp(bytes).resize(8).toBuffer();
+        const left = names.length - Object.keys(first).length;
+        await expect(page.getByRole('dialog')).toContainText(`${left} pictures are left`);
+
+        await app.button('Close').click();
+        const second = await zipFrom(app, app.button(`Save ${left} files`));
+        expect([...Object.keys(first), ...Object.keys(second)].sort()).toEqual(names.sort());
+    });
+});

@@ -1,0 +1,152 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { expect, test } from '../support/browserTest.js';
+import driveApp, { fileOf } from '../support/driveApp.js';
+import { presetFile, presetText } from '../support/driveBatch.js';
+import { bitmapOf, pixelAt, pngOf } from '../support/pictures.js';
+
+const WHITE = bitmapOf(200, 100, () => [255, 255, 255]);
+const RED = bitmapOf(20, 20, () => [255, 0, 0]);
+const HALVED = { resize: { on: true, w: 100, h: 50 } };
+
+const inCard = (page, card, name) =>
+    page.getByRole('group', { name: card, exact: true }).getByRole('button', { name, exact: true });
+
+async function savePreset(app, name) {
+    await app.button('Save as preset').click();
+    await app.type('Name', name);
+}
+
+async function importPresets(app, file) {
+    await app.button('Presets').click();
+    await app.chooseWith(app.button('Import'), [file]);
+}
+
+test('a preset turns its outline on and leaves the other stages', async ({ app, page }) => {
+    await app.open(fileOf('first.png', WHITE));
+    await app.stage('Stylize');
+    await app.toggle('Outline').click();
+    await savePreset(app, 'Sticker');
+    await savePreset(app, ' sticker ');
+    await expect(page.getByText('Another preset has this name.')).toBeVisible();
+    await app.type('Name', 'x'.repeat(41));
+    await expect(page.getByText('The name must have 1 to 40 characters.')).toBeVisible();
+    await app.button('Cancel').click();
+    await app.button('Close first.png').click();
+
+    await app.open(fileOf('second.png', WHITE));
+    await app.stage('Trim/Transform');
+    await app.button('Rotate right').click();
+    await app.button('Presets').click();
+    await inCard(page, 'Sticker', 'Apply').click();
+    await app.stage('Stylize');
+    await expect(app.toggle('Outline')).toBeChecked();
+    await expect(page.getByRole('tab', { name: /in use/ })).toHaveCount(2);
+    await expect.poll(app.shownSize).toEqual([124, 224]);
+});
+
+test('presets are renamed, deleted and brought back', async ({ app, page }) => {
+    await importPresets(app, presetFile(HALVED, 'Half'));
+    await inCard(page, 'Half', 'More actions').click();
+    await app.button('Rename').click();
+    await app.type('Name', 'Small');
+    await inCard(page, 'Small', 'More actions').click();
+    await app.button('Delete').click();
+    await expect(inCard(page, 'Small', 'Apply')).toBeHidden();
+    await app.button('Undo').click();
+
+    await page.reload();
+    await page.getByRole('checkbox', { name: 'Small' }).click();
+    await app.open(fileOf('a.png', WHITE), fileOf('b.png', WHITE));
+    await page.getByRole('button', { name: /^b\.png/ }).click();
+    await expect(app.button('Close b.png')).toBeVisible();
+    expect(await app.shownSize()).toEqual([100, 50]);
+});
+
+test('a watermark picture outlives its file, a restart and a move', async ({
+    app,
+    page,
+    browser,
+}) => {
+    const logo = test.info().outputPath('logo.png');
+    await writeFile(logo, await pngOf(RED));
+    await app.open(fileOf('photo.png', WHITE));
+    await app.stage('Text');
+    await app.radio('Image').click();
+    await app.chooseWith(page.getByRole('button', { name: /^Choose/ }), [logo]);
+    await expect(page.getByRole('tab', { name: 'Text, in use' })).toBeVisible();
+    await savePreset(app, 'Stamp');
+    const stamped = await app.savedPixels();
+    expect(pixelAt(stamped, 150, 50)).toEqual([255, 102, 102, 255]);
+    await rm(logo);
+
+    await page.reload();
+    await app.button('Presets').click();
+    const exported = await app.downloadFrom(app.button('Export all'));
+    await inCard(page, 'Stamp', 'Apply').click();
+    await app.open(fileOf('photo.png', WHITE));
+    expect(await app.savedPixels()).toEqual(stamped);
+
+    const freshPage = await browser.newPage();
+    await freshPage.goto(page.url());
+    const fresh = driveApp(freshPage);
+    await importPresets(fresh, fileOf(exported.name, exported.bytes));
+    await inCard(freshPage, 'Stamp', 'Apply').click();
+    await fresh.open(fileOf('photo.png', WHITE));
+    expect(await fresh.savedPixels()).toEqual(stamped);
+    await freshPage.close();
+});
+
+test('a preset file dropped with pictures is applied, and kept once', async ({ app, page }) => {
+    const [picture, preset] = ['a.png', 'half.json'].map((name) => test.info().outputPath(name));
+    await writeFile(picture, await pngOf(WHITE));
+    await writeFile(preset, presetText(HALVED, 'Half'));
+    await app.drop(preset);
+    await expect(page.getByText('Imported 1 preset')).toBeVisible();
+    await app.drop(picture, preset);
+    expect(await app.shownSize()).toEqual([100, 50]);
+    await app.button('Presets').click();
+    await expect(page.getByRole('group', { name: /^Half/ })).toHaveCount(1);
+});
+
+test('a wrong preset file names the field and adds nothing', async ({ app, page }) => {
+    const presets = [
+        { name: 'Good', pipeline: HALVED },
+        { name: 'Bad', pipeline: { frame: { fillPct: 185 } } },
+    ];
+    await importPresets(app, fileOf('two.json', JSON.stringify({ version: 1, presets })));
+    await expect(page.getByRole('alert')).toContainText("Couldn't import Bad");
+    await expect(page.getByRole('alert')).toContainText(
+        'frame.fillPct must be a number from 1 to 100',
+    );
+    await expect(page.getByRole('group', { name: 'Good' })).toBeHidden();
+});
+
+test('a preset that asks for Subject where there is none says so', async ({ app, page }) => {
+    await app.open(fileOf('a.png', WHITE), presetFile({ bg: { mode: 'subject' } }));
+    await expect(page.getByText(/asks for Subject mode/)).toBeVisible();
+    await app.stage('Background');
+    await expect(app.radio('Auto')).toBeChecked();
+});
+
+test('Apply to all takes the chosen stages, and is undone in one step', async ({ app, page }) => {
+    await app.open(
+        fileOf('a.png', WHITE),
+        fileOf(
+            'b.png',
+            bitmapOf(60, 40, () => [0, 0, 0]),
+        ),
+    );
+    await app.button('Rotate right').click();
+    await app.button('Apply to all').click();
+    await app.button('Apply').click();
+    await expect(page.getByText('Choose at least one stage.')).toBeVisible();
+    await page.getByRole('checkbox', { name: 'Rotate and flip' }).click();
+    await app.button('Apply').click();
+
+    await page.getByRole('button', { name: /^b\.png/ }).click();
+    await expect.poll(app.shownSize).toEqual([40, 60]);
+    await page.getByRole('banner').getByRole('button', { name: 'Undo' }).click();
+    await expect.poll(app.shownSize).toEqual([60, 40]);
+    await page.getByRole('button', { name: /^a\.png/ }).click();
+    await expect.poll(app.shownSize).toEqual([100, 200]);
+});
