@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
+import FileName from '../FileName.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Thumbnail from '../Thumbnail.js';
@@ -21,9 +22,11 @@ export default memo(function QueueRow({ item, isCurrent, inFilmstrip, onSelect }
     const { t } = useTranslation();
     const styles = useStyles();
     const status = isCurrent && item.status === 'ready' ? 'editing' : item.status;
+    const statusText = t(`queue.status.${status}`);
     const color = status === 'failed' ? 'warning' : 'quiet';
     return (
         <Touchable
+            aria-label={`${item.name} ${statusText}`}
             aria-current={isCurrent}
             onPress={() => onSelect(item.id)}
             style={[
@@ -35,13 +38,11 @@ export default memo(function QueueRow({ item, isCurrent, inFilmstrip, onSelect }
         >
             <Thumbnail item={item} side={inFilmstrip ? 48 : 58} />
             <View style={layout.fill}>
-                <Label kind="strong" numberOfLines={1} ellipsizeMode="middle">
-                    {item.name}
-                </Label>
+                <FileName name={item.name} />
                 <View style={styles.status}>
                     <Icon name={STATUS_ICONS[status]} size={14} color={color} />
                     <Label kind="small" color={color} style={layout.fill}>
-                        {t(`queue.status.${status}`)}
+                        {statusText}
                     </Label>
                 </View>
             </View>
