@@ -1,6 +1,7 @@
 // A bitmap is `{ width, height, data }` with four bytes a pixel: sRGB with straight alpha.
 // A picture is a bitmap, or `{ width, height, handle }` for pixels that the raster service holds.
 // Either has `opaque: true` where it is known to have no transparency.
+// A bitmap may have `clearOutside`: a rectangle beyond which it is known to be clear.
 
 export function createBitmap(width, height) {
     return { width, height, data: new Uint8ClampedArray(width * height * 4) };

@@ -1,3 +1,5 @@
+import BrushTool from '../background/BrushTool.js';
+import EyedropperTool from '../background/EyedropperTool.js';
 import TileOutlines from '../split/TileOutlines.js';
 import BoxTool from '../subject/BoxTool.js';
 import PathsOverlay from '../vectorize/PathsOverlay.js';
@@ -11,6 +13,8 @@ import StraightenTool from './StraightenTool.js';
 export const TOOLS = {
     straighten: { view: 'result', Overlay: StraightenTool },
     crop: { view: 'uncropped', Overlay: CropTool },
+    brush: { view: 'cutOverUncut', Overlay: BrushTool },
+    eyedropper: { view: 'uncut', Overlay: EyedropperTool },
     box: { view: 'cutOverUncut', Overlay: BoxTool },
     vectorize: { view: 'traceable', Overlay: PathsOverlay },
     split: { view: 'uncut', Overlay: TileOutlines },

@@ -1,3 +1,4 @@
+export { default as colorAt } from './colorAt.js';
 export { default as exportPicture } from './exportPicture.js';
 export { default as exportSticker } from './exportSticker.js';
 export { default as exportSvg } from './exportSvg.js';
