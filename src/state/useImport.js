@@ -1,6 +1,7 @@
 import partition from 'lodash/partition.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import inNaturalOrder from '../utilities/inNaturalOrder.js';
 import { useNotify, useReportError } from './NoticeContext.js';
 import { isPresetFile } from './presets/presetFile.js';
 import useLooks from './presets/useLooks.js';
@@ -8,8 +9,6 @@ import usePresetFiles from './presets/usePresetFiles.js';
 import { usePresets } from './PresetsContext.js';
 import { useServices } from './ServicesContext.js';
 import useQueueActions from './useQueueActions.js';
-
-const naturalOrder = new Intl.Collator(undefined, { numeric: true });
 
 /** The ways that pictures come into the queue, with the preset that was chosen or came along. */
 export default function useImport() {
@@ -25,16 +24,20 @@ export default function useImport() {
     return useMemo(() => {
         function enqueue(pictures, preset) {
             if (pictures.length === 0) return;
-            const sorted = [...pictures].sort((a, b) => naturalOrder.compare(a.name, b.name));
+            const sorted = inNaturalOrder(pictures);
             addPicks(preset ? onPicks(preset, sorted) : sorted);
             if (chosen) choose(null);
         }
 
-        async function receive({ picks = [], skipped = 0, denied = false }) {
+        async function receive({ picks = [], skipped = 0, denied = false, rest }) {
             const [presetFiles, pictures] = partition(picks, isPresetFile);
             const imported = await Promise.all(presetFiles.map(importFile));
-            enqueue(pictures, imported.flat()[0] ?? chosen);
-            if (skipped > 0) notify({ text: t('queue.skipped', { count: skipped }) });
+            const preset = imported.flat()[0] ?? chosen;
+            enqueue(pictures, preset);
+            const later = (await rest) ?? { picks: [], skipped: 0 };
+            enqueue(later.picks, preset);
+            const count = skipped + later.skipped;
+            if (count > 0) notify({ text: t('queue.skipped', { count }) });
             if (denied) {
                 const action = { label: t('start.openSettings'), onPress: photos.openSettings };
                 notify({ text: t('start.denied'), tone: 'warning', action });
