@@ -5,7 +5,10 @@ import { squaredDistance } from '../colorWords.js';
 const SAMPLED_ROWS = 200;
 const SAMPLES_A_ROW = 6;
 const SPREADS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 16];
+const WIDEST = SPREADS[SPREADS.length - 1];
 const LEVEL = 0.9;
+// Edges that never level off are shadows, unless nearly all are like that.
+const LEAST_LEVELED = 0.25;
 // Grain that hovers around the tolerance makes edges too. A real one has open background before
 // it and rises well past the tolerance.
 const LEAST_GAP = 4;
@@ -13,8 +16,8 @@ const LEAST_RISE = 40;
 // A JPEG rings as far as the block that holds the edge.
 const PAST_RINGING = 10;
 
-const quantile = (numbers, share) =>
-    Float64Array.from(numbers).sort()[Math.floor(numbers.length * share)] ?? 0;
+const quantile = (items, share, valueOf) =>
+    Float64Array.from(items, valueOf).sort()[Math.floor(items.length * share)] ?? 0;
 
 /** First and last pixels of runs, each with the way `inward` along its row. */
 function sampleEdges({ width, height, rows, edges }) {
@@ -43,27 +46,32 @@ export default function measureEdges({ source, kept, color: [red, green, blue], 
         const at = y * width + clamp(x + depth * inward, 0, width - 1);
         return Math.sqrt(squaredDistance(words[at], red, green, blue));
     }
-    const levelsOff = (edge, depth) =>
-        contrastAt(edge, depth) >=
-        Math.max(distance + LEAST_RISE, LEVEL * contrastAt(edge, 2 * depth + 1));
 
-    const edges = sampleEdges(kept)
+    const hasRisen = (edge, depth) => contrastAt(edge, depth) >= distance + LEAST_RISE;
+
+    function levelsOff(edge, depth) {
+        if (!hasRisen(edge, depth)) return false;
+        const contrast = contrastAt(edge, depth);
+        // A pale outline around something darker is flat, where a fade would keep rising.
+        const isFlat = [-1, 1].some((step) => contrastAt(edge, depth + step) === contrast);
+        return isFlat || contrast >= LEVEL * contrastAt(edge, 2 * depth + 1);
+    }
+
+    const samples = sampleEdges(kept);
+    const leveled = samples
         .map((edge) => ({ ...edge, spread: SPREADS.find((depth) => levelsOff(edge, depth)) }))
         .filter((edge) => edge.spread);
-    const spread =
-        quantile(
-            edges.map((edge) => edge.spread),
-            0.5,
-        ) || 1;
-    const beside = edges.map((edge) => contrastAt(edge, -spread - 2));
-    const inside = edges.map((edge) =>
-        Math.abs(
-            contrastAt(edge, spread + PAST_RINGING) - contrastAt(edge, spread + PAST_RINGING + 3),
-        ),
-    );
+    const rising = samples.filter((edge) => hasRisen(edge, 2 * WIDEST));
+    const edges = leveled.length >= LEAST_LEVELED * rising.length ? leveled : rising;
+
+    const spread = quantile(edges, 0.5, (edge) => edge.spread ?? WIDEST) || 1;
+    const inside = (edge, depth) => contrastAt(edge, spread + PAST_RINGING + depth);
     return {
         spread,
-        noise: Math.min(distance, 2 * quantile(beside, 0.75)),
-        grain: quantile(inside, 0.5),
+        noise: Math.min(
+            distance,
+            2 * quantile(edges, 0.75, (edge) => contrastAt(edge, -spread - 2)),
+        ),
+        grain: quantile(edges, 0.5, (edge) => Math.abs(inside(edge, 0) - inside(edge, 3))),
     };
 }

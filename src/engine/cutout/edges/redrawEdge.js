@@ -10,8 +10,7 @@ const SLOPE_BY_COLOR = 0.27;
 const VISIBLE_LUMA = 28;
 const TRUSTED_LUMA = 140;
 const SNAP = 0.06;
-// Brightness this far off is too much for ringing: it is texture, and then a thin line or soft edge.
-const TEXTURE = 12;
+// Brightness this far off is too much for ringing: it is a thin line or a soft edge.
 const RINGING = 24;
 
 const within0And1 = (value) => (value > 0 ? (value < 1 ? value : 1) : 0);
@@ -22,8 +21,14 @@ const lightened = (word, levels) =>
 /**
  * Draws a compressed edge anew in the band's solid colors. One pixel's cover is noisy, but the
  * cover around it tells how far it is from a smooth edge, and so what its alpha was.
+ * Unless the artwork `isFlat`, opaque pixels keep their brightness, which holds the texture.
  */
-export default async function redrawEdge({ width, from, to }, band, { color, distance }, job) {
+export default async function redrawEdge(
+    { width, from, to },
+    band,
+    { color, distance, isFlat },
+    job,
+) {
     const { cells, states, stepsFrom } = band;
     const [red, green, blue] = color;
     const groundLuma = lumaOf(wordOf(...color));
@@ -81,8 +86,7 @@ export default async function redrawEdge({ width, from, to }, band, { color, dis
         const luma = lumaOf(from[at]) - groundLuma;
         const solidLuma = lumaOf(to[at]) - groundLuma;
         const alpha = alphaAt(at, luma, solidLuma);
-        const hasTexture = alpha === 1 && Math.abs(luma - solidLuma) > TEXTURE;
-        const solid = hasTexture ? lightened(to[at], luma - solidLuma) : to[at];
+        const solid = alpha === 1 && !isFlat ? lightened(to[at], luma - solidLuma) : to[at];
         to[at] = withAlpha(solid, alpha * (from[at] >>> 24));
     });
 }

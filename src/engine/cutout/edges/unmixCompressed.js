@@ -33,8 +33,8 @@ function colorAlong(words, states, start, step) {
 }
 
 /** Sharp edges in a lossy file, where brightness is nearly right and color is smeared. */
-export default async function unmixCompressed(hardCut, edges, job) {
-    const { color } = hardCut;
+export default async function unmixCompressed(hardCut, { isFlat }, job) {
+    const { color, distance } = hardCut;
     const grid = pixelGrid(hardCut);
     const band = await findEdgeBand(grid, hardCut, REACH, job);
     const groundLuma = lumaOf(wordOf(...color));
@@ -49,5 +49,5 @@ export default async function unmixCompressed(hardCut, edges, job) {
 
     const interiorColor = (at, step) => colorAlong(grid.from, band.states, at, step);
     await spreadColors(grid, band, { color, isMixOf, interiorColor }, job);
-    await redrawEdge(grid, band, hardCut, job);
+    await redrawEdge(grid, band, { color, distance, isFlat }, job);
 }

@@ -7,9 +7,6 @@ const MOST_FLAT_GRAIN = 5;
 // More edges than this are texture or noise, which is not worth following pixel by pixel.
 const MOST_FINE_EDGES = 400_000;
 
-/** Compression spreads a sharp edge by up to 4 pixels, but so may the lens where there is grain. */
-const wasSharp = ({ spread, grain }) => spread <= (grain <= MOST_FLAT_GRAIN ? 4 : 2);
-
 /**
  * Gives the pixels along a hard cut's outline partial alpha and the artwork's own color.
  * The hard cut is `{ source, cut, kept, color, distance, isLossy }`: the bitmap `cut`, which is
@@ -20,6 +17,10 @@ export default function unmixEdges(hardCut, job) {
     if (hardCut.kept.edges.length > MOST_FINE_EDGES) {
         return unmixSoft(hardCut, { ...edges, spread: Math.max(4, edges.spread) }, job);
     }
-    if (hardCut.isLossy && wasSharp(edges)) return unmixCompressed(hardCut, edges, job);
+    // Compression spreads a sharp edge by up to 4 pixels, but so may the lens where there is grain.
+    const isFlat = edges.grain <= MOST_FLAT_GRAIN;
+    if (hardCut.isLossy && edges.spread <= (isFlat ? 4 : 2)) {
+        return unmixCompressed(hardCut, { isFlat }, job);
+    }
     return (edges.spread === 1 ? unmixCrisp : unmixSoft)(hardCut, edges, job);
 }
