@@ -14,7 +14,8 @@ const STRIP_ROWS = 128;
 const lengthsOfAxes = ([a, b, c, d]) => [Math.hypot(a, b), Math.hypot(c, d)];
 
 /** 2 for each axis along which a matrix shrinks so much that it needs averaging, else 1. */
-export const doublingFor = (matrix) => lengthsOfAxes(invert(matrix)).map((shrink) => (shrink > SAFE_SHRINK ? 2 : 1));
+export const doublingFor = (matrix) =>
+    lengthsOfAxes(invert(matrix)).map((shrink) => (shrink > SAFE_SHRINK ? 2 : 1));
 
 /** `[start, length]` of the pixels that divide evenly, and of the one left over. */
 const spansOf = (side, divisor) =>
