@@ -10,6 +10,13 @@ function textOf(bytes) {
     ).decode(bytes);
 }
 
+/** A drawing with embedded HTML can be read back only from a data address, by way of a canvas. */
+function onCanvas(image) {
+    const canvas = new OffscreenCanvas(image.width, image.height);
+    canvas.getContext('2d').drawImage(image, 0, 0);
+    return canvas;
+}
+
 /**
  * Runs on the page for a worker, and gives an ImageBitmap. The file is parsed into a document that
  * is never shown, and drawn as an image: in neither does a script run or an address get fetched.
@@ -23,10 +30,11 @@ export default async function drawSvg(bytes, { width, height }) {
     // Markup copied out of a web page comes without it.
     if (!root.namespaceURI) root.setAttribute('xmlns', SVG_NAMESPACE);
 
-    // From a blob address, a drawing with embedded HTML could not be read back.
     const image = new Image();
     image.src = `data:${SVG_TYPE},${encodeURIComponent(new XMLSerializer().serializeToString(root))}`;
     await image.decode();
-    const bitmap = await createImageBitmap(image);
+    const bitmap = await createImageBitmap(
+        drawing.querySelector('foreignObject') ? onCanvas(image) : image,
+    );
     return transfer(bitmap, [bitmap]);
 }
