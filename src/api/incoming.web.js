@@ -1,4 +1,4 @@
-import droppedPicks from './droppedPicks.js';
+import droppedPicks from './dropping/droppedPicks.js';
 import { pickOfFile } from './files.web.js';
 
 const carriesFiles = ({ dataTransfer }) => dataTransfer.types.includes('Files');
