@@ -85,3 +85,15 @@ test.each([
         );
     await fc.assert(fc.asyncProperty(mutationsOf(file), isHandled), { ...SEEDED, numRuns: 200 });
 });
+
+test.each(['png', 'jpeg'])('an unfinished %s that ends in zeros is cut short', async (format) => {
+    const file = await photoIn(format).toBuffer();
+    expect(() => readHeader(file.fill(0, file.length - 100))).toThrow('open.cutShort');
+});
+
+test('a TIFF page that names itself as the next is counted once', async () => {
+    const file = await photoIn('tiff').toBuffer();
+    const page = file.readUInt32LE(4);
+    file.writeUInt32LE(page, page + 2 + file.readUInt16LE(page) * 12);
+    expect(readHeader(file).pictureCount).toBe(1);
+});

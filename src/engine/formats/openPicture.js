@@ -20,7 +20,10 @@ async function decode(bytes, header, job) {
 }
 
 function asOpenFailure(error) {
-    throw error instanceof KisscutError ? error : new KisscutError('open.damaged');
+    if (error instanceof KisscutError) throw error;
+    // No engine has an error type for this, and the file is not to blame.
+    const lacksMemory = /allocat|memory/i.test(error.message);
+    throw new KisscutError(lacksMemory ? 'outOfMemory' : 'open.damaged');
 }
 
 function isOpaque(words) {

@@ -19,8 +19,11 @@ async function startLibheif() {
 /** libheif returns its failures. */
 function checked(result, libheif) {
     if (!result.code || result.code === libheif.heif_error_Ok) return result;
-    const isDamaged = result.code !== libheif.heif_error_Unsupported_feature;
-    throw new KisscutError(isDamaged ? 'open.damaged' : 'open.compression', { format: 'HEIC' });
+    const causes = new Map([
+        [libheif.heif_error_Unsupported_feature, 'open.compression'],
+        [libheif.heif_error_Memory_allocation_error, 'outOfMemory'],
+    ]);
+    throw new KisscutError(causes.get(result.code) ?? 'open.damaged', { format: 'HEIC' });
 }
 
 function bitmapOf({ width, height, stride, data }) {

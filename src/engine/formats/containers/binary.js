@@ -15,6 +15,12 @@ export function bytesAt(bytes, at, length) {
     return bytes.subarray(at, at + length);
 }
 
+/** An unfinished download can have its full length, with zeros where its chunks should be. */
+export function chunkTypeAt(bytes, at) {
+    if (bytes[at] === 0) throw new KisscutError('open.cutShort');
+    return textAt(bytes, at, 4);
+}
+
 export const littleEndianAt = (bytes, at, length) =>
     bytesAt(bytes, at, length).reduceRight((value, byte) => value * 256 + byte, 0);
 

@@ -1,4 +1,4 @@
-import { bytesAt, textAt, viewOf } from './binary.js';
+import { bytesAt, chunkTypeAt, viewOf } from './binary.js';
 
 const SIGNATURE_LENGTH = 8;
 
@@ -9,7 +9,7 @@ const SIGNATURE_LENGTH = 8;
 export default function* pngChunks(bytes, { upTo } = {}) {
     for (let start = SIGNATURE_LENGTH, type; type !== 'IEND';) {
         const head = bytesAt(bytes, start, 8);
-        type = textAt(head, 4, 4);
+        type = chunkTypeAt(head, 4);
         if (type === upTo) return;
         const end = start + bytesAt(bytes, start, viewOf(head).getUint32(0) + 12).length;
         yield { type, data: bytes.subarray(start + 8, end - 4), start, end };

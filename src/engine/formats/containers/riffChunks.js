@@ -1,4 +1,4 @@
-import { bytesAt, textAt, viewOf } from './binary.js';
+import { bytesAt, chunkTypeAt, viewOf } from './binary.js';
 
 const HEADER_LENGTH = 12;
 
@@ -9,7 +9,7 @@ export default function* riffChunks(bytes) {
         const head = bytesAt(bytes, start, 8);
         const data = bytesAt(bytes, start + 8, viewOf(head).getUint32(4, true));
         const end = start + 8 + data.length + (data.length % 2);
-        yield { type: textAt(head, 0, 4), data, start, end };
+        yield { type: chunkTypeAt(head, 0), data, start, end };
         start = end;
     }
 }

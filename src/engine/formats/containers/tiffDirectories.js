@@ -1,3 +1,4 @@
+import KisscutError from '../../KisscutError.js';
 import { bytesAt, hasText, viewOf } from './binary.js';
 
 const BIG_TIFF = 43;
@@ -84,9 +85,13 @@ export function tiffDirectoryAt(bytes, start) {
 export default function* tiffDirectories(bytes) {
     const { read, offset } = layoutOf(bytes);
     const seen = new Set([0]);
+    let room = bytes.length;
     for (let start = read(offset, offset.size); !seen.has(start);) {
         seen.add(start);
         const directory = tiffDirectoryAt(bytes, start);
+        // Directories that overlap could make a small file take minutes.
+        room -= directory.end - start;
+        if (room < 0) throw new KisscutError('open.damaged');
         yield directory;
         start = directory.next;
     }

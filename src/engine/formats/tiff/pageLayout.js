@@ -71,7 +71,8 @@ function blockLayout(bytes, { number, numbers, entries }, { width, height, plane
 
     const isSound = [blockWidth, blockHeight].every((side) => Number.isInteger(side) && side > 0);
     refuseUnless(isSound && offsets.length === count, 'open.damaged');
-    refuseUnless(blockWidth * blockHeight <= width * height + MOST_PADDING, 'open.damaged');
+    const storedPixels = (blockWidth * blockHeight * count) / planes;
+    refuseUnless(storedPixels <= 2 * width * height + MOST_PADDING, 'open.damaged');
     const blocks = offsets.map((at, place) =>
         bytesAt(bytes, at, lengths[place] ?? bytes.length - at),
     );
