@@ -22,7 +22,7 @@ export default function Palette({ colors }) {
 }
 
 const useStyles = themedStyles((theme) => ({
-    list: { paddingVertical: 6 },
-    entry: { minWidth: 86, gap: 5 },
-    dot: { width: 18, height: 18, borderRadius: 9, borderWidth: 1, borderColor: theme.edge },
+    list: { paddingVertical: 6, columnGap: 4 },
+    entry: { minWidth: 84, gap: 4 },
+    dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 1, borderColor: theme.edge },
 }));

@@ -1,9 +1,11 @@
 import sumBy from 'lodash/sumBy.js';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { usePipeline } from '../../state/QueueContext.js';
+import { shortHex } from '../../engine/color.js';
+import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import { layout, useTheme } from '../../styles/theme.js';
 import { fileSize } from '../../utilities/measures.js';
+import Button from '../Button.js';
 import Card from '../Card.js';
 import Hint from '../Hint.js';
 import Label from '../Label.js';
@@ -14,8 +16,9 @@ import Palette from './Palette.js';
 export default function PathsSummary({ result, isFresh }) {
     const { t, i18n } = useTranslation();
     const theme = useTheme();
+    const { edit } = useEdit();
     const unit = usePipeline('vectorize.cutLine.unit');
-    const { paths, page, sticker, fileBytes } = result ?? {};
+    const { paths, page, sticker, fileBytes, dropped } = result ?? {};
 
     const length = (pixels) =>
         t(`units.${unit}`, {
@@ -48,6 +51,16 @@ export default function PathsSummary({ result, isFresh }) {
                 </Hint>
             )}
             {result && !sticker && <Palette colors={paths.map(({ color }) => color)} />}
+            {dropped && (
+                <>
+                    <Hint>{t('vectorize.dropped', { hex: shortHex(dropped) })}</Hint>
+                    <Button
+                        kind="link"
+                        label={t('vectorize.keepInside')}
+                        onPress={() => edit({ 'bg.mode': 'auto', 'bg.keepEnclosed': true })}
+                    />
+                </>
+            )}
         </Card>
     );
 }

@@ -1,9 +1,9 @@
 import { wordsOf } from '../bitmap.js';
 import { rgbaToHex } from '../color.js';
 import { wordsNear } from '../cutout/colorWords.js';
-import readGround, { runsOffGround } from '../cutout/readGround.js';
+import readBackground from '../cutout/readBackground.js';
 import { findPieces } from '../masks/findPieces.js';
-import { distanceFor } from '../masks/findRuns.js';
+import { distanceFor, runsOfAlpha, runsUnlike } from '../masks/findRuns.js';
 import gutterColor from './gutterColor.js';
 import tilesByGaps from './tilesByGaps.js';
 import tilesByShape from './tilesByShape.js';
@@ -12,6 +12,7 @@ const CLEAR = [0, 0, 0, 0];
 // Fainter pixels are left over from other tools' cut-outs, and nobody sees them.
 const LEAST_ALPHA = 4;
 const SAMPLES_A_SIDE = 100;
+const LEAST_BORDER_SHARE = 0.6;
 const LEAST_EVEN_SHARE = 0.85;
 const LEAST_SECOND_SHARE = 0.02;
 
@@ -42,28 +43,34 @@ async function liesOnEvenGround(tiles, bitmap, color, tolerance, job) {
     return even.length >= LEAST_EVEN_SHARE * around.length;
 }
 
+/** The `color` between the tiles, null where it is clear, and whether it `surrounds` them. */
+function groundOf(sheet, bitmap, bg) {
+    const { color = null, borderShare = 1 } = readBackground(sheet, bitmap, bg) ?? {};
+    const surrounds = borderShare >= LEAST_BORDER_SHARE;
+    if (surrounds || bg.detectedColor) return { color, surrounds };
+    return { color: gutterColor(bitmap) ?? color, surrounds };
+}
+
 /** The tiles of a sheet by its `gaps` and by `shape`, in pixels of its picture, and its `color`. */
 export default async function searchSheet(sheet, { bg, split }, job) {
     const bitmap = await job.pixelsOf(sheet.picture);
     const leastGap = Math.max(1, Math.floor(split.leastGap * sheet.scale));
-    const threshold = { tolerance: bg.tolerance, leastAlpha: LEAST_ALPHA };
+    const { color, surrounds } = groundOf(sheet, bitmap, bg);
+    const ink = color
+        ? await runsUnlike(bitmap, color, bg.tolerance, job)
+        : await runsOfAlpha(bitmap, LEAST_ALPHA, job);
+    const { pieces } = await findPieces(ink, job);
 
-    async function searchOn({ color, isPlain }) {
-        const ink = await runsOffGround(bitmap, color, threshold, job);
-        const { pieces } = await findPieces(ink, job);
-        const ifSheet = async (tiles) =>
-            holdsSeveral(tiles) &&
-            (!color || (await liesOnEvenGround(tiles, bitmap, color, bg.tolerance, job)))
-                ? tiles
-                : [];
-        return {
-            color: rgbaToHex(color ?? CLEAR),
-            gaps: await ifSheet(await tilesByGaps(ink, pieces, leastGap, job)),
-            shape: isPlain ? await ifSheet(await tilesByShape(ink, job)) : [],
-        };
+    async function ifSheet(tiles) {
+        if (!holdsSeveral(tiles)) return [];
+        return !color || (await liesOnEvenGround(tiles, bitmap, color, bg.tolerance, job))
+            ? tiles
+            : [];
     }
 
-    const ground = readGround(sheet, bitmap, bg);
-    const gutter = !ground.isPlain && !bg.detectedColor && gutterColor(bitmap);
-    return searchOn(gutter ? { color: gutter } : ground);
+    return {
+        color: rgbaToHex(color ?? CLEAR),
+        gaps: await ifSheet(await tilesByGaps(ink, pieces, leastGap, job)),
+        shape: surrounds ? await ifSheet(await tilesByShape(ink, job)) : [],
+    };
 }

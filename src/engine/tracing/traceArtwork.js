@@ -1,21 +1,21 @@
+import { createBitmap, wordsOf } from '../bitmap.js';
 import { rgbaToHex } from '../color.js';
-import { colorOfWord } from '../cutout/colorWords.js';
+import { colorOfWord, wordOf } from '../cutout/colorWords.js';
 import { scaling } from '../geometry.js';
+import { alphaMask } from '../masks/byteMask.js';
 import { shrunk } from '../render/artwork.js';
 import choosePalette, { SHAPE_PALETTE } from './colors/choosePalette.js';
 import surveyColors from './colors/surveyColors.js';
+import { estimateEdges } from './layers/labelPixels.js';
 import { mapOutlines } from './outlines.js';
 import traceBitmap from './traceBitmap.js';
-import { createBitmap, wordsOf } from '../bitmap.js';
-import { alphaMask } from '../masks/byteMask.js';
 
-// In multiples of the pixels that the device redraws at once. Flat areas cost little, so it is
-// the busy pixels of a photo that bound the time and the size of the file.
+// In multiples of the pixels that the device redraws at once. Flat areas cost little: it is the
+// edges, above all a photo's, that take time and make the file large.
 const MOST_PIXELS = 12;
-const MOST_BUSY_PIXELS = 1.5;
+const MOST_NOISY_PIXELS = 6;
+const MOST_EDGES = 0.25;
 const SILHOUETTE_INKS = 12;
-
-const opaqueWord = ([red, green, blue]) => red | (green << 8) | (blue << 16) | (255 << 24);
 
 /** Traces the shape that a one-byte mask describes. */
 export async function traceMask(mask, smoothing, job) {
@@ -37,31 +37,29 @@ export async function traceMask(mask, smoothing, job) {
 export default async function traceArtwork(artwork, background, { mode, colors, smoothing }, job) {
     const { draftPixels } = job.limits;
     const isSilhouette = mode === 'silhouette';
-    const within = async (pixels) => job.pixelsOf((await shrunk(artwork, pixels, job)).picture);
-    let bitmap = await within(MOST_PIXELS * draftPixels);
+    let bitmap = null;
 
-    async function traceColors() {
-        let survey = await surveyColors(bitmap, job);
-        const excess = survey.busyPixels / (MOST_BUSY_PIXELS * draftPixels);
-        if (excess > 1) {
-            bitmap = await within((bitmap.width * bitmap.height) / excess);
-            survey = await surveyColors(bitmap, job);
-        }
-        const grounds = background ? [0, opaqueWord(background)] : [0];
-        const palette = await choosePalette(
-            survey,
-            grounds,
-            isSilhouette ? SILHOUETTE_INKS : colors,
-            job,
-        );
-        return traceBitmap(
-            bitmap,
-            palette,
-            { smoothing, isSilhouette, isClean: survey.isClean },
-            job,
-        );
+    async function shrinkTo(pixels) {
+        if (bitmap && bitmap.width * bitmap.height <= pixels) return;
+        bitmap = await job.pixelsOf((await shrunk(artwork, pixels, job)).picture);
     }
 
+    async function traceColors() {
+        const survey = await surveyColors(bitmap, job);
+        const { isClean } = survey;
+        const grounds = background ? [0, wordOf(...background)] : [0];
+        const most = isSilhouette ? SILHOUETTE_INKS : colors;
+        const palette = await choosePalette(survey, grounds, most, job);
+        if (!isClean) await shrinkTo(MOST_NOISY_PIXELS * draftPixels);
+        for (let round = 0; round < 2; round++) {
+            const excess = (await estimateEdges(bitmap, palette, job)) / (MOST_EDGES * draftPixels);
+            if (excess <= 1) break;
+            await shrinkTo((bitmap.width * bitmap.height) / excess);
+        }
+        return traceBitmap(bitmap, palette, { smoothing, isSilhouette, isClean }, job);
+    }
+
+    await shrinkTo(MOST_PIXELS * draftPixels);
     const layers =
         isSilhouette && !background
             ? await traceMask(await alphaMask(bitmap, 0, job), smoothing, job)

@@ -8,13 +8,15 @@ import { edgePixels, withMargin } from './layers/pixelLists.js';
 import removeSpecks from './layers/removeSpecks.js';
 import stackLayers, { BELOW, OWN } from './layers/stackLayers.js';
 
+const PREPARED_SHARE = 0.8;
+
 // In pixels, at no smoothing and at the most.
 const FINEST_TOLERANCE = 0.1;
 const COARSEST_TOLERANCE = 2.4;
 
 // Noise makes specks, and makes a third color on an edge less believable.
 const CLEAN = { stain: 3, shade: 4, doubtCost: 12, leastJitter: 0 };
-const NOISY = { stain: 16, shade: 80, doubtCost: 24, leastJitter: 0.25 };
+const NOISY = { stain: 16, shade: 48, doubtCost: 24, leastJitter: 0.25 };
 
 /**
  * Traces a bitmap in the colors of a palette, or all of them in black if it `isSilhouette`. Gives layers
@@ -43,7 +45,8 @@ export default async function traceBitmap(source, palette, options, job) {
 
     const contoursOf = createContourFinder(bitmap, labels, edges, palette, job);
     const layers = [];
-    for (const { word, roles } of stack) {
+    for (const [index, { word, roles }] of stack.entries()) {
+        job.report(PREPARED_SHARE + ((1 - PREPARED_SHARE) * index) / stack.length);
         const outlines = [];
         for (const contour of await contoursOf(roles)) {
             const outline = await fitOutline(

@@ -62,7 +62,7 @@ function surveyRow(words, width, y, survey) {
 /**
  * Counts the colors of a bitmap's flat areas, as `cells` of `{ word, count, isExact }`.
  * `ridges` are pixels of lines too thin to be flat anywhere. A picture `isClean` without noise,
- * blur or gradients, and `busyPixels` is about how many differ from a neighbor.
+ * blur or gradients.
  */
 export default async function surveyColors(bitmap, job) {
     const { width, height } = bitmap;
@@ -84,6 +84,5 @@ export default async function surveyColors(bitmap, job) {
         ],
         ridges,
         isClean,
-        busyPixels: (onEdges + uneven) * rowStep,
     };
 }

@@ -54,6 +54,9 @@ export function fitLine(points) {
     return { point, direction: unit(slope) };
 }
 
+/** A ring of points from one of them all the way around to the same one. */
+export const closedAt = (ring, at) => ring.slice(at).concat(ring.slice(0, at + 1));
+
 /** Points at equal steps of about `step` along a polyline, from its first to its last. */
 export function evenlySpaced(points, step) {
     const lengths = points.slice(1).map((point, at) => distance(points[at], point));

@@ -7,6 +7,9 @@ const MOST_JITTER = 0.6;
 const SHARP_ENOUGH = 1.15;
 // The bends of a small letter look like jitter, so only this share of its thickness may be.
 const JITTER_A_THICKNESS = 0.06;
+// No amount of smoothing may flatten a thin shape.
+const TOLERANCE_A_THICKNESS = 0.08;
+const HARMLESS = 0.3;
 const FINEST_STEP = 0.75;
 
 function thicknessOf(contour) {
@@ -25,22 +28,24 @@ function jitterOf(points) {
     return 3 * (Float32Array.from(changes).sort()[changes.length >> 1] ?? 0);
 }
 
-function noiseOf(contour, leastJitter) {
+function noiseOf(contour, thickness, leastJitter) {
     const shown = contour.filter(({ slack }) => !slack);
     if (shown.filter(({ isSoft }) => isSoft).length <= shown.length / 100) return STAIRS;
     // An enlarged picture's edges are blurred, and ripple with the pixels that it once had.
     const blur = Math.max(0, 1 / meanBy(shown, ({ sharpness }) => sharpness) - SHARP_ENOUGH);
     if (leastJitter === 0 && !blur) return 0;
     const jitter = Math.max(leastJitter, blur / 2, jitterOf(shown));
-    return Math.min(jitter, MOST_JITTER, JITTER_A_THICKNESS * thicknessOf(contour));
+    return Math.min(jitter, MOST_JITTER, JITTER_A_THICKNESS * thickness);
 }
 
 /**
  * How far curves may stray from a contour (`tolerance`), how far its points from a line that they
  * count as (`flatness`), and at what `step` it is looked at. None is finer than its own noise.
  */
-export default function precisionFor(contour, wanted, leastJitter) {
-    const noise = noiseOf(contour, leastJitter);
+export default function precisionFor(contour, asked, leastJitter) {
+    const thickness = thicknessOf(contour);
+    const wanted = Math.min(asked, Math.max(HARMLESS, TOLERANCE_A_THICKNESS * thickness));
+    const noise = noiseOf(contour, thickness, leastJitter);
     const tolerance = Math.max(wanted, 1.3 * noise);
     return {
         tolerance,

@@ -1,12 +1,23 @@
 import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
-import { crossing, distance, fitLine, nearestOn, offsetFrom, turnAt } from './plane.js';
+import {
+    cross,
+    crossing,
+    distance,
+    dot,
+    fitLine,
+    minus,
+    moved,
+    offsetFrom,
+    turnAt,
+} from './plane.js';
 
 // Lengths are counted in points, which lie about a pixel apart.
 const NEAR = 3;
 
 const ROUNDED = 2;
 const LONGEST_ARM = 48;
+const LONGEST_HOOK = 6;
 const LONGEST_TIP = 3.5;
 
 const LEAST_TURN = 0.4;
@@ -65,23 +76,28 @@ export default function splitAtCorners(points, isClosed, flatness) {
             : { at, point: pointAt(at), rounded: 1 };
     }
 
-    // An open run ends where three colors blend, and its last points are the least certain.
-    const steadied = (at, next) => ({
-        at,
-        point:
-            last > 2 * NEAR
-                ? nearestOn(armOf(pointAt, at, next, flatness, NEAR), points[at])
-                : points[at],
-        rounded: NEAR,
-    });
+    /** An open run ends where three colors meet, often in a small hook. It goes straight on instead. */
+    function unhooked(at, next) {
+        const way = Math.sign(next - at);
+        const hook = Math.min(LONGEST_HOOK, (Math.abs(next - at) >> 1) - 1);
+        if (hook < ROUNDED) return { at, point: points[at], rounded: 1 };
+        const arm = armOf(pointAt, at, next, flatness, hook);
+        const depthOf = (by) => dot(minus(points[at + way * by], arm.point), arm.direction);
+        const hooksOutward = way * cross(arm.direction, minus(points[at], arm.point)) < -step;
+        const depth = Math.min(...range(hook).map(depthOf)) - (hooksOutward ? 1 : 0);
+        return { at, point: moved(arm.point, arm.direction, depth), rounded: hook };
+    }
 
-    const found = findCorners(pointAt, isClosed ? range(last) : range(NEAR + 1, last - NEAR, 1));
+    const found = findCorners(
+        pointAt,
+        isClosed ? range(last) : range(LONGEST_HOOK, last + 1 - LONGEST_HOOK, 1),
+    );
     if (isClosed && found.length === 0) return [];
     const stops = isClosed ? [found.at(-1) - last, ...found, found[0] + last] : [0, ...found, last];
     const corners = found.map((at, index) => sharpened(at, stops[index], stops[index + 2]));
     const ends = isClosed
         ? [...corners, { ...corners[0], at: stops.at(-1) }]
-        : [steadied(0, stops[1]), ...corners, steadied(last, stops.at(-2))];
+        : [unhooked(0, stops[1]), ...corners, unhooked(last, stops.at(-2))];
 
     return ends.slice(1).map((end, index) => {
         const start = ends[index];

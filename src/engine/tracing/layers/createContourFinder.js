@@ -12,6 +12,15 @@ const SLACK_A_DEPTH = 0.45;
 // Where two colors cross corner to corner, the rarer one is likely a thin line and stays whole.
 const THIN_LINE_BIAS = 0.15;
 
+/** Where a third color meets an edge, its pixels are no blend of two and would dent the line. */
+function withoutJunctions(contour) {
+    const sound = contour.filter(({ isSoft, between }, at) => {
+        const differs = (other) => other?.slack === 0 && other.between !== between;
+        return !isSoft || differs(contour[at - 1]) === differs(contour[at + 1]);
+    });
+    return sound.length > contour.length * 0.75 ? sound : contour;
+}
+
 /**
  * Gives `contoursOf(roles)`: a layer's closed contours, clockwise around shapes and the other way
  * around holes. A point is `{ x, y, slack, sharpness, isSoft }`: one with slack is hidden and may
@@ -54,7 +63,7 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
             if (turn < 1) at = turn ? across : ahead;
             side = (side + turn) & 3;
         } while (at !== first || side !== LEFT);
-        return contour;
+        return withoutJunctions(contour);
     }
 
     /** The `reach` of the edge from a pixel's center toward the next one's, a `step` away. */
@@ -83,6 +92,7 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
             slack: isHidden ? Math.max(1, depths[at]) * SLACK_A_DEPTH : 0,
             sharpness,
             isSoft: Math.abs(reach - 0.5) > 0.05,
+            between: (data[at] << 8) | data[at + sides[side]],
         };
     }
 

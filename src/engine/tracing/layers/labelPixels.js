@@ -15,6 +15,11 @@ const STEEP = 32;
 const WIDEST_BLUR = 6;
 // Of two blends that explain a pixel, the one of the more distant colors is likelier.
 const CONTRAST_BONUS = 0.03;
+const NEARNESS_BONUS = 4;
+
+const SAMPLED_ROW = 23;
+
+const solidTonesOf = (palette) => palette.map(({ word }) => solidToneOf(word));
 
 /** The first of the `tones` is clear, which has no color to differ in. */
 function nearestLabel(word, tones) {
@@ -40,10 +45,24 @@ function labelByNearest(words, at, end, tones, labels) {
     }
 }
 
+/** About how often the color changes along all rows, judging by a few of them. */
+export async function estimateEdges(bitmap, palette, job) {
+    const { width, height } = bitmap;
+    const tones = solidTonesOf(palette);
+    let changes = 0;
+    for (let y = 0; y < height; y += SAMPLED_ROW) {
+        const row = new Uint8Array(width);
+        labelByNearest(wordsOf(bitmap).subarray(y * width), 0, width, tones, row);
+        for (let x = 1; x < width; x++) if (row[x] !== row[x - 1]) changes++;
+        await job.breathe();
+    }
+    return changes * SAMPLED_ROW;
+}
+
 const lowestBit = (bits) => 31 - Math.clz32(bits & -bits);
 
-/** The greater part of the blend that explains a tone best. Sets of labels are bits. */
-function labelByBlend(tone, seen, sure, doubtCost, palette) {
+/** The greater part of the blend that explains a tone best. `seen` has a bit for each label. */
+function labelByBlend(tone, seen, trust, palette) {
     let best = 0;
     let least = Infinity;
     for (let firsts = seen; firsts; firsts &= firsts - 1) {
@@ -54,7 +73,7 @@ function labelByBlend(tone, seen, sure, doubtCost, palette) {
             const second = palette[b].tone;
             const cost =
                 distanceToBlend(tone, first, second) -
-                doubtCost * (((sure >> a) & 1) + ((sure >> b) & 1)) -
+                (trust[a] + trust[b]) -
                 CONTRAST_BONUS * toneDistance(first, second);
             if (cost >= least) continue;
             least = cost;
@@ -71,7 +90,7 @@ function labelByBlend(tone, seen, sure, doubtCost, palette) {
 export default async function labelPixels(bitmap, palette, doubtCost, job) {
     const { width, height } = bitmap;
     const words = wordsOf(bitmap);
-    const tones = palette.map(({ word }) => solidToneOf(word));
+    const tones = solidTonesOf(palette);
     const nearest = new Uint8Array(words.length);
     await job.inBands(bitmap, (top, bottom) =>
         labelByNearest(words, top * width, bottom * width, tones, nearest),
@@ -96,20 +115,28 @@ export default async function labelPixels(bitmap, palette, doubtCost, job) {
     });
 
     const data = nearest.slice();
+    const trust = new Float32Array(palette.length);
+    const stepsToSure = new Int32Array(8);
     await forEachPixel(doubtful, job, (at) => {
-        let sure = 0;
         let seen = 1 << nearest[at];
         for (let way = 0; way < 8; way++) {
-            let next = at + ring[way];
-            seen |= 1 << nearest[next];
-            for (let step = 1; step < WIDEST_BLUR && isDoubtful[next]; step++) next += ring[way];
-            if (!isDoubtful[next]) sure |= 1 << nearest[next];
+            let steps = 1;
+            while (steps < WIDEST_BLUR && isDoubtful[at + steps * ring[way]]) steps++;
+            stepsToSure[way] = steps;
+            seen |= (1 << nearest[at + ring[way]]) | (1 << nearest[at + steps * ring[way]]);
         }
-        seen |= sure;
         const butOne = seen & (seen - 1);
-        if (butOne & (butOne - 1)) {
-            data[at] = labelByBlend(toneOf(words[at]), seen, sure, doubtCost, palette);
+        const butTwo = butOne & (butOne - 1);
+        if (butTwo === 0) return;
+
+        trust.fill(0);
+        for (let way = 0; way < 8; way++) {
+            const sure = at + stepsToSure[way] * ring[way];
+            if (isDoubtful[sure]) continue;
+            const label = nearest[sure];
+            trust[label] = (trust[label] || doubtCost) + NEARNESS_BONUS / stepsToSure[way];
         }
+        data[at] = labelByBlend(toneOf(words[at]), seen, trust, palette);
     });
     return { width, height, data };
 }

@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy.js';
 import { toneDistance } from '../colors/tones.js';
 import { edgePixels, forEachPixel, ringOf } from './pixelLists.js';
 
@@ -7,15 +8,13 @@ const DOT_CONTRAST = 110;
 const STAIN_CONTRAST = 40;
 
 /**
- * Gives each patch that is too small the label that it touches most. There is a least area for a
+ * Gives each patch that is too small the likest label that it touches. There is a least area for a
  * `dot` that stands out alone, like that of an i; for a faint `shade`; and for any other `stain`.
  */
 export default async function removeSpecks(labels, palette, leastArea, job) {
     const { data } = labels;
     const ring = ringOf(labels);
     const states = new Uint8Array(data.length);
-    const touches = new Int32Array(palette.length);
-
     const patch = [];
     let area = 0;
 
@@ -37,16 +36,16 @@ export default async function removeSpecks(labels, palette, leastArea, job) {
     }
 
     function heirOf(label) {
-        touches.fill(0);
+        const touched = new Set();
         for (let index = 0; index < area; index++) {
-            for (let way = 0; way < 8; way++) touches[data[patch[index] + ring[way]]]++;
+            for (let way = 0; way < 8; way++) touched.add(data[patch[index] + ring[way]]);
         }
-        touches[label] = 0;
-        const heir = touches.indexOf(Math.max(...touches));
-        const contrast = toneDistance(palette[label].tone, palette[heir].tone);
-        const isAlone = touches.every((count, other) => count === 0 || other === heir);
+        touched.delete(label);
+        const contrastWith = (other) => toneDistance(palette[label].tone, palette[other].tone);
+        const heir = minBy([...touched], contrastWith) ?? label;
+        const contrast = contrastWith(heir);
         let kind = contrast > STAIN_CONTRAST ? 'stain' : 'shade';
-        if (isAlone && contrast > DOT_CONTRAST) kind = 'dot';
+        if (touched.size === 1 && contrast > DOT_CONTRAST) kind = 'dot';
         return area >= leastArea[kind] ? label : heir;
     }
 

@@ -1,0 +1,40 @@
+import { unzipSync } from 'fflate';
+import { expect, test } from '../support/browserTest.js';
+import { samplePath } from '../support/driveApp.js';
+import { decodeWithSharp, pixelAt } from '../support/pictures.js';
+
+const rowsOf = (page) => page.getByRole('button', { name: /^sheet/ });
+
+test('a sheet of four adds four queue items, and Save all saves just those', async ({
+    app,
+    page,
+}) => {
+    await app.open(samplePath('sheet.png'));
+    await app.stage('Split');
+    await expect(page.getByRole('checkbox', { name: /^Tile/ })).toHaveCount(4);
+    await app.button('Split into 4 files').click();
+    await expect(rowsOf(page)).toHaveCount(5);
+    await expect(app.preview).toHaveAccessibleName('Preview of sheet-01.png');
+
+    await app.button('Save all').click();
+    const { bytes } = await app.downloadFrom(app.button('Save 4 files'));
+    expect(Object.keys(unzipSync(bytes)).sort()).toEqual(
+        [1, 2, 3, 4].map((n) => `sheet-0${n}.png`),
+    );
+});
+
+test('a tile is left out by keyboard, and the others are numbered on', async ({ app, page }) => {
+    await app.open(samplePath('sheet.png'));
+    await app.stage('Split');
+    const heart = page.getByRole('checkbox', { name: /^Tile 1/ });
+    await heart.press('Space');
+    await expect(heart).not.toBeChecked();
+    await app.button('Split into 3 files').click();
+    await app.settled();
+    await expect(page.getByRole('tab', { name: 'Split' })).toHaveCount(0);
+
+    const { name, bytes } = await app.save();
+    const [star, sheet] = await Promise.all([bytes, samplePath('sheet.png')].map(decodeWithSharp));
+    expect(name).toBe('sheet-01.png');
+    expect(pixelAt(star, star.width / 2, star.height / 2)).toEqual(pixelAt(sheet, 890, 330));
+});
