@@ -1,5 +1,5 @@
-import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useQueue, useQueueStore } from '../../state/QueueContext.js';
 import { currentIndex } from '../../state/queueReducer.js';
 import useSettledItems from '../../state/useSettledItems.js';
@@ -11,6 +11,8 @@ export default function QueueList({ horizontal = false, onSelected }) {
     const items = useDeferredValue(useSettledItems(), []);
     const currentId = useQueue((queue) => queue.currentId);
     const index = useQueue(currentIndex);
+    const textGrowth = Math.max(1, useWindowDimensions().fontScale);
+    const rowLength = (horizontal ? 200 : 74) * textGrowth;
     const list = useRef(null);
 
     const select = useCallback(
@@ -21,7 +23,8 @@ export default function QueueList({ horizontal = false, onSelected }) {
         [dispatch, onSelected],
     );
 
-    const isListed = index >= 0 && index < items.length;
+    const [listLength, setListLength] = useState(0);
+    const isListed = index >= 0 && index < items.length && listLength > rowLength * index;
     useEffect(() => {
         if (isListed) list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     }, [index, isListed]);
@@ -33,15 +36,15 @@ export default function QueueList({ horizontal = false, onSelected }) {
             data={items}
             extraData={currentId}
             windowSize={3}
+            onContentSizeChange={(width, height) => setListLength(horizontal ? width : height)}
             contentContainerStyle={styles.rows}
-            onScrollToIndexFailed={({ averageItemLength }) =>
-                list.current.scrollToOffset({ offset: averageItemLength * index, animated: false })
-            }
+            getItemLayout={(data, at) => ({ index: at, length: rowLength, offset: rowLength * at })}
             renderItem={({ item }) => (
                 <QueueRow
                     item={item}
                     isCurrent={item.id === currentId}
                     inFilmstrip={horizontal}
+                    length={rowLength}
                     onSelect={select}
                 />
             )}

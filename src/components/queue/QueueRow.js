@@ -1,11 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import doubtOf from '../../state/batch/doubtOf.js';
+import useThumbnail from '../../state/useThumbnail.js';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import FileName from '../FileName.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
-import Thumbnail from '../Thumbnail.js';
+import PictureBox from '../PictureBox.js';
 import Touchable from '../Touchable.js';
 
 const STATUS_ICONS = {
@@ -13,17 +16,26 @@ const STATUS_ICONS = {
     downloading: 'cloud-download-outline',
     ready: 'clock-outline',
     editing: 'pencil',
+    doubtful: 'alert',
     failed: 'alert',
     split: 'view-grid-outline',
     saved: 'check-circle',
 };
 
-export default memo(function QueueRow({ item, isCurrent, inFilmstrip, onSelect }) {
+function statusOf({ status }, isCurrent, frame) {
+    if (status !== 'ready') return status;
+    if (isCurrent) return 'editing';
+    return frame && doubtOf(frame.facts) ? 'doubtful' : status;
+}
+
+export default memo(function QueueRow({ item, isCurrent, inFilmstrip, length, onSelect }) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const status = isCurrent && item.status === 'ready' ? 'editing' : item.status;
+    const side = inFilmstrip ? 48 : 58;
+    const thumbnail = useThumbnail(item, side, !useIsFocused());
+    const status = statusOf(item, isCurrent, thumbnail.frame);
     const statusText = t(`queue.status.${status}`);
-    const color = status === 'failed' ? 'warning' : 'quiet';
+    const color = STATUS_ICONS[status] === 'alert' ? 'warning' : 'quiet';
     return (
         <Touchable
             aria-label={`${item.name} ${statusText}`}
@@ -32,11 +44,13 @@ export default memo(function QueueRow({ item, isCurrent, inFilmstrip, onSelect }
             style={[
                 layout.row,
                 styles.row,
-                inFilmstrip && styles.frame,
+                inFilmstrip ? { width: length } : { height: length },
                 isCurrent && styles.current,
             ]}
         >
-            <Thumbnail item={item} side={inFilmstrip ? 48 : 58} />
+            <PictureBox source={thumbnail.frame?.uri} side={side}>
+                {thumbnail.error && <Icon name="image-broken-variant" color="quiet" />}
+            </PictureBox>
             <View style={layout.fill}>
                 <FileName name={item.name} />
                 <View style={styles.status}>
@@ -58,7 +72,6 @@ const useStyles = themedStyles((theme) => ({
         borderColor: 'transparent',
         borderRadius: RADIUS.card,
     },
-    frame: { width: 190 },
     current: { borderColor: theme.accent },
     status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));
