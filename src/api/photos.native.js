@@ -10,7 +10,6 @@ import { withScratchFile } from './phone/scratch.js';
 
 const HANDOVER_MS = 500;
 const isAndroid = Platform.OS === 'android';
-const addsWithoutPermission = isAndroid && Platform.Version >= 30;
 const sourceKind = 'photos';
 
 async function pickThroughModule() {
@@ -75,7 +74,8 @@ export default {
     pickOne: async () => (await pickThroughLibrary(false))[0],
 
     async save(file) {
-        const mayAdd = addsWithoutPermission || (await requestPermissionsAsync(true, [])).granted;
+        const needsNoPermission = isAndroid && Platform.Version >= 30;
+        const mayAdd = needsNoPermission || (await requestPermissionsAsync(true, [])).granted;
         if (!mayAdd) throw new KisscutError('photosDenied');
         await withScratchFile(file, ({ uri }) => Asset.create(uri));
     },

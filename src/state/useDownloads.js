@@ -16,7 +16,7 @@ const nextToDownload = (queue) => [currentItem(queue), ...queue.items].find(isDo
  * usually one, but a picker that hands over all or nothing has one item stand for them all.
  */
 export default function useDownloads() {
-    const { dispatch } = useQueueStore();
+    const { dispatch, getState } = useQueueStore();
     const { addPicks } = useQueueActions();
     const report = useReportError();
     const { t } = useTranslation();
@@ -35,7 +35,8 @@ export default function useDownloads() {
         } catch (error) {
             if (signal.aborted) return;
             dispatch({ type: 'failed', id, error: asKisscutError(error) });
-            report(error, t('queue.couldNotOpen', { name }));
+            // An item that stays open shows its failure in place of its picture.
+            if (getState().currentId !== id) report(error, t('queue.couldNotOpen', { name }));
         }
     });
 

@@ -7,6 +7,8 @@ import { discard, filledScratchFile, scratchFile } from './scratch.js';
 // A shared file stays until the next launch: the other app may read it after the sheet has closed.
 
 const shareEach = {
+    // Neither system tells whether the sheet was used or dismissed.
+    isUnconfirmed: true,
     async write({ name, bytes, type }) {
         const uri = await filledScratchFile(name, (file) => file.write(bytes)).catch(
             explainWriteFailure,

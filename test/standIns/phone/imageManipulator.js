@@ -1,6 +1,6 @@
 import { decodeWithSharp, sharpOf } from '../../support/pictures.js';
 import { fileAt, storeInCache } from './fileSystem.js';
-import { codedError, isAndroid, phone } from './phone.js';
+import { isAndroid, phone } from './phone.js';
 
 /** The contexts and images that have not been released. */
 export const unreleased = new Set();
@@ -9,15 +9,6 @@ function sharedObject(members) {
     const object = { ...members, release: () => unreleased.delete(object) };
     unreleased.add(object);
     return object;
-}
-
-async function decodeHeic(bytes) {
-    const { HeifDecoder } = globalThis.requireOutside('libheif-js/wasm-bundle');
-    const [image] = new HeifDecoder().decode(bytes);
-    if (!image) throw codedError('ERR_IMAGE_LOADING_FAILED');
-    const [width, height] = [image.get_width(), image.get_height()];
-    const data = new Uint8ClampedArray(width * height * 4);
-    return new Promise((resolve) => image.display({ width, height, data }, resolve));
 }
 
 const imageRefOf = (bitmap) =>
@@ -34,7 +25,7 @@ const imageRefOf = (bitmap) =>
 export default {
     manipulate(uri) {
         const { bytes } = fileAt(uri);
-        let bitmap = decodeWithSharp(Buffer.from(bytes)).catch(() => decodeHeic(bytes));
+        let bitmap = decodeWithSharp(Buffer.from(bytes));
         const step = (change) => (value) => {
             bitmap = bitmap.then(async (before) =>
                 decodeWithSharp(await change(sharpOf(before), value).png().toBuffer()),

@@ -18,8 +18,9 @@ export const itemOf = async (name, bitmap, traits) => ({
     ...traits,
 });
 
-const press = async (role, name) =>
+async function press(role, name) {
     fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
 
 const laidOut = new WeakSet();
 
@@ -53,7 +54,7 @@ const systemMenu = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mock
 
 async function menu(entry) {
     await press('button', 'More actions');
-    if (isAndroid) return fireEvent.press(await screen.findByText(entry));
+    if (isAndroid) return void fireEvent.press(await screen.findByText(entry));
     const [{ options }, onChoose] = systemMenu.mock.lastCall;
     expect(options).toContain(entry);
     act(() => void onChoose(options.indexOf(entry)));

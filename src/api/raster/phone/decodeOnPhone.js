@@ -9,7 +9,7 @@ import restoreHalfClearColors from './restoreHalfClearColors.js';
 import { dataOf, disposing, paintedImage, read, release } from './skiaImages.js';
 
 const SKIA_READS = ['png', 'jpeg', 'webp', 'gif', 'bmp'];
-const systemReadsHeic = Platform.OS === 'ios' || Platform.Version >= 28;
+const systemReadsHeic = () => Platform.OS === 'ios' || Platform.Version >= 28;
 
 // Beyond 2048 pixels a side, a picture shader lowers its resolution.
 const TILE = { x: 0, y: 0, width: 1024, height: 1024 };
@@ -53,7 +53,7 @@ const decodeWithSkia = (bytes, { isSrgb }) =>
 
 async function decodeImage(bytes, header) {
     if (SKIA_READS.includes(header.format)) return decodeWithSkia(bytes, header);
-    if (header.format !== 'heic' || !systemReadsHeic) {
+    if (header.format !== 'heic' || !systemReadsHeic()) {
         throw new KisscutError('open.unsupported', { format: header.format.toUpperCase() });
     }
     // The system chooses the color space of what it writes.

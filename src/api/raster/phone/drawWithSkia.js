@@ -6,8 +6,11 @@ import {
     Skia,
     TileMode,
 } from '@shopify/react-native-skia';
+import memoize from 'lodash/memoize.js';
 import pause from '../../phone/pause.js';
+import { doublingFor } from '../areaAveraging.js';
 import { recipeOfDrawing } from './recipes.js';
+import shrinkingShader from './shrinkingShader.js';
 import { disposing, imageOfBitmap, paintedImage } from './skiaImages.js';
 import { drawText } from './skiaText.js';
 
@@ -19,16 +22,18 @@ const fillRect = (canvas, { width, height }, paint) =>
     canvas.drawRect({ x: 0, y: 0, width, height }, paint);
 
 const PAINTERS = {
-    picture(canvas, { image, smooth = true, blur, matrix }, paint, own) {
+    picture(canvas, { picture, image, shader, smooth = true, blur, matrix }, paint, own) {
         const [a, b, c, d] = matrix;
-        const scale = Math.min(Math.hypot(a, b), Math.hypot(c, d));
         const onlyMoves = matrix.every(Number.isInteger) && Math.abs(a * d - b * c) === 1;
         if (blur) paint.setImageFilter(own(Skia.ImageFilter.MakeBlur(blur, blur, TileMode.Decal)));
 
-        if (!smooth || onlyMoves) {
+        if (shader) {
+            paint.setShader(shader);
+            fillRect(canvas, picture, paint);
+        } else if (!smooth || onlyMoves) {
             canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None, paint);
-        } else if (Math.fround(scale) < 1) {
-            canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
+        } else if (Math.fround(Math.min(Math.hypot(a, b), Math.hypot(c, d))) < 1) {
+            canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None, paint);
         } else {
             canvas.drawImageCubic(image, 0, 0, ...CATMULL_ROM, paint);
         }
@@ -65,13 +70,25 @@ const premultiplied = (bitmap) =>
         disposing((own) => canvas.drawImage(imageOfBitmap(bitmap, own), 0, 0)),
     );
 
-async function withImages(layers, own) {
-    const images = new Map();
-    for (const { picture } of layers) {
-        if (!picture || images.has(picture)) continue;
-        images.set(picture, picture.handle?.image ?? own(await premultiplied(picture)));
-    }
-    return layers.map((layer) => ({ ...layer, image: images.get(layer.picture) }));
+/** Gives each picture layer its `image`, and a `shader` where it is drawn much smaller. */
+function withImages(layers, own) {
+    // The tiles of a watermark share one picture at one scale.
+    const imageOf = memoize(
+        async (picture) => picture.handle?.image ?? own(await premultiplied(picture)),
+    );
+    const shaderOf = memoize(async (picture, matrix) =>
+        shrinkingShader(await imageOf(picture), matrix, own),
+    );
+
+    return Promise.all(
+        layers.map(async (layer) => {
+            const { picture, matrix, smooth = true } = layer;
+            if (!picture) return layer;
+            const shader =
+                smooth && doublingFor(matrix).includes(2) && (await shaderOf(picture, matrix));
+            return { ...layer, shader, image: await imageOf(picture) };
+        }),
+    );
 }
 
 export default async function drawWithSkia(drawing) {

@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
-import { chain, IDENTITY, invert, mapRect } from '../../../engine/geometry.js';
+import { chain, IDENTITY, invert, mapRect, scaling } from '../../../engine/geometry.js';
+import { doublingFor } from '../areaAveraging.js';
 
 // A recipe is a file's `bytes`, and the `matrix` that turns, flips, crops and shrinks its picture.
 
@@ -28,6 +29,13 @@ export function recipeOfDrawing({ layers, ...canvas }) {
     return cutsBetweenPixels ? { ...recipe, matrix: whole } : undefined;
 }
 
+/** Android resizes in one bilinear pass, which is free of moiré only a little at a time or by half. */
+function nextSide(side, wanted) {
+    const isTooFar = (target) => doublingFor(scaling(target / side)).includes(2);
+    if (isTooFar(2 * wanted)) return Math.ceil(side / 2);
+    return isTooFar(wanted) && side !== 2 * wanted ? 2 * wanted : wanted;
+}
+
 /** Gives a manipulator context the steps of a recipe, for a result of a size. */
 export function followRecipe(context, { matrix }, size) {
     const [a, b, c, d] = matrix;
@@ -38,10 +46,9 @@ export function followRecipe(context, { matrix }, size) {
 
     let { width, height } = part;
     context.crop({ originX: part.x, originY: part.y, width, height });
-    // Android resizes in one bilinear pass, which skips pixels when it shrinks by more than half.
     while (width > wanted.width || height > wanted.height) {
-        width = Math.max(wanted.width, Math.floor(width / 2));
-        height = Math.max(wanted.height, Math.floor(height / 2));
+        width = nextSide(width, wanted.width);
+        height = nextSide(height, wanted.height);
         context.resize({ width, height });
     }
     if (isMirrored) context.flip('horizontal');

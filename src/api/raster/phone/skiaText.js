@@ -9,6 +9,7 @@ import { allocated, bitmapOfImage, dataOf } from './skiaImages.js';
 
 // A paragraph rounds each glyph's advance to whole pixels, so text is set large and scaled down.
 const SET_SIZE = 2000;
+const UNSEEN_SLOPE = 1e-6;
 const NEVER_WRAPS = 1e8;
 const INK_PROBE_PIXELS = 400_000;
 
@@ -33,6 +34,8 @@ function withLine({ text, fonts }, paint, work) {
 }
 
 export function drawText(canvas, layer, paint) {
+    // Skia snaps level text to whole pixels, so a preview would differ from the file.
+    canvas.skew(0, UNSEEN_SLOPE);
     canvas.scale(layer.size / SET_SIZE, layer.size / SET_SIZE);
     withLine(layer, paint, (line) =>
         line.paint(canvas, 0, -(line.getLineMetrics()[0]?.baseline ?? 0)),
