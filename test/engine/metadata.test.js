@@ -45,11 +45,12 @@ const PHOTOSHOP_RESOURCES = bytesOf(
     ...['8BIM', hex('040c 0000 0000000c'), 'OLDTHUMBNAIL'],
 );
 
-// A maker note at offset 44, and a second directory with a thumbnail.
+// A maker note with a preview at offset 44, and a second directory with a thumbnail.
 const CAMERA_EXIF = bytesOf(
-    hex('4949 2a00 08000000 0100 6987 0400 01000000 1a000000 36000000'),
-    ...[hex('0100 7c92 0700 0a000000 2c000000 00000000'), 'MAKER NOTE'],
-    hex('0200 0102 0400 01000000 54000000 0202 0400 01000000 0c000000 00000000'),
+    hex('4949 2a00 08000000 0100 6987 0400 01000000 1a000000 48000000'),
+    ...[hex('0100 7c92 0700 1c000000 2c000000 00000000'), 'MAKER NOTE'],
+    ...[hex('ffd8 ffdb'), 'OLDTHUMBNAIL', hex('ffd9')],
+    hex('0200 0102 0400 01000000 66000000 0202 0400 01000000 0c000000 00000000'),
     'OLDTHUMBNAIL',
 );
 

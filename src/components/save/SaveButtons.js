@@ -52,7 +52,7 @@ export default function SaveButtons({ item, format, actions }) {
                 <OriginalButton
                     item={item}
                     actions={actions}
-                    saveAs={saveAs}
+                    format={format}
                     style={styles.button}
                 />
             </View>

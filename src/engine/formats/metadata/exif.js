@@ -1,3 +1,5 @@
+import { strFromU8, strToU8 } from 'fflate';
+import inRange from 'lodash/inRange.js';
 import range from 'lodash/range.js';
 import tiffDirectories, { tiffDirectoryAt } from '../containers/tiffDirectories.js';
 import { TAG } from '../tiff/tiffTags.js';
@@ -20,8 +22,9 @@ const TAGS = {
 };
 const [UPRIGHT, NO_UNIT, INCH, SRGB] = [1, 1, 2, 1];
 const LAST_PLAIN_TYPE = 12;
-// A JPEG has 64 KB for all of its EXIF.
-const FARTHEST_MAKER_NOTE = 16384;
+// After the header, and early enough in the 64 KB that a JPEG has for its EXIF.
+const MAKER_NOTE_PLACES = [8, 16384];
+const EMBEDDED_JPEG = /\xff\xd8\xff[\xc4\xdb\xe0][^]*?(\xff\xd9|$)/g;
 
 // What describes the old pixels (their layout, colors and previews) or points into the old file.
 const OF_THE_OLD_PIXELS = new Set([
@@ -54,7 +57,7 @@ export const densityFields = (dpi, unit = INCH) => [
 ];
 
 /** The density of a TIFF, which must state one, where none is known. */
-export const SQUARE_PIXELS = densityFields(1, NO_UNIT);
+export const SQUARE_PIXELS = densityFields(72, NO_UNIT);
 
 /** EXIF for `writeTiff` that holds the credits and nothing else. */
 export function exifOfCredits({ author, copyright, capturedAt, timeZone }) {
@@ -69,6 +72,13 @@ export function exifOfCredits({ author, copyright, capturedAt, timeZone }) {
     };
 }
 
+/** Some cameras' notes hold a preview, and many hold offsets that break if the note moves. */
+function makerNoteOf(note, start) {
+    const blank = (preview) => '\0'.repeat(preview.length);
+    const data = strToU8(strFromU8(note, true).replace(EMBEDDED_JPEG, blank), true);
+    return { data, staysAt: inRange(start, ...MAKER_NOTE_PLACES) ? start : undefined };
+}
+
 /** A file's own EXIF for `writeTiff`, made true of upright sRGB pixels and without its thumbnail. */
 export function renewedExif(exif, { width, height }) {
     const [main] = tiffDirectories(exif);
@@ -77,10 +87,7 @@ export function renewedExif(exif, { width, height }) {
         type,
         count,
         data: exif.subarray(start, end),
-        // Many cameras' notes hold offsets from the start of the EXIF, and break if they move.
-        ...(tag === TAGS.makerNote &&
-            start >= 8 &&
-            start < FARTHEST_MAKER_NOTE && { staysAt: start }),
+        ...(tag === TAGS.makerNote && makerNoteOf(exif.subarray(start, end), start)),
     });
     const isKept = ({ tag, type, end }) =>
         !OF_THE_OLD_PIXELS.has(tag) && type <= LAST_PLAIN_TYPE && end <= exif.length;
