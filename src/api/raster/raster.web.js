@@ -2,7 +2,8 @@ import { draw, read, release } from './canvasPictures.js';
 import { loadFont, measureText } from './canvasText.js';
 import decodeInBrowser from './decodeInBrowser.js';
 import profileTransform from './decoding/profileTransform.js';
-import encodeInBrowser, { blobOf } from './encodeInBrowser.js';
+import encodeInBrowser from './encodeInBrowser.js';
+import presentInBrowser from './presentInBrowser.js';
 
 export default {
     decode: decodeInBrowser,
@@ -13,6 +14,6 @@ export default {
     release,
     loadFont,
     measureText,
-    present: async (picture) => URL.createObjectURL(await blobOf(picture, { type: 'image/png' })),
+    present: presentInBrowser,
     dismiss: (uri) => URL.revokeObjectURL(uri),
 };

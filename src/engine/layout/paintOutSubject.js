@@ -7,7 +7,6 @@ import growMask from '../masks/growMask.js';
 import { areaOfRuns, fillRuns } from '../masks/runs.js';
 import { resample } from '../render/artwork.js';
 import { fillLayer, pictureLayer } from '../render/scene.js';
-import { scaleForBlur } from './blurPicture.js';
 
 // Enough to tell the subject from the gaps in it, however wide the blur.
 const LEAST_PIXELS = 60_000;
@@ -28,12 +27,11 @@ async function spreadColors(picture, job) {
 }
 
 /**
- * A photo with the colors around its subject in the subject's place, so that a blur of this sigma
- * shows no halo. It is only as large as that blur needs, and null where all is subject.
+ * A photo with the colors around its subject in the subject's place, so that blurring it shows no
+ * halo. It comes at this `scale` or larger, and is null where all is subject.
  */
-export default async function paintOutSubject(photo, cutOut, sigma, job) {
-    const scale = Math.max(scaleForBlur(sigma), scaleWithin(photo, LEAST_PIXELS));
-    const size = scaledSize(photo, scale);
+export default async function paintOutSubject(photo, cutOut, scale, job) {
+    const size = scaledSize(photo, Math.max(scale, scaleWithin(photo, LEAST_PIXELS)));
     const fitted = (picture) =>
         picture.width === size.width && picture.height === size.height
             ? picture

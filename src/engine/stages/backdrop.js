@@ -1,5 +1,5 @@
 import { chain, invert } from '../geometry.js';
-import blurPicture from '../layout/blurPicture.js';
+import blurPicture, { scaleForBlur } from '../layout/blurPicture.js';
 import openExtraPicture from '../layout/openExtraPicture.js';
 import paintOutSubject from '../layout/paintOutSubject.js';
 import { gradientEnds } from '../layout/sizes.js';
@@ -25,19 +25,23 @@ async function ownBackgroundLayer(scene, pipeline, blur, job, draftPixels) {
     const cutOut = await renderArtwork(pipeline, job, { upTo: 'bg', draftPixels });
     const matrix = chain(invert(photo.placement), scene.placement);
     const sigma = (blur / Math.max(matrix[0], matrix[3])) * photo.scale;
+    // A draft is small already, and at one scale it serves the whole drag of the radius.
+    const scale = draftPixels < Infinity ? 1 : scaleForBlur(sigma);
     const inputs = [
         pipeline.transform,
         pipeline.bg,
         job.request.subjectMask?.id,
-        draftPixels,
-        sigma,
+        photo.scale,
+        scale,
     ];
-    const picture = await job.remember('blurred background', inputs, async () => {
-        const background = await paintOutSubject(photo.picture, cutOut.picture, sigma, job);
-        const shrinkage = background?.width / photo.picture.width;
-        return background && blurPicture(background, sigma * shrinkage, job);
-    });
-    return picture && mapLayer(pictureLayer(picture, photo), matrix);
+    const background = await job.remember('background', inputs, () =>
+        paintOutSubject(photo.picture, cutOut.picture, scale, job),
+    );
+    if (!background) return null;
+    const picture = await job.remember('blurred background', [inputs, sigma], () =>
+        blurPicture(background, (sigma * background.width) / photo.picture.width, job),
+    );
+    return mapLayer(pictureLayer(picture, photo), matrix);
 }
 
 function layerFor(scene, pipeline, job, draftPixels) {
