@@ -18,7 +18,7 @@ export default function PathsSummary({ result, isFresh }) {
     const theme = useTheme();
     const { edit } = useEdit();
     const unit = usePipeline('vectorize.cutLine.unit');
-    const { paths, page, sticker, fileBytes, dropped } = result ?? {};
+    const { paths, page, sticker, fileBytes, dropped, isUncut } = result ?? {};
 
     const length = (pixels) =>
         t(`units.${unit}`, {
@@ -51,7 +51,8 @@ export default function PathsSummary({ result, isFresh }) {
                 </Hint>
             )}
             {result && !sticker && <Palette colors={paths.map(({ color }) => color)} />}
-            {dropped && (
+            {isUncut && <Hint>{t('vectorize.uncut')}</Hint>}
+            {dropped && !sticker && (
                 <>
                     <Hint>{t('vectorize.dropped', { hex: shortHex(dropped) })}</Hint>
                     <Button

@@ -6,23 +6,34 @@ import { countNodes, pathData } from '../tracing/outlines.js';
 import { backgroundLeft } from '../tracing/renderTraceable.js';
 import exportSvg from './exportSvg.js';
 
-/**
- * The `paths` that Vectorize would export, in pixels of a `page`. A trace tells its `fileBytes`
- * and the background color that it `dropped`; a cut line, `{ pieces, mmPerPixel, widthMm }` as `sticker`.
- */
-export default async function previewPaths({ pipeline }, job) {
-    if (!pipeline.vectorize.cutLine.on) {
-        const { artwork, paths } = await findPaths(pipeline, job);
-        const { bytes } = await exportSvg({ pipeline }, job);
-        const background = await backgroundLeft(pipeline, job);
-        const dropped = background && rgbaToHex(background);
-        return { page: rectOf(artwork), paths, fileBytes: bytes.length, dropped };
-    }
+async function previewTrace(pipeline, job) {
+    const { artwork, paths } = await findPaths(pipeline, job);
+    const { bytes } = await exportSvg({ pipeline }, job);
+    return { artwork, page: rectOf(artwork), paths, fileBytes: bytes.length };
+}
+
+async function previewCutLine(pipeline, job) {
     const { artwork, layout, outlines } = await findCutLine(pipeline, pipeline.output, job);
     const { page, mmPerPixel } = layout;
     return {
+        artwork,
         page,
         paths: [{ color: CUT_COLOR, d: pathData(outlines), nodes: countNodes(outlines) }],
         sticker: { pieces: outlines.length, mmPerPixel, widthMm: artwork.width * mmPerPixel },
+    };
+}
+
+/**
+ * The `paths` that Vectorize would export, in pixels of a `page`, with a trace's `fileBytes` or a
+ * cut line's `sticker`. A plain background is `dropped`; with any other the picture `isUncut`.
+ */
+export default async function previewPaths({ pipeline }, job) {
+    const preview = pipeline.vectorize.cutLine.on ? previewCutLine : previewTrace;
+    const { artwork, ...shown } = await preview(pipeline, job);
+    const background = await backgroundLeft(pipeline, job);
+    return {
+        ...shown,
+        dropped: background && rgbaToHex(background),
+        isUncut: Boolean(artwork.picture.opaque) && !background,
     };
 }

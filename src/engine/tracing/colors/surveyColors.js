@@ -2,9 +2,10 @@ import { wordsOf } from '../../bitmap.js';
 import { agreement, OPAQUE, stepBetween, toneOf } from './tones.js';
 
 // Neighbors that differ by more than this lie on an edge, and their colors are blends.
-const EDGE_STEP = 8;
+const EDGE_STEP = 12;
 const RIDGE_HEIGHT = 24;
-const MOST_SAMPLES = 1_200_000;
+const ENOUGH_SAMPLES = 600_000;
+const MOST_ROW_STEP = 4;
 const FAINTEST_FILL = 16;
 const NEARLY_OPAQUE = 244;
 
@@ -67,7 +68,7 @@ function surveyRow(words, width, y, survey) {
 export default async function surveyColors(bitmap, job) {
     const { width, height } = bitmap;
     const words = wordsOf(bitmap);
-    const rowStep = Math.ceil((width * height) / MOST_SAMPLES);
+    const rowStep = Math.min(MOST_ROW_STEP, Math.ceil((width * height) / ENOUGH_SAMPLES));
     const survey = { cells: new Map(), unevenCells: new Map(), ridges: [], onEdges: 0, uneven: 0 };
     await job.inBands(bitmap, (top, bottom) => {
         for (let y = Math.max(1, top); y < Math.min(bottom, height - 1); y++) {

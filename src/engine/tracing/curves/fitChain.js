@@ -68,7 +68,7 @@ export default async function fitChain(points, first, last, { tolerance, knotAt 
         links.push(longestFrom(start));
         await job.breathe();
     }
-    for (let at = links.length - 2; at >= 0; at--) {
+    for (let at = links.length - 2; at >= 0 && links[at].end.tangent; at--) {
         links.splice(at, 2, ...balanced(links.slice(at, at + 2)));
         await job.breathe();
     }

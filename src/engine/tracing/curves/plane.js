@@ -18,9 +18,8 @@ export function unit({ x, y }) {
 
 /** By how many radians the way from `a` to `c` turns at `b`. */
 export function turnAt(a, b, c) {
-    const before = minus(b, a);
-    const after = minus(c, b);
-    return Math.atan2(cross(before, after), dot(before, after));
+    const across = (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x);
+    return Math.atan2(across, (b.x - a.x) * (c.x - b.x) + (b.y - a.y) * (c.y - b.y));
 }
 
 export const lineThrough = (a, b) => ({ point: a, direction: unit(minus(b, a)) });

@@ -14,10 +14,13 @@ const THIN_LINE_BIAS = 0.15;
 
 /** Where a third color meets an edge, its pixels are no blend of two and would dent the line. */
 function withoutJunctions(contour) {
-    const sound = contour.filter(({ isSoft, between }, at) => {
-        const differs = (other) => other?.slack === 0 && other.between !== between;
-        return !isSoft || differs(contour[at - 1]) === differs(contour[at + 1]);
-    });
+    const differs = (at, between) => contour[at].slack === 0 && contour[at].between !== between;
+    const sound = contour.filter(
+        ({ isSoft, between }, at) =>
+            !isSoft ||
+            at === 0 ||
+            differs(at - 1, between) === differs((at + 1) % contour.length, between),
+    );
     return sound.length > contour.length * 0.75 ? sound : contour;
 }
 

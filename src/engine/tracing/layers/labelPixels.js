@@ -1,21 +1,6 @@
 import { wordsOf } from '../../bitmap.js';
-import {
-    agreement,
-    distanceToBlend,
-    shareOf,
-    solidToneOf,
-    stepBetween,
-    toneDistance,
-    toneOf,
-} from '../colors/tones.js';
-import { edgePixels, forEachPixel, ringOf, sidesOf } from './pixelLists.js';
-
-// A pixel whose opposite neighbors differ by this much lies on a blurred edge.
-const STEEP = 32;
-const WIDEST_BLUR = 6;
-// Of two blends that explain a pixel, the one of the more distant colors is likelier.
-const CONTRAST_BONUS = 0.03;
-const NEARNESS_BONUS = 4;
+import { createMask } from '../../masks/byteMask.js';
+import { agreement, solidToneOf } from '../colors/tones.js';
 
 const SAMPLED_ROW = 23;
 
@@ -59,84 +44,13 @@ export async function estimateEdges(bitmap, palette, job) {
     return changes * SAMPLED_ROW;
 }
 
-const lowestBit = (bits) => 31 - Math.clz32(bits & -bits);
-
-/** The greater part of the blend that explains a tone best. `seen` has a bit for each label. */
-function labelByBlend(tone, seen, trust, palette) {
-    let best = 0;
-    let least = Infinity;
-    for (let firsts = seen; firsts; firsts &= firsts - 1) {
-        const a = lowestBit(firsts);
-        for (let seconds = firsts & (firsts - 1); seconds; seconds &= seconds - 1) {
-            const b = lowestBit(seconds);
-            const first = palette[a].tone;
-            const second = palette[b].tone;
-            const cost =
-                distanceToBlend(tone, first, second) -
-                (trust[a] + trust[b]) -
-                CONTRAST_BONUS * toneDistance(first, second);
-            if (cost >= least) continue;
-            least = cost;
-            best = shareOf(tone, first, second) >= 0.5 ? a : b;
-        }
-    }
-    return best;
-}
-
-/**
- * A mask of each pixel's index in the palette. The gray between black and white is not the
- * palette's gray: a pixel on an edge takes one of the colors that meet there.
- */
-export default async function labelPixels(bitmap, palette, doubtCost, job) {
+/** A mask of each pixel's label: the index of the nearest swatch in the palette. */
+export default async function labelPixels(bitmap, palette, job) {
     const { width, height } = bitmap;
-    const words = wordsOf(bitmap);
-    const tones = solidTonesOf(palette);
-    const nearest = new Uint8Array(words.length);
+    const [words, tones] = [wordsOf(bitmap), solidTonesOf(palette)];
+    const labels = createMask(width, height);
     await job.inBands(bitmap, (top, bottom) =>
-        labelByNearest(words, top * width, bottom * width, tones, nearest),
+        labelByNearest(words, top * width, bottom * width, tones, labels.data),
     );
-    const labels = { width, height, data: nearest };
-    if (palette.length <= 2) return labels;
-
-    const [sides, ring] = [sidesOf(labels), ringOf(labels)];
-    const doubtful = await edgePixels(labels, job);
-    const isDoubtful = new Uint8Array(words.length);
-    const isSteep = (at) =>
-        stepBetween(words[at - 1], words[at + 1]) > STEEP ||
-        stepBetween(words[at - width], words[at + width]) > STEEP;
-    await forEachPixel(doubtful, job, (at) => (isDoubtful[at] = 1));
-    await forEachPixel(doubtful, job, (at) => {
-        for (let side = 0; side < 4; side++) {
-            const next = at + sides[side];
-            if (isDoubtful[next] || !isSteep(next)) continue;
-            isDoubtful[next] = 1;
-            doubtful.push(next);
-        }
-    });
-
-    const data = nearest.slice();
-    const trust = new Float32Array(palette.length);
-    const stepsToSure = new Int32Array(8);
-    await forEachPixel(doubtful, job, (at) => {
-        let seen = 1 << nearest[at];
-        for (let way = 0; way < 8; way++) {
-            let steps = 1;
-            while (steps < WIDEST_BLUR && isDoubtful[at + steps * ring[way]]) steps++;
-            stepsToSure[way] = steps;
-            seen |= (1 << nearest[at + ring[way]]) | (1 << nearest[at + steps * ring[way]]);
-        }
-        const butOne = seen & (seen - 1);
-        const butTwo = butOne & (butOne - 1);
-        if (butTwo === 0) return;
-
-        trust.fill(0);
-        for (let way = 0; way < 8; way++) {
-            const sure = at + stepsToSure[way] * ring[way];
-            if (isDoubtful[sure]) continue;
-            const label = nearest[sure];
-            trust[label] = (trust[label] || doubtCost) + NEARNESS_BONUS / stepsToSure[way];
-        }
-        data[at] = labelByBlend(toneOf(words[at]), seen, trust, palette);
-    });
-    return { width, height, data };
+    return labels;
 }

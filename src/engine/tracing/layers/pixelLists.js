@@ -1,6 +1,6 @@
 // Tracing works on lists of pixel indexes along edges. Its bitmap has a clear margin this wide,
 // so that looking at a pixel's neighbors needs no check of bounds.
-export const MARGIN = 4;
+export const MARGIN = 8;
 
 const PIXELS_A_STRETCH = 2048;
 

@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy.js';
 import { toneDistance } from '../colors/tones.js';
-import { edgePixels, forEachPixel, ringOf } from './pixelLists.js';
+import { forEachPixel, ringOf } from './pixelLists.js';
 
 const [UNSEEN, IN_HAND, KEPT] = [0, 1, 2];
 
@@ -11,7 +11,7 @@ const STAIN_CONTRAST = 40;
  * Gives each patch that is too small the likest label that it touches. There is a least area for a
  * `dot` that stands out alone, like that of an i; for a faint `shade`; and for any other `stain`.
  */
-export default async function removeSpecks(labels, palette, leastArea, job) {
+export default async function removeSpecks(labels, edges, palette, leastArea, job) {
     const { data } = labels;
     const ring = ringOf(labels);
     const states = new Uint8Array(data.length);
@@ -49,7 +49,7 @@ export default async function removeSpecks(labels, palette, leastArea, job) {
         return area >= leastArea[kind] ? label : heir;
     }
 
-    await forEachPixel(await edgePixels(labels, job), job, (first) => {
+    await forEachPixel(edges, job, (first) => {
         if (states[first] !== UNSEEN) return;
         const label = data[first];
         const heir = isLarge(first) ? label : heirOf(label);
