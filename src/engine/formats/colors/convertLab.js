@@ -5,6 +5,8 @@ const KNEE = 6 / 29;
 
 const expand = (value) => (value > KNEE ? value ** 3 : 3 * KNEE * KNEE * (value - 4 / 29));
 
+export const lightOfLightness = (share) => expand((share * 100 + 16) / 116);
+
 /** Turns pixels of lightness and two color axes, whose zero is 128, into sRGB in place. */
 export default function convertLab(pixels) {
     const levels = levelsOfLight();

@@ -7,6 +7,8 @@ const SOLIDS = [
 ];
 const BLACK_INK = [35, 31, 32];
 
+const mix = (from, to, share) => from + (to - from) * share;
+
 /**
  * Turns CMYK pixels that come with no profile into opaque sRGB in place, by mixing the colors of
  * the solid inks. Simply inverting them would give colors far louder than any press prints.
@@ -35,5 +37,3 @@ export default function convertPlainInks(pixels) {
         pixels[at + 3] = 255;
     }
 }
-
-const mix = (from, to, share) => from + (to - from) * share;

@@ -1,6 +1,7 @@
 import times from 'lodash/times.js';
 import { bytesAt, fieldReader, hasText, viewOf } from '../containers/binary.js';
 import { SAME_PRIMARIES } from './codedColorSpace.js';
+import { lightOfLightness } from './convertLab.js';
 import { SRGB_OF_XYZ } from './srgb.js';
 
 const [MODEL_AT, CONNECTION_AT, TAGS_AT] = [16, 20, 128];
@@ -53,10 +54,13 @@ const curveOf = (tag) => (hasText(tag, 'para') ? formulaCurve(tag) : listedCurve
  */
 export default function profileColorSpace(profile) {
     const { rTRC, gTRC, bTRC, rXYZ, gXYZ, bXYZ, kTRC, A2B0 } = tagsOf(profile);
-    if (A2B0 || !hasText(profile, 'XYZ ', CONNECTION_AT)) return null;
+    const leadsToLab = hasText(profile, 'Lab ', CONNECTION_AT);
     if (describes(profile, 'GRAY')) {
-        return { curves: [kTRC, kTRC, kTRC].map(curveOf), matrix: SAME_PRIMARIES };
+        const stated = curveOf(kTRC);
+        const curve = leadsToLab ? (value) => lightOfLightness(stated(value)) : stated;
+        return { curves: [curve, curve, curve], matrix: SAME_PRIMARIES };
     }
+    if (A2B0 || leadsToLab) return null;
     const primaries = [rXYZ, gXYZ, bXYZ].map((tag) => fixedNumbers(tag, 8, 3));
     return {
         curves: [rTRC, gTRC, bTRC].map(curveOf),

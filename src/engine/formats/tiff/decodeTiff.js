@@ -1,9 +1,9 @@
 import times from 'lodash/times.js';
 import { createBitmap, wordsOf } from '../../bitmap.js';
+import changePixels from '../changePixels.js';
 import convertLab from '../colors/convertLab.js';
 import convertToSrgb from '../colors/convertToSrgb.js';
 import unpremultiply from '../colors/unpremultiply.js';
-import changePixels from '../changePixels.js';
 import channelPlan from './channelPlan.js';
 import createSampleReader from './createSampleReader.js';
 import pageLayout from './pageLayout.js';
@@ -17,6 +17,10 @@ function copyChannel(values, first, step, levels, target, channel) {
     for (let from = first, at = channel; at < target.length; from += step, at += 4) {
         target[at] = levels[values[from]];
     }
+}
+
+function takeAlpha(pixels, cover) {
+    for (let at = 3; at < pixels.length; at += 4) pixels[at] = cover[at];
 }
 
 /** Fills the bytes of each pixel for which `channels` has an entry, block by block. */
@@ -70,8 +74,4 @@ export default async function decodeTiff(bytes, header, job) {
     else await convertToSrgb(bitmap, header, job);
     if (isAlphaApart) await changePixels([bitmap, cover], takeAlpha, job);
     return { ...bitmap, opaque: !alpha, needsTurning: true };
-}
-
-function takeAlpha(pixels, cover) {
-    for (let at = 3; at < pixels.length; at += 4) pixels[at] = cover[at];
 }
