@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import BatchButtons from '../components/batch/BatchButtons.js';
 import BatchFrame from '../components/batch/BatchFrame.js';
@@ -13,10 +13,11 @@ import OutputFields from '../components/save/OutputFields.js';
 import { SETTINGS } from '../engine/settings.js';
 import { batchEntries } from '../state/batch/batchEntries.js';
 import { exampleName } from '../state/batch/namePattern.js';
+import useBatchItems from '../state/batch/useBatchItems.js';
 import useBatchOutput from '../state/batch/useBatchOutput.js';
 import useBatchSave from '../state/batch/useBatchSave.js';
 import useReviews from '../state/batch/useReviews.js';
-import { useQueue, useQueueStore } from '../state/QueueContext.js';
+import { useQueueStore } from '../state/QueueContext.js';
 import { useSaving } from '../state/SavingContext.js';
 
 const FORMATS = SETTINGS['output.format'].options;
@@ -26,25 +27,25 @@ export default function Batch({ navigation }) {
     const { dispatch } = useQueueStore();
     const { destination, chooseDestination } = useSaving();
     const [output, changeOutput] = useBatchOutput();
-    const queued = useQueue((queue) => queue.items);
-    // A sheet that was split is saved as its tiles.
-    const items = useMemo(() => queued.filter(({ status }) => status !== 'split'), [queued]);
     const [reviews, reviewer] = useReviews();
-    const { progress, answerFlatten, summary, failures, ...batch } = useBatchSave(items, reviewer);
+    const { progress, answerFlatten, summary, failures, ...batch } = useBatchSave(reviewer);
     const isSaving = Boolean(progress);
+    const items = useBatchItems(isSaving);
 
-    const mayReview = useIsFocused() && !isSaving;
+    const mayReview = useIsFocused() && !isSaving && !summary;
     useEffect(() => {
         if (mayReview) reviewer.follow(items);
         else reviewer.pause();
     }, [reviewer, mayReview, items]);
 
+    const { isRunning } = batch;
     const touchUp = useCallback(
         (id) => {
+            if (isRunning()) return;
             dispatch({ type: 'select', id });
             navigation.navigate('TouchUp');
         },
-        [dispatch, navigation],
+        [isRunning, dispatch, navigation],
     );
 
     if (items.length === 0) return null;

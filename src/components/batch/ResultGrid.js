@@ -69,7 +69,7 @@ export default function ResultGrid({ entries, isLocked, onShow, onOpen }) {
                             width={width}
                             height={height}
                             onShow={onShow}
-                            onOpen={isLocked ? null : onOpen}
+                            onOpen={onOpen}
                         />
                     )}
                 />

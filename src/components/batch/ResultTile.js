@@ -2,6 +2,7 @@ import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
+import FileName from '../FileName.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import PictureBox from '../PictureBox.js';
@@ -27,23 +28,26 @@ export default memo(function ResultTile(props) {
     const styles = useStyles();
     const { icon, words, color = 'quiet' } = statusOf(props);
     const isSavedInDoubt = doubt && item.status === 'saved';
+    const status = isSavedInDoubt ? `${t(words)}\n${t('queue.status.saved')}` : t(words);
 
     useEffect(() => onShow(item.id), [onShow, item.id]);
 
     return (
-        <Touchable onPress={() => onOpen?.(item.id)} style={[styles.tile, { width, height }]}>
+        <Touchable
+            aria-label={`${item.name} ${status}`}
+            onPress={() => onOpen(item.id)}
+            style={[styles.tile, { width, height }]}
+        >
             <View style={[styles.frame, (doubt || error) && styles.flagged]}>
                 <PictureBox source={uri} side={width - 2 * (PADDING + FRAME)}>
                     {error && !uri && <Icon name="image-broken-variant" size={32} color="quiet" />}
                 </PictureBox>
             </View>
-            <Label kind="strong" numberOfLines={1} ellipsizeMode="middle">
-                {item.name}
-            </Label>
+            <FileName name={item.name} />
             <View style={styles.status}>
                 <Icon name={icon} size={16} color={color} />
                 <Label kind="small" color={color} numberOfLines={2} style={layout.fill}>
-                    {[t(words), ...(isSavedInDoubt ? [t('queue.status.saved')] : [])].join(' · ')}
+                    {status}
                 </Label>
             </View>
         </Touchable>

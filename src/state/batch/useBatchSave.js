@@ -1,11 +1,12 @@
 import throttle from 'lodash/throttle.js';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReportError } from '../NoticeContext.js';
 import { useQueueStore } from '../QueueContext.js';
 import { useServices } from '../ServicesContext.js';
 import useItemJobs from '../useItemJobs.js';
 import { planNames } from './namePattern.js';
 import startBatch from './startBatch.js';
+import { batchItemsOf } from './useBatchItems.js';
 
 // With a few jobs waiting in the engine, no core idles while a file is being written.
 const SPARE_JOBS = 2;
@@ -16,14 +17,15 @@ const REFRESH_MS = 250;
  * `answerFlatten(yes)` is there while that question is open, and `summary` when it is over.
  * `failures` maps ids to `{ pipeline, error }`.
  */
-export default function useBatchSave(allItems, reviewer) {
+export default function useBatchSave(reviewer) {
     const { destinations, limits } = useServices();
-    const { dispatch } = useQueueStore();
+    const { dispatch, getState } = useQueueStore();
     const runJob = useItemJobs();
     const report = useReportError();
     const [state, setState] = useState({ failures: new Map() });
     const change = (changes) => setState((before) => ({ ...before, ...changes }));
     const running = useRef(null);
+    const isRunning = useCallback(() => running.current !== null, []);
 
     // Leaving the screen is a Cancel.
     useEffect(() => () => running.current?.cancel(), []);
@@ -63,7 +65,7 @@ export default function useBatchSave(allItems, reviewer) {
         items.forEach(reopen);
         running.current = startBatch({
             ids: [...byId.keys()],
-            nameOf: planNames(namePattern, allItems),
+            nameOf: planNames(namePattern, batchItemsOf(getState().items)),
             atOnce: limits.jobsAtOnce + SPARE_JOBS,
             onSaved: (ids) => dispatch({ type: 'savedAll', ids }),
             render,
@@ -93,6 +95,7 @@ export default function useBatchSave(allItems, reviewer) {
 
     return {
         ...state,
+        isRunning,
         closeSummary: () => change({ summary: null }),
 
         async save(items, output, destination) {

@@ -1,5 +1,5 @@
 import throttle from 'lodash/throttle.js';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useServices } from '../ServicesContext.js';
 import useItemJobs from '../useItemJobs.js';
@@ -23,7 +23,10 @@ export default function useReviews() {
                 runJob('preview', id, { ...request, pipeline }, { signal }),
             dismiss: engine.dismiss,
             atOnce: jobsAtOnce,
-            onChange: throttle((latest) => setReviews(new Map(latest)), REFRESH_MS),
+            onChange: throttle(
+                (latest) => startTransition(() => setReviews(new Map(latest))),
+                REFRESH_MS,
+            ),
         });
     }, [engine, limits, runJob]);
 
