@@ -28,13 +28,13 @@ function write(context, layer) {
 
 const PAINTERS = {
     picture(context, layer, canvases) {
-        const { picture, smooth = true, blur, matrix } = layer;
+        const { picture, smooth = true, quick, blur, matrix } = layer;
         if (smooth && doublingFor(matrix).includes(2)) return drawShrunk(context, layer, canvases);
         // The best filter softens even a quarter turn or a shift by whole pixels.
         const onlyMoves =
             matrix.every(Number.isInteger) && matrix.slice(0, 4).every((n) => Math.abs(n) <= 1);
         context.imageSmoothingEnabled = smooth && !onlyMoves;
-        context.imageSmoothingQuality = 'high';
+        context.imageSmoothingQuality = quick ? 'low' : 'high';
         if (blur) context.filter = `blur(${blur}px)`;
         context.drawImage(canvases.drawableOf(picture), 0, 0);
     },

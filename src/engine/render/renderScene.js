@@ -6,5 +6,6 @@ import { sceneOf } from './scene.js';
 export default async function renderScene(pipeline, job, { draftPixels = Infinity } = {}) {
     let scene = sceneOf(await renderArtwork(pipeline, job, { draftPixels }));
     for (const layOut of LAYOUT_STAGES) scene = await layOut(scene, pipeline, job, draftPixels);
-    return scene;
+    const quick = draftPixels < Infinity;
+    return { ...scene, layers: scene.layers.map((layer) => ({ ...layer, quick })) };
 }

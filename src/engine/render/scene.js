@@ -8,7 +8,7 @@ const ROUNDING = 1e-6;
  * `placement`, `facts` and `exact` are as on artwork.
  *
  * A layer has a `matrix`, may have an `opacity`, and with `atop` shows only on what is there.
- * - `picture`: `{ picture, smooth, blur }`, where `blur` is a Gaussian's sigma.
+ * - `picture`: `{ picture, smooth, quick, blur }`: `quick` allows a cheaper filter, `blur` is a sigma.
  * - `fill`: `{ color, width, height }`.
  * - `gradient`: `{ colors, from, to, width, height }`.
  * - `text`: `{ text, fonts, size, color }`, one line from the left end of its baseline.
