@@ -42,7 +42,7 @@ export default function SliderField(props) {
     return (
         <NumberField {...props} name={t('fields.valueOf', { label: name })}>
             <Slider
-                aria-label={name}
+                accessibilityLabel={name}
                 aria-valuemin={min}
                 aria-valuemax={max}
                 aria-valuenow={value}

@@ -16,7 +16,7 @@ export default function RectGrip({ point, isActive, label, value, max, onFocus, 
         'aria-label': label,
         'aria-valuemin': 0,
         'aria-valuemax': max,
-        'aria-valuenow': value,
+        'aria-valuenow': Math.round(value),
         accessibilityActions: ADJUSTING,
         onAccessibilityAction: ({ nativeEvent }) =>
             onAdjust(SCREEN_READER_STEP * (nativeEvent.actionName === 'increment' ? 1 : -1)),

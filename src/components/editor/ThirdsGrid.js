@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { layout } from '../../styles/theme.js';
 
@@ -7,9 +8,11 @@ export default function ThirdsGrid({ rect: { x, y, width, height }, viewer }) {
         .map((part) => `M${x + width * part} ${y}v${height}M${x} ${y + height * part}h${width}`)
         .join('');
     return (
-        <Svg aria-hidden testID="thirds-grid" {...viewer} style={layout.veil}>
-            <Path d={lines} stroke="black" strokeOpacity={0.35} strokeWidth={3} />
-            <Path d={lines} stroke="white" />
-        </Svg>
+        <View aria-hidden testID="thirds-grid" style={layout.veil}>
+            <Svg {...viewer}>
+                <Path d={lines} stroke="black" strokeOpacity={0.35} strokeWidth={3} />
+                <Path d={lines} stroke="white" />
+            </Svg>
+        </View>
     );
 }

@@ -48,9 +48,7 @@ export default memo(function QueueRow({ item, isCurrent, inFilmstrip, length, on
                 isCurrent && styles.current,
             ]}
         >
-            <PictureBox source={thumbnail.frame?.uri} side={side}>
-                {thumbnail.error && <Icon name="image-broken-variant" color="quiet" />}
-            </PictureBox>
+            <PictureBox source={thumbnail.frame?.uri} side={side} error={thumbnail.error} />
             <View style={layout.fill}>
                 <FileName name={item.name} />
                 <View style={styles.status}>
