@@ -31,7 +31,7 @@ export default async function exportPicture({ source, pipeline, output, overOrig
     if (facts.keptShare === 0) throw new KisscutError('save.empty');
 
     const flattened = !keepsTransparency(output.format) && (await hasTransparency(scene, job));
-    const picture = await paint(flattened ? await onWhite(scene, job) : scene, job);
+    const picture = await paint(flattened ? onWhite(scene) : scene, job);
     const report = (fraction) => job.report(PAINTED_SHARE + (1 - PAINTED_SHARE) * fraction);
     report(0);
 

@@ -51,7 +51,8 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
             if (result.format !== output.format) {
                 notify({ text: t('save.fallback', { format: t(`formats.${output.format}`) }) });
             }
-            finish(savedName, signal);
+            // A share sheet never tells whether it was dismissed, so the item stays unsaved.
+            if (!sink.isUnconfirmed) finish(savedName, signal);
         });
 
     const saveOverOriginal = () =>
