@@ -10,7 +10,8 @@ export default {
     /** Holds a name until the function that it gives is called, or the window closes. */
     hold(name) {
         const { promise, resolve } = Promise.withResolvers();
-        navigator.locks.request(name, () => promise);
+        // A page served over plain HTTP has no locks, and no private files to guard.
+        navigator.locks?.request(name, () => promise);
         return resolve;
     },
 

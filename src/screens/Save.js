@@ -12,5 +12,8 @@ export default function Save({ navigation }) {
     // All that is chosen in one visit is one step to undo.
     useEffect(() => () => dispatch({ type: 'endGesture' }), [dispatch]);
 
-    return item ? <SaveSheet item={item} onSaved={navigation.goBack} /> : null;
+    // A write that has begun is finished, even if the user leaves meanwhile.
+    const leave = () => navigation.isFocused() && navigation.goBack();
+
+    return item ? <SaveSheet item={item} onSaved={leave} /> : null;
 }

@@ -114,6 +114,22 @@ test('HEIC falls back to PNG, with a notice, where its encoder fails', async ({ 
     expect([name, await decodeWithSharp(bytes)]).toEqual(['disc.png', disc]);
 });
 
+test('a save shows its progress, and Cancel writes nothing', async ({ app, page }) => {
+    await app.open(fileOf('disc.png', await redDisc()));
+    await inWorkers(page, () => {
+        self.Worker = Worker.bind(null, 'data:text/javascript,"never answers"');
+    });
+    await app.button('Save').click();
+    await app.radio('HEIC').click();
+    await app.button('Save As HEIC').click();
+    await expect(page.getByRole('progressbar', { name: 'Saving' })).toBeVisible();
+    await app.button('Cancel').click();
+
+    await app.radio('WebP').click();
+    await app.field('File name').fill('新しい/名前');
+    expect((await app.downloadFrom(app.button('Save As WebP'))).name).toBe('新しい_名前.webp');
+});
+
 test('the size shown is that of the file, with its limit and density', async ({ app, page }) => {
     await app.open(fileOf('grain.png', grain(600, 300)));
     await app.button('Save').click();

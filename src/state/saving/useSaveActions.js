@@ -26,10 +26,9 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
     const { attempt, failure, ...state } = useSaveAttempt();
     const [overwriteProgress, setOverwriteProgress] = useState(null);
 
-    function finish(savedName, signal) {
+    function finish(savedName) {
         notify({ text: t('save.saved', { name: savedName }), tone: 'success', topic: 'saved' });
-        // A write that had begun is finished, even if the user has moved on meanwhile.
-        if (!signal.aborted) onSaved();
+        onSaved();
         dispatch({ type: 'saved', id: item.id });
         finishIfDone();
     }
@@ -42,7 +41,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
     }
 
     const saveNewFile = (openSink) =>
-        attempt(async ({ signal, approved }) => {
+        attempt(async ({ approved }) => {
             const sink = await openSink();
             if (!sink) return;
             const result = await approved(ahead.exported());
@@ -52,7 +51,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
                 notify({ text: t('save.fallback', { format: t(`formats.${output.format}`) }) });
             }
             // A share sheet never tells whether it was dismissed, so the item stays unsaved.
-            if (!sink.isUnconfirmed) finish(savedName, signal);
+            if (!sink.isUnconfirmed) finish(savedName);
         });
 
     const saveOverOriginal = () =>
@@ -64,7 +63,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
             const onProgress = (progress) => signal.aborted || setOverwriteProgress(progress);
             const exporting = runJob('exportPicture', item.id, request, { signal, onProgress });
             await replace((await approved(exporting)).bytes);
-            finish(item.name, signal);
+            finish(item.name);
         }).finally(() => setOverwriteProgress(null));
 
     function copy() {

@@ -10,6 +10,7 @@ const XMP = { marker: 0xe1, label: 'http://ns.adobe.com/xap/1.0/\0' };
 const RESOURCES = { marker: 0xed, label: 'Photoshop 3.0\0' };
 const COMMENT = { marker: 0xfe, label: '' };
 
+const MOST_SEGMENT_BYTES = 0xffff;
 const MOST_RESOURCE_BYTES = 65000;
 
 const isKind = (segment, { marker, label }) =>
@@ -24,14 +25,11 @@ function headOf(bytes) {
     return head;
 }
 
-const segmentOf = ({ marker, label }, data) =>
-    data &&
-    joinBytes([
-        [0xff, marker],
-        bigEndian(2, 2 + label.length + data.length),
-        textBytes(label),
-        data,
-    ]);
+function segmentOf({ marker, label }, data) {
+    const length = 2 + label.length + data.length;
+    if (length > MOST_SEGMENT_BYTES) throw new RangeError(`No JPEG segment holds ${length} bytes`);
+    return joinBytes([[0xff, marker], bigEndian(2, length), textBytes(label), data]);
+}
 
 function jfifOf(dpi) {
     const density = bigEndian(2, Math.round(dpi ?? 1));
@@ -58,8 +56,8 @@ export default {
         const parts = [
             bytes.subarray(0, 2),
             segmentOf(JFIF, jfifOf(dpi)),
-            segmentOf(EXIF, exif),
-            segmentOf(XMP, xmp),
+            exif && segmentOf(EXIF, exif),
+            xmp && segmentOf(XMP, xmp),
             ...chunk(resources, MOST_RESOURCE_BYTES).map((part) => segmentOf(RESOURCES, part)),
             ...comments.map((comment) => segmentOf(COMMENT, comment)),
             ...ofThePixels.map(({ start, end }) => bytes.subarray(start, end)),
