@@ -79,12 +79,16 @@ test('half-clear pixels keep every bit, whatever the file is called', async ({ a
     );
 });
 
-test('HEIC and BMP open', async ({ app }) => {
+test('BMP and HEIC open, but not a HEIC whose picture is all zeros', async ({ app, page }) => {
     await app.open(fileOf('a.bmp', bmpOf(PHOTO)));
     const heic = await app.save('HEIC');
     await app.open(fileOf(heic.name, heic.bytes));
     expect(heic.name).toBe('a.heic');
     expect(difference(await app.savedPixels(), PHOTO).worstBlock).toBeLessThan(4);
+
+    const unfinished = heic.bytes.fill(0, heic.bytes.indexOf('mdat') + 4);
+    await app.chooseWith(app.button('Choose from Files'), [fileOf('b.heic', unfinished)]);
+    await expect(page.getByRole('alert')).toContainText('The file is cut short.');
 });
 
 test('an SVG is drawn without its scripts and links', async ({ app, page, baseURL }) => {

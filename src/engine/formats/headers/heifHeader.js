@@ -9,6 +9,7 @@ import exifFacts from './exifFacts.js';
 const PICTURE_TYPES = ['hvc1', 'av01', 'grid', 'iden', 'iovl', 'jpeg'];
 const ALPHA_KINDS = /auxid:1\b|auxiliary:alpha/;
 const GAIN_MAPPED = 'tmap';
+const MOST_PADDING = 4096;
 
 const propertyOf = ({ properties }, wanted, prefix = '') =>
     properties
@@ -68,9 +69,17 @@ function frameCount(bytes) {
     return sizes ? fieldReader(sizes, 8).number(4) : 0;
 }
 
+/** An unfinished download can end in zeros, and decoders paint such tiles black without a word. */
+function isBlank({ type, extents: [data] }) {
+    if (type !== 'hvc1' || !data) return false;
+    const firstUnit = data.subarray(0, 4 + fieldReader(data).number(4));
+    return firstUnit.subarray(-MOST_PADDING).every((byte) => byte === 0);
+}
+
 /** HEIC and AVIF share this container. */
 export default function heifHeader(bytes) {
     const { items, primary } = heifItems(bytes);
+    if (items.some(isBlank)) throw new KisscutError('open.cutShort');
     const { exif, dpi } = exifFacts(exifOf(primary, items));
     const auxiliaryKinds = items
         .map((item) => propertyOf(item, 'auxC'))

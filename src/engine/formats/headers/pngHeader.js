@@ -22,23 +22,29 @@ function profileIn(chunk) {
     return joinBytes(parts);
 }
 
+function firstOfEachType(chunks) {
+    const found = {};
+    for (const { type, data } of chunks) found[type] ??= data;
+    return found;
+}
+
 export default function pngHeader(bytes, { isStartOnly }) {
-    const chunks = {};
-    for (const { type, data } of pngChunks(bytes, { upTo: isStartOnly ? 'IDAT' : undefined })) {
-        chunks[type] ??= data;
-    }
-    const { IHDR, tRNS, pHYs, iCCP, cICP, eXIf, acTL } = chunks;
+    // Only what comes before the pixels has a say in how they are shown.
+    const leading = firstOfEachType(pngChunks(bytes, { upTo: 'IDAT' }));
+    const all = isStartOnly ? leading : firstOfEachType(pngChunks(bytes));
+    const { IHDR, tRNS, pHYs, iCCP, cICP, eXIf, acTL } = leading;
     if (!IHDR) throw new KisscutError('open.damaged');
 
-    const exif = exifFacts(eXIf);
+    const { orientation, dpi } = exifFacts(eXIf);
     const { number } = fieldReader(IHDR);
     return {
-        ...exif,
+        exif: all.eXIf,
+        orientation,
         width: number(4),
         height: number(4),
         bitDepth: number(1),
         hasAlpha: Boolean(number(1) & ALPHA_BIT || tRNS),
-        dpi: pHYs?.[8] === PER_METER ? fieldReader(pHYs).number(4) * METERS_AN_INCH : exif.dpi,
+        dpi: pHYs?.[8] === PER_METER ? fieldReader(pHYs).number(4) * METERS_AN_INCH : dpi,
         profile: iCCP && profileIn(iCCP),
         codedColors: cICP && { primaries: cICP[0], transfer: cICP[1] },
         pictureCount: acTL && fieldReader(acTL).number(4),
