@@ -1,3 +1,4 @@
+import meanBy from 'lodash/meanBy.js';
 import { allPixels, AUTO, shapesOn } from '../support/cutouts.js';
 import { savedWith } from '../support/nodeEngine.js';
 import { bitmapOf, decodeWithSharp, difference, pixelAt, sharpOf } from '../support/pictures.js';
@@ -94,4 +95,21 @@ test('a hairline and a thin gray outline stay solid', async () => {
         '<path d="M10 10h140v1h-140z"/><path d="M40 40h80v50h-80z" stroke="gray" stroke-width="2"/>';
     const cut = await savedWith(await shapesOn('white', shapes), AUTO);
     expect(difference(cut, await shapesOn('none', shapes)).overall).toBe(0);
+});
+
+test('a pale mat around something dark is no fade', async () => {
+    const shapes = '<path d="M20 20h120v80H20z" fill="#D8D8D8"/><path d="M32 32h96v56H32z"/>';
+    const cut = await savedWith(await shapesOn('white', shapes), AUTO);
+    expect(difference(cut, await shapesOn('none', shapes)).overall).toBe(0);
+});
+
+test('a thin line from JPEG gets back the color that bled away', async () => {
+    const line = await shapesOn(
+        'white',
+        '<path d="M10 20l140 70" stroke="#D02040" stroke-width="2"/>',
+    );
+    const strong = allPixels(await savedWith(await asJpeg(line), AUTO)).filter(
+        (pixel) => pixel[3] > 128,
+    );
+    expect(meanBy(strong, ([red, green]) => red - green)).toBeGreaterThan(0.75 * (0xd0 - 0x20));
 });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import { useChangeWorkbench, useFact, useWorkbench } from '../../state/WorkbenchContext.js';
-import { BRAND, themedStyles } from '../../styles/theme.js';
+import { layout } from '../../styles/theme.js';
 import Button from '../Button.js';
 import Hint from '../Hint.js';
-import IconButton from '../IconButton.js';
 import Notice from '../Notice.js';
 import Setting from '../panels/Setting.js';
 
@@ -23,7 +23,6 @@ function useFoundColor() {
 /** The color that Auto removes, with the eyedropper that overrides it. */
 export default function BackgroundColor() {
     const { t } = useTranslation();
-    const styles = useStyles();
     const chosen = usePipeline('bg.detectedColor');
     const found = useFoundColor();
     const isPicking = useWorkbench(({ tool }) => tool === 'eyedropper');
@@ -39,35 +38,27 @@ export default function BackgroundColor() {
                 label={t('background.color')}
                 name={t('background.colorName')}
                 value={color}
-            >
-                <IconButton
+            />
+            {color === CLEAR && <Notice text={t('background.alreadyCutOut')} />}
+            <View style={layout.wrap}>
+                <Button
                     role="switch"
                     aria-checked={isPicking}
+                    kind={isPicking ? 'primary' : 'plain'}
                     icon="eyedropper-variant"
                     label={t('background.eyedropper')}
-                    color={isPicking ? BRAND.ink : 'text'}
                     onPress={() => changeWorkbench({ tool: isPicking ? null : 'eyedropper' })}
-                    style={isPicking && styles.inHand}
+                    style={layout.grow}
                 />
-            </Setting>
+                {chosen && (
+                    <Button
+                        kind="link"
+                        label={t('background.detect')}
+                        onPress={() => edit({ 'bg.detectedColor': null })}
+                    />
+                )}
+            </View>
             {isPicking && <Hint>{t('background.eyedropperHint')}</Hint>}
-            {color === CLEAR && (
-                <Notice text={t('background.alreadyCutOut')} style={styles.notice} />
-            )}
-            {chosen && (
-                <Button
-                    kind="link"
-                    label={t('background.detect')}
-                    onPress={() => edit({ 'bg.detectedColor': null })}
-                    style={styles.detect}
-                />
-            )}
         </>
     );
 }
-
-const useStyles = themedStyles((theme) => ({
-    inHand: { borderWidth: 2, borderColor: theme.text, backgroundColor: BRAND.mint },
-    notice: { marginVertical: 6 },
-    detect: { alignSelf: 'flex-end' },
-}));

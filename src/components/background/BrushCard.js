@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout } from '../../styles/theme.js';
+import useFormFactor from '../../styles/useFormFactor.js';
 import { hasKeyboard } from '../../utilities/pointerAndKeys';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -20,6 +21,7 @@ export default function BrushCard() {
     const hasMarks = usePipeline(({ bg }) => bg.protectMask.length > 0);
     const changeWorkbench = useChangeWorkbench();
     const { edit } = useEdit();
+    const usesKeys = useFormFactor() === 'desktop' && hasKeyboard;
 
     function takeUp(changes) {
         changeBrush(changes);
@@ -43,10 +45,6 @@ export default function BrushCard() {
                 value={size}
                 onChange={(chosen) => takeUp({ size: chosen })}
             />
-            {isPainting && <Hint>{t(`background.hints.${kind}`)}</Hint>}
-            {isPainting && (
-                <Hint>{t(hasKeyboard ? 'background.keysHint' : 'background.touchHint')}</Hint>
-            )}
             {(isPainting || hasMarks) && (
                 <View style={[layout.wrap, styles.buttons]}>
                     {isPainting && (
@@ -65,6 +63,10 @@ export default function BrushCard() {
                         onPress={() => edit({ 'bg.protectMask': [] })}
                     />
                 </View>
+            )}
+            {isPainting && <Hint>{t(`background.hints.${kind}`)}</Hint>}
+            {isPainting && (
+                <Hint>{t(usesKeys ? 'background.keysHint' : 'background.touchHint')}</Hint>
             )}
         </Card>
     );

@@ -3,8 +3,8 @@ import createNeighbors from './createNeighbors.js';
 import { append, createPixelList, walk } from './pixelList.js';
 import walkOutline from './walkOutline.js';
 
-// Of squared distances from the background, so a rise of 12%.
-const RISE = 1.25;
+// Of squared distances from the background, so a rise of 10%.
+const RISE = 1.2;
 
 /**
  * The `cells` of a grid that may mix artwork and background: those within `outward` and `inward`
@@ -25,21 +25,18 @@ export default async function findEdgeBand(grid, { kept, color }, reach, job) {
         append(cells, at);
     }
 
-    function isOnSlope(at, steps) {
-        const level = RISE * squaredDistance(from[at], red, green, blue);
-        for (let index = 0; index < steps.length; index++) {
-            if (squaredDistance(from[at + steps[index]], red, green, blue) > level) return true;
-        }
-        return false;
-    }
-
     let depth = 1;
     function grow(at) {
+        const mayClimb = depth + inward <= deepest;
+        if (states[at] === 1 && !mayClimb) return;
+        const level = RISE * squaredDistance(from[at], red, green, blue);
         const steps = stepsFrom(at);
-        const startsOver = depth + inward <= deepest && to[at] !== 0 && isOnSlope(at, steps);
-        const stepsLeft = startsOver ? inward : states[at] - 1;
-        for (let index = 0; stepsLeft > 0 && index < steps.length; index++) {
-            if (states[at + steps[index]] === 0) join(at + steps[index], stepsLeft);
+        for (let index = 0; index < steps.length; index++) {
+            const next = at + steps[index];
+            if (states[next] !== 0) continue;
+            if (mayClimb && to[next] && squaredDistance(from[next], red, green, blue) > level)
+                join(next, inward);
+            else if (states[at] > 1) join(next, states[at] - 1);
         }
     }
 

@@ -1,35 +1,36 @@
 import clamp from 'lodash/clamp.js';
+import maxBy from 'lodash/maxBy.js';
+import range from 'lodash/range.js';
 import { wordsOf } from '../../bitmap.js';
 import { squaredDistance } from '../colorWords.js';
 
 const SAMPLED_ROWS = 200;
-const SAMPLES_A_ROW = 6;
 const SPREADS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 16];
 const WIDEST = SPREADS[SPREADS.length - 1];
 const LEVEL = 0.9;
 // Edges that never level off are shadows, unless nearly all are like that.
 const LEAST_LEVELED = 0.25;
-// Grain that hovers around the tolerance makes edges too. A real one has open background before
-// it and rises well past the tolerance.
-const LEAST_GAP = 4;
+// Grain that hovers around the tolerance makes edges too. A real one either rises well past the
+// tolerance or steps to several times the contrast at once.
 const LEAST_RISE = 40;
+const STEP = 8;
 // A JPEG rings as far as the block that holds the edge.
 const PAST_RINGING = 10;
 
 const quantile = (items, share, valueOf) =>
     Float64Array.from(items, valueOf).sort()[Math.floor(items.length * share)] ?? 0;
 
-/** First and last pixels of runs, each with the way `inward` along its row. */
+/** The ends of each sampled row's longest run, which passes over stray hairs and specks. */
 function sampleEdges({ width, height, rows, edges }) {
     const samples = [];
     for (let y = 0; y < height; y += Math.ceil(height / SAMPLED_ROWS)) {
-        const row = edges.subarray(2 * rows[y], 2 * rows[y + 1]);
-        for (let at = 0, taken = 0; at < row.length && taken < SAMPLES_A_ROW; at++) {
-            const gap = at % 2 ? (row[at + 1] ?? width) - row[at] : row[at] - (row[at - 1] ?? 0);
-            if (gap < LEAST_GAP) continue;
-            samples.push({ x: row[at] - (at % 2), y, inward: at % 2 ? -1 : 1 });
-            taken++;
-        }
+        const run = maxBy(
+            range(rows[y], rows[y + 1]),
+            (one) => edges[2 * one + 1] - edges[2 * one],
+        );
+        if (run === undefined) continue;
+        if (edges[2 * run] > 0) samples.push({ x: edges[2 * run], y, inward: 1 });
+        if (edges[2 * run + 1] < width) samples.push({ x: edges[2 * run + 1] - 1, y, inward: -1 });
     }
     return samples;
 }
@@ -47,7 +48,11 @@ export default function measureEdges({ source, kept, color: [red, green, blue], 
         return Math.sqrt(squaredDistance(words[at], red, green, blue));
     }
 
-    const hasRisen = (edge, depth) => contrastAt(edge, depth) >= distance + LEAST_RISE;
+    function hasRisen(edge, depth) {
+        const contrast = contrastAt(edge, depth);
+        const isStep = contrast > distance && contrast > STEP * contrastAt(edge, -2);
+        return isStep || contrast >= distance + LEAST_RISE;
+    }
 
     function levelsOff(edge, depth) {
         if (!hasRisen(edge, depth)) return false;
@@ -66,12 +71,11 @@ export default function measureEdges({ source, kept, color: [red, green, blue], 
 
     const spread = quantile(edges, 0.5, (edge) => edge.spread ?? WIDEST) || 1;
     const inside = (edge, depth) => contrastAt(edge, spread + PAST_RINGING + depth);
+    const outside = (edge) => contrastAt(edge, -spread - 2);
+    const inTheOpen = edges.filter((edge) => outside(edge) <= distance);
     return {
         spread,
-        noise: Math.min(
-            distance,
-            2 * quantile(edges, 0.75, (edge) => contrastAt(edge, -spread - 2)),
-        ),
+        noise: Math.min(distance, 2 * quantile(inTheOpen, 0.75, outside)),
         grain: quantile(edges, 0.5, (edge) => Math.abs(inside(edge, 0) - inside(edge, 3))),
     };
 }

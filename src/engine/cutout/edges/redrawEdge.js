@@ -2,14 +2,14 @@ import { lumaOf, withAlpha, wordOf } from '../colorWords.js';
 import { walk } from './pixelList.js';
 
 // How much a squared level of color counts beside one of brightness.
-const COLOR_WEIGHT = 0.01;
+const COLOR_WEIGHT = 0.013;
 // How fast blurred cover rises across a sharp edge, where brightness shows it and where only color does.
-const SLOPE_BY_LUMA = 0.45;
-const SLOPE_BY_COLOR = 0.27;
+const SLOPE_BY_LUMA = 0.47;
+const SLOPE_BY_COLOR = 0.3;
 // The differences in brightness from which it shows the edge, and from which it outweighs shape.
 const VISIBLE_LUMA = 28;
-const TRUSTED_LUMA = 140;
-const SNAP = 0.06;
+const TRUSTED_LUMA = 120;
+const SNAP = 0.04;
 // Brightness this far off is too much for ringing: it is a thin line or a soft edge.
 const RINGING = 24;
 

@@ -9,22 +9,27 @@ const MOST_CLIMBS = 3;
  * Finds the solid artwork color behind each cell of the band, and writes it over the cell's color
  * in the cut. Colors flow outward from the interior into the cells that are a mix of them.
  * - `interiorColor(at, step)` reads the interior where a step from the band has reached it.
- * - Where `specksBorrow`, pieces too thin to have an interior take the color of the rest.
+ * - `thinColor(at, typical)` reads the strongest cell of a piece too thin to have an interior,
+ *   given a solid color from the other pieces, or null.
  */
 export default async function spreadColors(grid, band, options, job) {
     const { from, to } = grid;
     const { cells, states, stepsFrom } = band;
-    const { color, isMixOf, interiorColor = (at) => from[at], specksBorrow } = options;
+    const {
+        color,
+        isMixOf,
+        interiorColor = (at) => from[at],
+        thinColor = (at) => from[at],
+    } = options;
     const [red, green, blue] = color;
     const queue = createPixelList();
-    let borrowed = null;
 
     function enqueue(at) {
         states[at] = QUEUED;
         append(queue, at);
     }
 
-    /** For outlines and thin lines: the strongest color nearby of which this cell is a mix. */
+    /** For outlines and thin lines: the strongest cell nearby of which this cell is a mix. */
     function climb(start) {
         let peak = start;
         let strongest = squaredDistance(from[start], red, green, blue);
@@ -39,11 +44,10 @@ export default async function spreadColors(grid, band, options, job) {
                 peak = next;
             }
         }
-        return from[peak];
+        return peak;
     }
 
-    const ownColor = (at) =>
-        borrowed !== null && isMixOf(from[at], borrowed) ? borrowed : climb(at);
+    let colorOfPeak = (peak) => from[peak];
 
     function colorCell(at) {
         const steps = stepsFrom(at);
@@ -63,7 +67,7 @@ export default async function spreadColors(grid, band, options, job) {
             b += (solid >> 16) & 255;
             count++;
         }
-        const solid = count ? wordOf(r / count, g / count, b / count, 0) : ownColor(at);
+        const solid = count ? wordOf(r / count, g / count, b / count, 0) : colorOfPeak(climb(at));
         to[at] = (to[at] & 0xff000000) | (solid & 0xffffff);
         states[at] = COLORED;
     }
@@ -74,7 +78,8 @@ export default async function spreadColors(grid, band, options, job) {
     });
     await walk(queue, job, colorCell);
 
-    if (specksBorrow && queue.length) borrowed = to[queue.items[queue.length >> 1]];
+    const typical = queue.length ? to[queue.items[queue.length >> 1]] : null;
+    colorOfPeak = (peak) => thinColor(peak, typical);
     // The deepest cells joined the band last, and are the best start in a piece with no interior.
     for (let index = cells.length - 1; queue.length < cells.length; index--) {
         if (states[cells.items[index]] === COLORED) continue;

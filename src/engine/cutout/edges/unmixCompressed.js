@@ -8,7 +8,8 @@ import spreadColors from './spreadColors.js';
 // Color is stored at half size, so the background's bleeds this far into the artwork.
 const REACH = { outward: 1, inward: 4 };
 const COLOR_LEEWAY = { slack: 40, bulge: 0.7 };
-const LUMA_LEEWAY = 20;
+const LUMA_LEEWAY = 18;
+const BLEED = 0.8;
 const RIPPLE = 20;
 const RAY_SAMPLES = 6;
 
@@ -47,7 +48,27 @@ export default async function unmixCompressed(hardCut, { isFlat }, job) {
         return isBetween && isNearMix(word, solid);
     }
 
+    /** Even the middle of a thin line has some of the background's color, by how much is near. */
+    function thinColor(at) {
+        const word = grid.from[at];
+        const luma = lumaOf(word) - groundLuma;
+        if (Math.abs(luma) < 2 * LUMA_LEEWAY) return word;
+        const steps = band.stepsFrom(at);
+        let bare = 0;
+        for (let index = 0; index < steps.length; index++) {
+            const cover = (lumaOf(grid.from[at + steps[index]]) - groundLuma) / luma;
+            if (cover > -0.2 && cover < 1) bare += 1 - cover;
+        }
+        const gain = 1 / (1 - (BLEED * bare) / steps.length);
+        const restore = (level, ground) => ground + luma + gain * (level - ground - luma);
+        return wordOf(
+            restore(word & 255, color[0]),
+            restore((word >> 8) & 255, color[1]),
+            restore((word >> 16) & 255, color[2]),
+        );
+    }
+
     const interiorColor = (at, step) => colorAlong(grid.from, band.states, at, step);
-    await spreadColors(grid, band, { color, isMixOf, interiorColor }, job);
+    await spreadColors(grid, band, { color, isMixOf, interiorColor, thinColor }, job);
     await redrawEdge(grid, band, { color, distance, isFlat }, job);
 }

@@ -4,8 +4,8 @@ import unmixCrisp from './unmixCrisp.js';
 import unmixSoft from './unmixSoft.js';
 
 const MOST_FLAT_GRAIN = 5;
-// More edges than this are texture or noise, which is not worth following pixel by pixel.
-const MOST_FINE_EDGES = 400_000;
+// On an uneven background, more edges than this are its texture, and not worth a close look.
+const MOST_UNEVEN_EDGES = 100_000;
 
 /**
  * Gives the pixels along a hard cut's outline partial alpha and the artwork's own color.
@@ -14,7 +14,7 @@ const MOST_FINE_EDGES = 400_000;
  */
 export default function unmixEdges(hardCut, job) {
     const edges = measureEdges(hardCut);
-    if (hardCut.kept.edges.length > MOST_FINE_EDGES) {
+    if (edges.noise >= hardCut.distance && hardCut.kept.edges.length > MOST_UNEVEN_EDGES) {
         return unmixSoft(hardCut, { ...edges, spread: Math.max(4, edges.spread) }, job);
     }
     // Compression spreads a sharp edge by up to 4 pixels, but so may the lens where there is grain.
