@@ -29,6 +29,7 @@ describe('downloads', () => {
     it('can go on behind a picture that is ready', async () => {
         await app.choose('Files', picture('a.png'), picture('b.png', { inCloud: true }));
         await app.button('Keep working');
+        await app.settled();
         await app.savedPixels();
         await waitFor(() => expect(sheet()).toBeOnTheScreen());
         phone.downloads[0].finish();
@@ -117,7 +118,7 @@ if (isAndroid) {
     it("Android's back button steps out of a tool, the queue and then the Editor", async () => {
         const goBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
         await app.open(picture('a.png'), picture('b.png'));
-        await app.button('Crop');
+        await app.button('Adjust crop');
         await app.button(/1 of 2/);
         goBack();
         await screen.findByLabelText('Crop ratio');

@@ -38,25 +38,15 @@ export default function runInHermes(modulePath, input) {
     const { outputFiles } = buildSync({
         stdin: { contents, resolveDir: process.cwd() },
         banner: { js: PHONE_GLOBALS },
+        target: 'es2016',
         bundle: true,
         write: false,
     });
-    // Told of no engine, the preset also lowers the classes and block scopes that this Hermes lacks.
+    // This Hermes has no classes or block scopes, and esbuild lowers neither.
     const { code } = transformSync(outputFiles[0].text, {
-        filename: 'bundle.js',
         configFile: false,
         compact: false,
-        presets: [
-            [
-                'babel-preset-expo',
-                {
-                    enableBabelRuntime: false,
-                    unstable_transformProfile: 'default',
-                    reanimated: false,
-                    worklets: false,
-                },
-            ],
-        ],
+        plugins: ['@babel/plugin-transform-classes', '@babel/plugin-transform-block-scoping'],
     });
     const command = `node_modules/hermes-engine-cli/${folder}-bin/hermes`;
     const { result, failure } = JSON.parse(

@@ -27,12 +27,15 @@ const laidOut = new WeakSet();
 /** Nothing is laid out under Jest, so every view that asks is told the size of the viewer. */
 function layOut() {
     for (const view of screen.root.findAll(
-        ({ type, props }) => type === 'View' && props.onLayout,
+        ({ type, props }) => typeof type === 'string' && props.onLayout,
     )) {
         if (laidOut.has(view)) continue;
         laidOut.add(view);
         const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...VIEWER } } };
-        act(() => void view.props.onLayout(event));
+        act(() => {
+            view.props.onLayout(event);
+            view.props.onContentSizeChange?.(VIEWER.width, VIEWER.height);
+        });
     }
 }
 

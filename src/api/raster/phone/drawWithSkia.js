@@ -22,7 +22,8 @@ const fillRect = (canvas, { width, height }, paint) =>
     canvas.drawRect({ x: 0, y: 0, width, height }, paint);
 
 const PAINTERS = {
-    picture(canvas, { picture, image, shader, smooth = true, blur, matrix }, paint, own) {
+    picture(canvas, layer, paint, own) {
+        const { picture, image, shader, smooth = true, quick, blur, matrix } = layer;
         const [a, b, c, d] = matrix;
         const onlyMoves = matrix.every(Number.isInteger) && Math.abs(a * d - b * c) === 1;
         if (blur) paint.setImageFilter(own(Skia.ImageFilter.MakeBlur(blur, blur, TileMode.Decal)));
@@ -32,7 +33,7 @@ const PAINTERS = {
             fillRect(canvas, picture, paint);
         } else if (!smooth || onlyMoves) {
             canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None, paint);
-        } else if (Math.fround(Math.min(Math.hypot(a, b), Math.hypot(c, d))) < 1) {
+        } else if (quick || Math.fround(Math.min(Math.hypot(a, b), Math.hypot(c, d))) < 1) {
             canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None, paint);
         } else {
             canvas.drawImageCubic(image, 0, 0, ...CATMULL_ROM, paint);
