@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import times from 'lodash/times.js';
 import sharp from 'sharp';
 import { expect, test } from '../support/browserTest.js';
@@ -101,6 +102,21 @@ test('flattening is asked about once, and SVG is on offer', async ({ app, page }
     await app.radio('SVG').click();
     const traced = await zipFrom(app, app.button('Save all again'));
     expect(pixelAt(await decodeWithSharp(traced['8.svg']), 100, 60)).toEqual([255, 0, 0, 255]);
+});
+
+test('a full disk ends the ZIP early, with whole files in it', async ({ app, page, baseURL }) => {
+    const noise = await fileOf('', { width: 256, height: 256, data: randomBytes(256 * 256 * 4) });
+    await app.open(...times(8, (at) => ({ ...noise, name: `${at}.png` })));
+    const protocol = await page.context().newCDPSession(page);
+    const quotaSize = Math.round(noise.buffer.length * 3.5);
+    await protocol.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
+
+    await app.button('Save all').click();
+    const files = Object.values(await zipFrom(app, app.button('Save 8 files')));
+    expect(files).toHaveLength(3);
+    for (const bytes of files) await sharp(bytes).raw().toBuffer();
+    await expect(page.getByRole('dialog')).toContainText("There isn't enough free space");
+    await expect(page.getByRole('dialog')).toContainText('5 pictures are left');
 });
 
 test.describe('on a phone', () => {

@@ -1,5 +1,5 @@
 import throttle from 'lodash/throttle.js';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { useReportError } from '../NoticeContext.js';
 import { useQueueStore } from '../QueueContext.js';
 import { useServices } from '../ServicesContext.js';
@@ -15,7 +15,7 @@ const REFRESH_MS = 250;
 /**
  * Saving many items. `progress` is `{ done, total, startedAt, cancel }` while `save` runs,
  * `answerFlatten(yes)` is there while that question is open, and `summary` when it is over.
- * `failures` maps ids to `{ pipeline, error }`.
+ * `failures` maps ids to the items as they were tried, each with its `error`.
  */
 export default function useBatchSave(reviewer) {
     const { destinations, limits } = useServices();
@@ -56,7 +56,7 @@ export default function useBatchSave(reviewer) {
             return answer;
         }
 
-        const cancel = () => running.current.cancel();
+        const cancel = () => running.current?.cancel();
         const onProgress = throttle(
             (done) => change({ progress: { done, total: items.length, startedAt, cancel } }),
             REFRESH_MS,
@@ -78,19 +78,11 @@ export default function useBatchSave(reviewer) {
         running.current = null;
         onProgress.cancel();
 
-        const withPipeline = ([id, cause]) => [
-            id,
-            { pipeline: byId.get(id).pipeline, error: cause },
-        ];
-        change({
-            progress: null,
-            failures: new Map([...failures].map(withPipeline)),
-            summary: (saved > 0 || failures.size > 0 || error) && {
-                saved,
-                error,
-                formatNotWritten,
-            },
-        });
+        const failed = [...failures].map(([id, cause]) => [id, { ...byId.get(id), error: cause }]);
+        const hasNews = saved > 0 || failed.length > 0 || error;
+        const summary = hasNews ? { saved, error, formatNotWritten } : null;
+        // Every tile changes at once, which is too much for one task.
+        startTransition(() => change({ progress: null, failures: new Map(failed), summary }));
     }
 
     return {
