@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import sum from 'lodash/sum.js';
 import { findHoles, findPieces } from '../../src/engine/masks/findPieces.js';
-import { runsOfMask } from '../../src/engine/masks/findRuns.js';
+import { runsOfMask, runsUnlike } from '../../src/engine/masks/findRuns.js';
 import {
     areaOfRuns,
     boundsOfRuns,
@@ -10,8 +11,9 @@ import {
 } from '../../src/engine/masks/runs.js';
 import visibleBounds from '../../src/engine/masks/visibleBounds.js';
 import { anyBitmap, SEEDED } from '../support/arbitraries.js';
+import { allPixels } from '../support/cutouts.js';
 import { pacer } from '../support/nodeEngine.js';
-import { bitmapOf } from '../support/pictures.js';
+import { bitmapOf, pixelAt } from '../support/pictures.js';
 
 function runsOfGrid(rows) {
     const data = Uint8Array.from(rows.join(''), (cell) => (cell === '.' ? 0 : 255));
@@ -62,6 +64,35 @@ test('runs unite and invert as their pixels do', async () => {
             expect(await cellsOf(united)).toEqual(expected);
             expect(areaOfRuns(united)).toBe(expected.filter(Boolean).length);
         }),
+        SEEDED,
+    );
+});
+
+test('the quick scan by color agrees with the distance of each pixel', async () => {
+    const level = fc.oneof(fc.constantFrom(0, 255), fc.nat(255));
+    await fc.assert(
+        fc.asyncProperty(
+            anyBitmap(30),
+            fc.tuple(level, level, level),
+            fc.nat(30),
+            async (noise, color, tolerance) => {
+                const bitmap = bitmapOf(noise.width, noise.height, (x, y) =>
+                    color.map(
+                        (own, channel) =>
+                            (own + ((pixelAt(noise, x, y)[channel] - 128) * y) / 40) & 255,
+                    ),
+                );
+                const expected = allPixels(bitmap).map((pixel) =>
+                    Number(
+                        sum(color.map((own, channel) => (pixel[channel] - own) ** 2)) >
+                            Math.round(3 * (2.55 * tolerance) ** 2),
+                    ),
+                );
+                expect(await cellsOf(await runsUnlike(bitmap, color, tolerance, pacer))).toEqual(
+                    expected,
+                );
+            },
+        ),
         SEEDED,
     );
 });
