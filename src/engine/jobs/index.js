@@ -1,4 +1,5 @@
 export { default as colorAt } from './colorAt.js';
+export { default as cutBox } from './cutBox.js';
 export { default as exportPicture } from './exportPicture.js';
 export { default as exportSticker } from './exportSticker.js';
 export { default as exportSvg } from './exportSvg.js';
@@ -6,3 +7,6 @@ export { default as findTiles } from './findTiles.js';
 export { default as inspect } from './inspect.js';
 export { default as preview } from './preview.js';
 export { default as previewPaths } from './previewPaths.js';
+export { default as proposeBox } from './proposeBox.js';
+export { default as refineSubject } from './refineSubject.js';
+export { default as sampleSubject } from './sampleSubject.js';
