@@ -4,7 +4,9 @@ import ChoiceRow from '../components/ChoiceRow.js';
 import Hint from '../components/Hint.js';
 import Page from '../components/Page.js';
 import SliderField from '../components/SliderField.js';
+import ModelCard from '../components/subject/ModelCard.js';
 import { PICTURE_FORMATS, SETTINGS } from '../engine/settings.js';
+import { useServices } from '../state/ServicesContext.js';
 import { useSettings } from '../state/SettingsContext.js';
 import { THEME_CHOICES } from '../state/settingsRecord.js';
 
@@ -13,6 +15,7 @@ const { min, max } = SETTINGS['output.quality'];
 export default function Settings() {
     const { t } = useTranslation();
     const { settings, changeSettings } = useSettings();
+    const { segmenter } = useServices();
     const bind = (name) => ({
         label: t(`settings.${name}`),
         value: settings[name],
@@ -37,6 +40,7 @@ export default function Settings() {
                 <SliderField {...bind('defaultQuality')} min={min} max={max} />
                 <Hint>{t('settings.qualityHint')}</Hint>
             </Card>
+            {segmenter.takesModels && <ModelCard />}
         </Page>
     );
 }

@@ -1,0 +1,46 @@
+import paintMarks from '../cutout/paintMarks.js';
+import { chain, mapRect, pixelsTouched } from '../geometry.js';
+import blurMask from '../masks/blurMask.js';
+import renderArtwork from '../render/renderArtwork.js';
+import { boxFrame } from '../subject/boxFrame.js';
+import findInBox from '../subject/findInBox.js';
+import refineEdge from '../subject/refineEdge.js';
+import resizeMask from '../subject/resizeMask.js';
+import smallPhoto, { cutSizeOf, fitting, matteSizeOf } from '../subject/smallPhoto.js';
+import { seenCrop, seenFrame } from '../transform/transformGeometry.js';
+import proposeBox from './proposeBox.js';
+
+// How much around the box shows the background, as a share of its longer side.
+const SURROUNDINGS = 0.12;
+
+/** The strokes' marks, with one for every pixel of the photo. */
+async function marksOn(photo, strokes, job) {
+    const { x, y, width, height, data } = await paintMarks(strokes, photo.matrix, photo, job);
+    const marks = new Int8Array(photo.width * photo.height);
+    for (let row = 0; row < height; row++) {
+        marks.set(data.subarray(row * width, (row + 1) * width), (y + row) * photo.width + x);
+    }
+    return marks;
+}
+
+/** The subject mask of Box mode. It covers the box and its surroundings. */
+export default async function cutBox(request, job) {
+    const { bg, transform } = request.pipeline;
+    const { picture } = await renderArtwork(request.pipeline, job, { upTo: 'open' });
+    const upright = { ...boxFrame(transform), crop: bg.box ?? (await proposeBox(request, job)) };
+    const frame = seenFrame(picture, upright);
+    const box = seenCrop(picture, upright);
+    const part = pixelsTouched(box, frame, SURROUNDINGS * Math.max(box.width, box.height));
+    const photoAt = (size) =>
+        smallPhoto(picture, size, job, chain(frame.matrix, fitting(part, size)));
+    job.report(0.2);
+
+    const small = await photoAt(cutSizeOf(part));
+    const smallBox = pixelsTouched(mapRect(fitting(part, small), box), small);
+    const cut = await findInBox(small, smallBox, await marksOn(small, bg.protectMask, job), job);
+    job.report(0.7);
+
+    const photo = await photoAt(matteSizeOf(part, job));
+    // The blur rounds off the steps of the small cut, and leaves the edge room to move.
+    return refineEdge(photo, await resizeMask(await blurMask(cut, 2, job), photo, job), job);
+}

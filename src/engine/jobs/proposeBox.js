@@ -1,0 +1,21 @@
+import { invert, mapRect, pixelsTouched, rectOf, scaledSize } from '../geometry.js';
+import { runsOfMask } from '../masks/findRuns.js';
+import { boundsOfRuns } from '../masks/runs.js';
+import renderArtwork from '../render/renderArtwork.js';
+import findInBox from '../subject/findInBox.js';
+import smallPhoto, { cutSizeOf } from '../subject/smallPhoto.js';
+
+const PADDING = 0.05;
+
+/** A box around what stands out from the picture's border, in pixels of the opened picture. */
+export default async function proposeBox({ pipeline }, job) {
+    const { picture } = await renderArtwork(pipeline, job, { upTo: 'open' });
+    return job.remember('proposed box', [], async () => {
+        const photo = await smallPhoto(picture, scaledSize(cutSizeOf(picture), 0.5), job);
+        const noMarks = new Int8Array(photo.width * photo.height);
+        const cut = await findInBox(photo, rectOf(photo), noMarks, job);
+        const found = boundsOfRuns(await runsOfMask(cut, 255, job)) ?? rectOf(photo);
+        const box = mapRect(invert(photo.matrix), found);
+        return pixelsTouched(box, picture, PADDING * Math.max(box.width, box.height));
+    });
+}
