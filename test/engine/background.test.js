@@ -46,6 +46,11 @@ describe('Auto', () => {
             expect(Math.abs(level - 128)).toBeLessThanOrEqual(1);
     });
 
+    test('both sides of a long border vote', async () => {
+        const tall = bitmapOf(4, 3000, (x, y) => (x === 0 && y > 600 ? WHITE : BLUE));
+        expect((await factsWith(tall, AUTO)).backgroundColor).toBe('#0000FFFF');
+    });
+
     test('removes nothing from a cut-out, even black that touches the border', async () => {
         const cutOut = await shapesOn('none', '<rect width="130" height="120"/>');
         expect(await savedWith(cutOut, AUTO)).toEqual(cutOut);

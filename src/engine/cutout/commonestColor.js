@@ -19,7 +19,8 @@ function medianColor(words) {
  * gets the vote of every pixel near it, so noise that straddles cells cannot split the vote.
  */
 export default function commonestColor(words) {
-    const stride = Math.ceil(words.length / MOST_VOTERS);
+    // Odd, since the words of a border alternate between its left and right sides.
+    const stride = Math.ceil(words.length / MOST_VOTERS) | 1;
     const voters = words.filter((word, index) => index % stride === 0);
     const camps = Object.values(groupBy(voters, (word) => word & 0xf8f8f8))
         .sort((a, b) => b.length - a.length)

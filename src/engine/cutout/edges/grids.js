@@ -10,6 +10,7 @@ export function pixelGrid({ source, cut }) {
     return { width, height, cellSide: 1, from: wordsOf(source), to: wordsOf(cut) };
 }
 
+/** The mean of two words, in all four bytes at once. */
 const meanOf = (a, b) => ((a & b) + (((a ^ b) & 0xfefefefe) >>> 1)) | 0;
 
 /** Larger cells. One is kept if its center is, and then has the mean of four of its pixels. */
@@ -22,23 +23,16 @@ export async function coarseGrid({ source, kept: { rows, edges }, color }, cellS
     const near = cellSide >> 2;
     const center = cellSide >> 1;
     const far = cellSide - 1 - near;
+    const [lastColumn, lastRow] = [source.width - 1, source.height - 1];
 
     function sampleRow(row) {
-        const [upper, y, lower] = [near, center, far].map((offset) =>
-            Math.min(row * cellSide + offset, source.height - 1),
-        );
-        const [top, bottom, lastColumn] = [
-            upper * source.width,
-            lower * source.width,
-            source.width - 1,
-        ];
+        const y = Math.min(row * cellSide + center, lastRow);
+        const top = Math.min(row * cellSide + near, lastRow) * source.width;
+        const bottom = Math.min(row * cellSide + far, lastRow) * source.width;
         for (let at = 2 * rows[y]; at < 2 * rows[y + 1]; at += 2) {
+            const first = Math.ceil((edges[at] - center) / cellSide) | 0;
             const end = edges[at + 1] > lastColumn ? width : (edges[at + 1] - center) / cellSide;
-            for (
-                let column = Math.ceil((edges[at] - center) / cellSide) | 0;
-                column < end;
-                column++
-            ) {
+            for (let column = first; column < end; column++) {
                 const left = Math.min(column * cellSide + near, lastColumn);
                 const right = Math.min(column * cellSide + far, lastColumn);
                 from[row * width + column] = to[row * width + column] = meanOf(

@@ -15,14 +15,11 @@ const MOST_CLIMBS = 3;
 export default async function spreadColors(grid, band, options, job) {
     const { from, to } = grid;
     const { cells, states, stepsFrom } = band;
-    const {
-        color,
-        isMixOf,
-        interiorColor = (at) => from[at],
-        thinColor = (at) => from[at],
-    } = options;
+    const ownColor = (at) => from[at];
+    const { color, isMixOf, interiorColor = ownColor, thinColor = ownColor } = options;
     const [red, green, blue] = color;
     const queue = createPixelList();
+    const isInterior = (at) => states[at] === 0 && to[at] !== 0;
 
     function enqueue(at) {
         states[at] = QUEUED;
@@ -47,7 +44,7 @@ export default async function spreadColors(grid, band, options, job) {
         return peak;
     }
 
-    let colorOfPeak = (peak) => from[peak];
+    let colorOfPeak = ownColor;
 
     function colorCell(at) {
         const steps = stepsFrom(at);
@@ -59,7 +56,7 @@ export default async function spreadColors(grid, band, options, job) {
             const next = at + steps[index];
             const state = states[next];
             if (state !== 0 && state < QUEUED) enqueue(next);
-            if (state === 0 ? to[next] === 0 : state !== COLORED) continue;
+            if (state !== COLORED && !isInterior(next)) continue;
             const solid = state === 0 ? interiorColor(next, steps[index]) : to[next];
             if (!isMixOf(from[at], solid)) continue;
             r += solid & 255;
@@ -73,8 +70,7 @@ export default async function spreadColors(grid, band, options, job) {
     }
 
     await walk(cells, job, (at) => {
-        if (to[at] && stepsFrom(at).some((step) => states[at + step] === 0 && to[at + step]))
-            enqueue(at);
+        if (to[at] && stepsFrom(at).some((step) => isInterior(at + step))) enqueue(at);
     });
     await walk(queue, job, colorCell);
 

@@ -9,6 +9,7 @@ import spreadColors from './spreadColors.js';
 const REACH = { outward: 1, inward: 4 };
 const COLOR_LEEWAY = { slack: 40, bulge: 0.7 };
 const LUMA_LEEWAY = 18;
+// The share of a pixel's color that comes from its neighbors.
 const BLEED = 0.8;
 const RIPPLE = 20;
 const RAY_SAMPLES = 6;

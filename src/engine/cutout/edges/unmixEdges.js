@@ -9,8 +9,8 @@ const MOST_UNEVEN_EDGES = 100_000;
 
 /**
  * Gives the pixels along a hard cut's outline partial alpha and the artwork's own color.
- * The hard cut is `{ source, cut, kept, color, distance, isLossy }`: the bitmap `cut`, which is
- * changed, holds the runs `kept` of `source`, which lie beyond a `distance` from the background `color`.
+ * In a hard cut `{ source, cut, kept, color, distance, isLossy }`, the bitmap `cut` holds the
+ * `kept` runs of `source`: those beyond a `distance` from the background's `color`.
  */
 export default function unmixEdges(hardCut, job) {
     const edges = measureEdges(hardCut);
