@@ -1,3 +1,4 @@
+import '../engine/workerRuntime.js';
 import { expose } from 'comlink';
 import * as runtime from 'onnxruntime-web/webgpu';
 import { asKisscutError } from '../../engine/KisscutError.js';

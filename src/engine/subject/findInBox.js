@@ -1,6 +1,6 @@
 import barriersFrom from './barriersFrom.js';
 import { createColorModel, paletteOf } from './colorModel.js';
-import cutByColor, { CERTAIN } from './cutByColor.js';
+import grabCut, { CERTAIN } from './grabCut.js';
 import { forEachPixel } from './edgeBand.js';
 import tidyCut from './tidyCut.js';
 
@@ -96,6 +96,6 @@ export default async function findInBox(photo, box, marks, job) {
         guess.data[at] = 127.5 * (1 + Math.tanh(leanings[at] + WEIGHTS.unusual * unusual(at)));
     });
     const evidence = { guess, leanings, colorWeight: 1, smoothness: 25, rounds: 4 };
-    const cut = await cutByColor(photo, evidence, job);
+    const cut = await grabCut(photo, evidence, job);
     return tidyCut(cut, marks, { crumb: 0.03, pinhole: 0.003 }, job);
 }

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import times from 'lodash/times.js';
 import blurMask from '../masks/blurMask.js';
-import cutByColor, { CERTAIN } from './cutByColor.js';
+import grabCut, { CERTAIN } from './grabCut.js';
 import { forEachPixel } from './edgeBand.js';
 import resizeMask from './resizeMask.js';
 import smallPhoto, { cutSizeOf } from './smallPhoto.js';
@@ -53,7 +53,7 @@ async function cutWhereUnsure(photo, mask, job) {
     const guess = await resizeMask(mask, small, job);
     const leanings = await lookUp(LEANINGS, guess, Float32Array, job);
     const evidence = { guess, leanings, colorWeight: 0.5, smoothness: 16, rounds: 2 };
-    const cut = await cutByColor(small, evidence, job);
+    const cut = await grabCut(small, evidence, job);
     const marks = await lookUp(MARKS, guess, Int8Array, job);
     return tidyCut(cut, marks, { crumb: 1, pinhole: 1 }, job);
 }

@@ -48,7 +48,7 @@ async function linksOf(photo, smoothness, job) {
  * from a `guess` mask, cuts along edges, and learns again from the cut. `leanings` are what else is
  * known of each pixel, as log odds of being subject.
  */
-export default async function cutByColor(photo, evidence, job) {
+export default async function grabCut(photo, evidence, job) {
     const { guess, leanings, colorWeight, smoothness, rounds } = evidence;
     const { colors, colorOf } = await paletteOf(photo, job);
     const learnSubject = createColorModel(colors, job);
