@@ -19,6 +19,15 @@ function vote(cells, word, count) {
     if (cell.lead < 0) Object.assign(cell, { word, lead: -cell.lead });
 }
 
+const [own, before, after] = [0, 0, 0].map((word) => toneOf(word));
+
+/** Whether a pixel differs in the same way from what lies on both sides of it. */
+function isRidge(words, at, stride) {
+    toneOf(words[at - stride], before);
+    toneOf(words[at + 2 * stride] ?? 0, after);
+    return agreement(toneOf(words[at], own), before, after) > RIDGE_HEIGHT ** 2;
+}
+
 function surveyRow(words, width, y, survey) {
     for (let at = y * width + 1, end = (y + 1) * width - 1; at < end; at++) {
         const word = words[at];
@@ -47,12 +56,7 @@ function surveyRow(words, width, y, survey) {
         );
         if (across > EDGE_STEP || down > EDGE_STEP) {
             survey.onEdges++;
-            const stride = across > down ? 1 : width;
-            const [before, after] = [words[at - stride], words[at + 2 * stride] ?? 0];
-            const tone = toneOf(word);
-            if (agreement(tone, toneOf(before), toneOf(after)) > RIDGE_HEIGHT ** 2) {
-                survey.ridges.push(word);
-            }
+            if (isRidge(words, at, across > down ? 1 : width)) survey.ridges.push(word);
         } else if (across + down > 0) {
             survey.uneven++;
             if (solid >> 24 === -1) vote(survey.unevenCells, solid, 1);

@@ -1,3 +1,5 @@
+import { lumaOf } from '../../cutout/colorWords.js';
+
 // A tone is a premultiplied color in a space where blends lie on straight lines. Lightness counts
 // most, since JPEG keeps it sharp and smears the rest; no opaque color is near to clear.
 const BLUE_WEIGHT = 0.5;
@@ -6,22 +8,19 @@ const ALPHA_WEIGHT = 1.5;
 
 export const OPAQUE = 255 << 24;
 
-export function toneOf(word) {
+/** A pixel's tone. Loops hand in one `tone` to write over, which spares the collector. */
+export function toneOf(word, tone = { light: 0, blue: 0, red: 0, alpha: 0 }) {
     const alpha = (word >>> 24) / 255;
-    const red = (word & 255) * alpha;
-    const blue = ((word >> 16) & 255) * alpha;
-    const light = 0.299 * red + 0.587 * ((word >> 8) & 255) * alpha + 0.114 * blue;
-    return {
-        light,
-        blue: (blue - light) * BLUE_WEIGHT,
-        red: (red - light) * RED_WEIGHT,
-        alpha: alpha * 255 * ALPHA_WEIGHT,
-    };
+    tone.light = lumaOf(word) * alpha;
+    tone.blue = (((word >> 16) & 255) * alpha - tone.light) * BLUE_WEIGHT;
+    tone.red = ((word & 255) * alpha - tone.light) * RED_WEIGHT;
+    tone.alpha = (word >>> 24) * ALPHA_WEIGHT;
+    return tone;
 }
 
 /** The same without premultiplying: a half-clear white is still white. */
-export function solidToneOf(word) {
-    const tone = toneOf(word | OPAQUE);
+export function solidToneOf(word, reused) {
+    const tone = toneOf(word | OPAQUE, reused);
     tone.alpha = (word >>> 24) * ALPHA_WEIGHT;
     return tone;
 }

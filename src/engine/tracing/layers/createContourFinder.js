@@ -35,11 +35,17 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
     const sides = sidesOf(labels);
     const depths = new Int8Array(data.length);
     const isWalked = new Uint8Array(data.length);
+    const tone = toneOf(0);
     let roles;
 
     const isIn = (at) => roles[data[at]] === OWN || depths[at] > 0;
 
-    const coverage = (at, inner, outer) => shareOf(toneOf(words[at]), inner.tone, outer.tone);
+    function coverage(at, inner, outer) {
+        if (words[at] === inner.word) return 1;
+        return words[at] === outer.word
+            ? 0
+            : shareOf(toneOf(words[at], tone), inner.tone, outer.tone);
+    }
 
     function joinsAtCorner(inA, inB, outA, outB) {
         const inner = palette[data[Math.min(inA, inB)]];

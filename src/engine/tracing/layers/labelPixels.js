@@ -1,14 +1,13 @@
 import { wordsOf } from '../../bitmap.js';
 import { createMask } from '../../masks/byteMask.js';
-import { agreement, solidToneOf } from '../colors/tones.js';
+import { agreement, solidToneOf, toneOf } from '../colors/tones.js';
 
 const SAMPLED_ROW = 23;
 
 const solidTonesOf = (palette) => palette.map(({ word }) => solidToneOf(word));
 
 /** The first of the `tones` is clear, which has no color to differ in. */
-function nearestLabel(word, tones) {
-    const tone = solidToneOf(word);
+function nearestLabel(tone, tones) {
     let nearest = 0;
     for (let label = 1, least = tone.alpha * tone.alpha; label < tones.length; label++) {
         const squared = agreement(tone, tones[label], tones[label]);
@@ -20,11 +19,12 @@ function nearestLabel(word, tones) {
 }
 
 function labelByNearest(words, at, end, tones, labels) {
+    const tone = toneOf(0);
     while (at < end) {
         const start = at++;
         const word = words[start];
         while (at < end && words[at] === word) at++;
-        const label = nearestLabel(word, tones);
+        const label = nearestLabel(solidToneOf(word, tone), tones);
         if (at - start === 1) labels[start] = label;
         else if (label > 0) labels.fill(label, start, at);
     }

@@ -34,7 +34,7 @@ async function hiddenHoles(labels, edges, roles, job) {
  */
 export default async function tuckUnder(labels, edges, roles, depths, job) {
     if (!roles.includes(ABOVE)) return edges;
-    const { data } = labels;
+    const { width, data } = labels;
     const sides = sidesOf(labels);
     await fillRuns(await hiddenHoles(labels, edges, roles, job), depths, DEEPEST_TUCK, job);
 
@@ -51,11 +51,15 @@ export default async function tuckUnder(labels, edges, roles, depths, job) {
         return reached;
     }
 
+    const isAbove = (at) => roles[data[at]] === ABOVE;
+    const touchesAbove = (at) =>
+        isAbove(at - 1) || isAbove(at + 1) || isAbove(at - width) || isAbove(at + width);
     const taken = [[]];
     let barred = [];
     await forEachPixel(edges, job, (at) => {
         const role = roles[data[at]];
-        if (role !== ABOVE) (role === OWN ? taken[0] : barred).push(at);
+        if (role === OWN) taken[0].push(at);
+        else if (role === BELOW && touchesAbove(at)) barred.push(at);
     });
     for (let depth = 1; depth <= DEEPEST_TUCK && taken.at(-1).length > 0; depth++) {
         // The layer has a head start, so that the overlap reaches to where three colors meet.
