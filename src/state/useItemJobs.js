@@ -21,6 +21,7 @@ export default function useItemJobs() {
             const item = itemById(getState(), id);
             if (!item) throw new KisscutError('canceled');
             if (item.status === 'failed') throw item.error;
+            if (item.status === 'downloading') throw new KisscutError('stillDownloading');
             const { source, pipeline } = item;
 
             async function inspect() {
