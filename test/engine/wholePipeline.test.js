@@ -1,15 +1,9 @@
 import fc from 'fast-check';
 import anyPipeline from '../support/anyPipeline.js';
 import { anyBitmap, SEEDED } from '../support/arbitraries.js';
+import differenceAtScale from '../support/differenceAtScale.js';
 import { createNodeEngine, pixelsOfPreview, requestFor } from '../support/nodeEngine.js';
-import {
-    decodeWithSharp,
-    difference,
-    drawShapes,
-    pngOf,
-    sharpOf,
-    sizeOf,
-} from '../support/pictures.js';
+import { decodeWithSharp, drawShapes, pngOf, sizeOf } from '../support/pictures.js';
 
 const PNG = { format: 'png' };
 const EXPLAINED_REFUSALS = ['frameTooSmall', 'save.empty'];
@@ -126,11 +120,7 @@ test.each([
 
     for (const frame of [final, draft]) {
         const shown = await pixelsOfPreview(frame);
-        const scaled = sharpOf(saved).resize(...sizeOf(shown), { fit: 'fill' });
-        const { overall, worstBlock } = difference(
-            shown,
-            await decodeWithSharp(await scaled.png().toBuffer()),
-        );
+        const { overall, worstBlock } = await differenceAtScale(shown, saved);
         expect(overall).toBeLessThan(2);
         expect(worstBlock).toBeLessThan(8);
     }

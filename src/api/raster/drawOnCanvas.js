@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import { doublingFor, drawAveraged, halved } from './areaAveraging.js';
+import { doublingFor, drawAveraged, drawShrunk, halved } from './areaAveraging.js';
 
 // Level text up to this size snaps to whole pixels, so a preview would differ from the file.
 const LARGEST_SNAPPED_TEXT = 256;
@@ -8,16 +8,6 @@ function setFont(context, { fonts, size }) {
     context.font = `${size}px ${fonts.map((name) => `"${name}"`).join(', ')}`;
     // Hinting would move letters by a different amount at every scale.
     context.textRendering = 'geometricPrecision';
-}
-
-/** A canvas's own mipmaps let a quarter of a fine pattern through as moiré. */
-function drawShrunk(context, { picture, matrix }, { halvedOf, createContext }) {
-    const { image, across, down } = halvedOf(picture, matrix);
-    const { width, height } = picture;
-    const place = { bounds: { width, height }, matrix, doubling: doublingFor(matrix) };
-    drawAveraged(context, place, createContext, (strip) =>
-        strip.drawImage(image, 0, 0, width / across, height / down, 0, 0, width, height),
-    );
 }
 
 function write(context, layer) {

@@ -46,7 +46,8 @@ async function outlineOf(cover, { width, color, fillHoles }, scale, job) {
 async function shadowOf(cover, { blur, dx, dy, opacity, color }, scale, job) {
     const [red, green, blue, alpha] = hexToRgba(color);
     return {
-        mask: await blurMask(cover, blur * scale, job),
+        // The weights reach zero one pixel past the blur, and it is that span which scales.
+        mask: await blurMask(cover, Math.max(0, (blur + 1) * scale - 1), job),
         cover,
         dx: Math.round(dx * scale),
         dy: Math.round(dy * scale),
