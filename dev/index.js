@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import App from '../App.js';
 import photosSink from '../src/api/photosSink.js';
 import * as real from '../src/api/services.js';
+import developmentSegmenter from './developmentSegmenter.js';
 import standInPhotos from './standInPhotos.js';
 import SystemDialogs from './SystemDialogs.js';
 
@@ -11,7 +12,7 @@ const destinations = {
         kind === 'photos' ? photosSink(standInPhotos) : real.destinations.open(kind, options),
 };
 
-const services = { ...real, destinations, photos: standInPhotos };
+const services = { ...real, destinations, photos: standInPhotos, segmenter: developmentSegmenter };
 
 function KisscutInDevelopment() {
     return (

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import debounce from 'lodash/debounce.js';
@@ -6,7 +7,7 @@ import KisscutError from '../engine/KisscutError.js';
 import i18n from '../locales/i18n.js';
 import deviceModule from './phone/deviceModule.js';
 import { explainDownloadFailure, pickOfToken } from './phone/downloadingPicks.js';
-import { withScratchFile } from './phone/scratch.js';
+import { filledScratchFile, withScratchFile } from './phone/scratch.js';
 
 const HANDOVER_MS = 500;
 const isAndroid = Platform.OS === 'android';
@@ -27,12 +28,14 @@ async function pickThroughLibrary(allowsMultipleSelection) {
         quality: 1,
         preferredAssetRepresentationMode: 'current',
     }).catch(explainDownloadFailure);
-    return (assets ?? []).map(({ uri, fileName, assetId }) => ({
-        name: fileName ?? uri.split('/').pop(),
-        source: uri,
-        sourceKind,
-        assetId,
-    }));
+    return Promise.all(
+        (assets ?? []).map(async ({ uri, fileName, assetId }) => ({
+            name: fileName ?? uri.split('/').pop(),
+            source: await filledScratchFile('picked', (file) => new File(uri).move(file)),
+            sourceKind,
+            assetId,
+        })),
+    );
 }
 
 /**

@@ -28,6 +28,10 @@ const JOBS = {
         },
         savedAs('tiff'),
     ],
+    'the mask of a box': [
+        'cutBox',
+        { 'bg.mode': 'box', 'bg.box': { x: 25, y: 12, width: 140, height: 125 } },
+    ],
     'a sticker': [
         'exportPicture',
         {

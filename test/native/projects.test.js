@@ -96,5 +96,8 @@ describe('the generated projects', () => {
             ['PhotoLibrary', 'Kisscut'],
             ['PhotoLibraryAdd', 'Kisscut'],
         ]);
+        expect(read(project, 'ios/Kisscut/Supporting/de.lproj/InfoPlist.strings')).toContain(
+            'Fotos',
+        );
     });
 });

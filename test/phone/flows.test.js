@@ -59,6 +59,20 @@ describe('downloads', () => {
     });
 });
 
+it('deletes its copy of a closed photo, but not while Undo is offered', async () => {
+    const copies = () => cachedFiles().filter(({ name }) => name === 'picked').length;
+    const before = copies();
+    await app.choose('Photos', picture('a.png'));
+    await app.settled();
+    await app.button('Close a.png');
+    await app.button('Undo');
+    await app.settled();
+    expect(copies()).toBe(before + 1);
+    await app.button('Close a.png');
+    await app.button('Dismiss');
+    expect(copies()).toBe(before);
+});
+
 describe('saving', () => {
     it('over the original changes the real file, and frees what the picture held', async () => {
         const [original] = await app.open(picture('a.png'));

@@ -64,6 +64,11 @@ describe.each(['phone', 'desktop'])('the raster service on %s', (platform) => {
         expectAlike(await saved(file), wide);
     });
 
+    it('opens a gray picture', async () => {
+        const file = await sharpOf(colorful).removeAlpha().toColorspace('b-w').png().toBuffer();
+        expectAlike(await saved(file), await decodeWithSharp(file), { overall: 0 });
+    });
+
     it('keeps every bit of half-clear pixels from file to file', async () => {
         const file = await sharpOf(halfClear).png({ adaptiveFiltering: true }).toBuffer();
         expect([...(await saved(file)).data]).toEqual([...halfClear.data]);

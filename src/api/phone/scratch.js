@@ -17,6 +17,8 @@ export function scratchFile(name) {
     return new File(folder.uri + escaped(name));
 }
 
+export const isScratch = (uri) => uri.startsWith(root.uri);
+
 /** Deletes a scratch file, given as a File or its URI, if the system has not done so. */
 export function discard(file) {
     const folder = new File(file).parentDirectory;

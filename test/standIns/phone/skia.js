@@ -8,16 +8,16 @@ const { CanvasKit } = globalThis;
 const library = Mock(CanvasKit);
 const { Skia, JsiSkImage } = library;
 
-const enumOf = (name, value) => CanvasKit[name].values[value];
+const layoutOf = (width, height) => ({
+    width,
+    height,
+    colorType: CanvasKit.ColorType.RGBA_8888,
+    alphaType: CanvasKit.AlphaType.Premul,
+    colorSpace: CanvasKit.ColorSpace.SRGB,
+});
 
 Skia.Surface.Make = (width, height) => {
-    const layout = {
-        width,
-        height,
-        colorType: CanvasKit.ColorType.RGBA_8888,
-        alphaType: CanvasKit.AlphaType.Premul,
-        colorSpace: null,
-    };
+    const layout = layoutOf(width, height);
     const pixels = CanvasKit.Malloc(Uint8Array, width * height * 4);
     pixels.toTypedArray().fill(0);
     const surface = new JsiSkSurface(
@@ -31,12 +31,15 @@ Skia.Surface.Make = (width, height) => {
     return surface;
 };
 
-JsiSkImage.prototype.readPixels = function (x, y, { width, height, colorType, alphaType }) {
-    const types = {
-        colorType: enumOf('ColorType', colorType),
-        alphaType: enumOf('AlphaType', alphaType),
-    };
-    return this.ref.readPixels(x, y, { width, height, ...types, colorSpace: null });
+// CanvasKit converts everything to sRGB. On a phone a file's values arrive as they are.
+const decode = CanvasKit.MakeImageFromEncoded;
+CanvasKit.MakeImageFromEncoded = function decodeUnconverted(bytes) {
+    const image = decode(bytes);
+    if (!image) return null;
+    const layout = layoutOf(image.width(), image.height());
+    const pixels = image.readPixels(0, 0, { ...layout, colorSpace: image.getColorSpace() });
+    image.delete();
+    return pixels && CanvasKit.MakeImage(layout, pixels, layout.width * 4);
 };
 
 const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
@@ -53,7 +56,6 @@ export const liveImages = new Set();
 for (const [owner, name] of [
     [Skia.Image, 'MakeImage'],
     [Skia.Image, 'MakeImageFromEncoded'],
-    [JsiSkImage.prototype, 'makeNonTextureImage'],
     [JsiSkSurface.prototype, 'makeImageSnapshot'],
 ]) {
     const make = owner[name];

@@ -1,8 +1,12 @@
-import { FilterMode, Skia, TileMode } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { Platform } from 'react-native';
 import createPacer from '../../../engine/createPacer.js';
+import convertToSrgb, { isSrgb } from '../../../engine/formats/colors/convertToSrgb.js';
+import jpegSamples from '../../../engine/formats/jpegSamples.js';
+import readHeader from '../../../engine/formats/readHeader.js';
 import KisscutError from '../../../engine/KisscutError.js';
 import pause from '../../phone/pause.js';
+import gamutFilter from './gamutFilter.js';
 import manipulate from './manipulate.js';
 import { recipeOfFile } from './recipes.js';
 import restoreHalfClearColors from './restoreHalfClearColors.js';
@@ -11,63 +15,56 @@ import { dataOf, disposing, paintedImage, read, release } from './skiaImages.js'
 const SKIA_READS = ['png', 'jpeg', 'webp', 'gif', 'bmp'];
 const systemReadsHeic = () => Platform.OS === 'ios' || Platform.Version >= 28;
 
-// Beyond 2048 pixels a side, a picture shader lowers its resolution.
-const TILE = { x: 0, y: 0, width: 1024, height: 1024 };
+/** Skia turns a picture upright, but converts only CMYK: its surfaces have no color space. */
+const decodeWithSkia = (bytes, header) =>
+    disposing(async (own) => {
+        const encoded = own(Skia.Image.MakeImageFromEncoded(own(dataOf(bytes))));
+        if (!encoded) throw new KisscutError('open.damaged');
+        const size = { width: encoded.width(), height: encoded.height() };
+        const isUnconverted = !header.isSrgb && !header.isCmyk;
+        const filter = isUnconverted && !header.hasAlpha && gamutFilter(header.profile, own);
+        const paint = own(Skia.Paint());
+        if (filter) paint.setColorFilter(filter);
 
-function drawTileInSrgb(canvas, image, x, y, own) {
-    const recorder = own(Skia.PictureRecorder());
-    recorder.beginRecording(TILE).drawImage(image, -x, -y);
-    const tile = own(recorder.finishRecordingAsPicture());
-    const paint = own(Skia.Paint());
-    paint.setShader(own(tile.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest)));
-    canvas.save();
-    canvas.translate(x, y);
-    canvas.drawRect(TILE, paint);
-    canvas.restore();
+        // Left encoded, a large image would be decoded again every time that it is drawn.
+        const image = await paintedImage(size, (canvas) => canvas.drawImage(encoded, 0, 0, paint));
+        const recipe = header.format === 'jpeg' && header.isSrgb ? recipeOfFile(bytes) : undefined;
+        const picture = { ...size, opaque: !header.hasAlpha, handle: { image, recipe } };
+        return { picture, needsConverting: isUnconverted && !filter };
+    });
+
+async function decodeInSrgb(bytes, header) {
+    const { picture, needsConverting } = await decodeWithSkia(bytes, header);
+    if (picture.opaque && !needsConverting) return picture;
+
+    const bitmap = await read(picture).finally(() => release(picture));
+    const pacer = createPacer(pause);
+    if (header.format === 'png') await restoreHalfClearColors(bitmap, bytes, pacer);
+    if (needsConverting) await convertToSrgb(bitmap, header, { ...pacer, raster: {} });
+    return bitmap;
 }
 
 /**
- * Surfaces here have no color space, so drawing on one leaves a P3 photo's values as they are.
- * A picture shader, however, renders in sRGB when its surface names no space.
+ * The system hands pixels over only as a file, in a color space of its choice. A photo takes
+ * seconds to write as PNG, and the best JPEG loses far less than HEIC already has.
  */
-const inSrgb = (image, size) =>
-    paintedImage(size, async (canvas) => {
-        for (let y = 0; y < size.height; y += TILE.height) {
-            for (let x = 0; x < size.width; x += TILE.width) {
-                await disposing((own) => drawTileInSrgb(canvas, image, x, y, own));
-                await pause();
-            }
-        }
-    });
-
-const decodeWithSkia = (bytes, { isSrgb }) =>
-    disposing(async (own) => {
-        // Left encoded, a large image would be decoded again every time that it is drawn.
-        const image = own(
-            Skia.Image.MakeImageFromEncoded(own(dataOf(bytes))),
-        )?.makeNonTextureImage();
-        if (!image) throw new KisscutError('open.damaged');
-        const size = { width: image.width(), height: image.height() };
-        return { ...size, image: isSrgb ? image : await inSrgb(own(image), size) };
-    });
-
-async function decodeImage(bytes, header) {
-    if (SKIA_READS.includes(header.format)) return decodeWithSkia(bytes, header);
-    if (header.format !== 'heic' || !systemReadsHeic()) {
-        throw new KisscutError('open.unsupported', { format: header.format.toUpperCase() });
-    }
-    // The system chooses the color space of what it writes.
-    return decodeWithSkia(await manipulate(bytes, { format: 'png' }), { isSrgb: false });
+async function decodeThroughSystem(bytes, { hasAlpha }) {
+    const file = await manipulate(bytes, { format: hasAlpha ? 'png' : 'jpeg' });
+    const header = readHeader(file);
+    return decodeInSrgb(file, { ...header, isSrgb: isSrgb(header) });
 }
 
 export default async function decodeOnPhone(bytes, header) {
-    const { format, hasAlpha, isSrgb, isCmyk } = header;
-    const { image, ...size } = await decodeImage(bytes, header);
-    const recipe = format === 'jpeg' && isSrgb && !isCmyk ? recipeOfFile(bytes) : undefined;
-    const picture = { ...size, opaque: !hasAlpha, handle: { image, recipe } };
-    if (!hasAlpha) return picture;
-
-    const bitmap = await read(picture).finally(() => release(picture));
-    if (format === 'png' && isSrgb) await restoreHalfClearColors(bitmap, bytes, createPacer(pause));
-    return bitmap;
+    const { format, isCmyk, profile } = header;
+    if (isCmyk && !profile) {
+        // Skia would simply invert the inks, which gives colors far too loud.
+        return {
+            ...jpegSamples(bytes, { inksAreInverted: true }),
+            opaque: true,
+            needsConverting: true,
+        };
+    }
+    if (SKIA_READS.includes(format)) return decodeInSrgb(bytes, header);
+    if (format === 'heic' && systemReadsHeic()) return decodeThroughSystem(bytes, header);
+    throw new KisscutError('open.unsupported', { format: format.toUpperCase() });
 }
