@@ -118,7 +118,7 @@ export default function withSubjectMasks(engine, segmenter, onSearch) {
                 return await runWith(recall(request));
             } catch (error) {
                 if (error.code !== 'subject.unavailable' || request.isInterim) throw error;
-                return runWith(await find(request, options.signal));
+                return runWith(recall(request) ?? (await find(request, options.signal)));
             }
         },
 
