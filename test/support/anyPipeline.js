@@ -47,5 +47,11 @@ export default function anyPipeline(pictures) {
         path,
         ARBITRARIES[SETTINGS[path].type](SETTINGS[path], pictures),
     ]);
-    return fc.record(Object.fromEntries(entries), { requiredKeys: [] });
+    // Most frames should have room for the artwork.
+    const frameSide = fc.constantFrom(1, 600, 701, 900);
+    const frame = { 'frame.w': frameSide, 'frame.h': frameSide };
+    return fc.record(
+        { ...Object.fromEntries(entries), ...frame },
+        { requiredKeys: Object.keys(frame) },
+    );
 }
