@@ -1,5 +1,6 @@
 import { wordsOf } from '../../bitmap.js';
-import { wordOf } from '../colorWords.js';
+import { withAlpha, wordOf } from '../colorWords.js';
+import createMixGauge from './createMixGauge.js';
 
 // How far rounding to bytes can move a color.
 const ROUNDING = 1.5;
@@ -11,18 +12,12 @@ const ROUNDING = 1.5;
  */
 export default function createUnmixer({ source, cut, color, distance }, grain, floorFor) {
     const [red, green, blue] = color;
+    const gauge = createMixGauge(color);
     const [from, to] = [wordsOf(source), wordsOf(cut)];
 
     return function unmix(at, solid) {
         const word = from[at];
-        const r = (word & 255) - red;
-        const g = ((word >> 8) & 255) - green;
-        const b = ((word >> 16) & 255) - blue;
-        const solidR = (solid & 255) - red;
-        const solidG = ((solid >> 8) & 255) - green;
-        const solidB = ((solid >> 16) & 255) - blue;
-        const contrast = Math.sqrt(solidR * solidR + solidG * solidG + solidB * solidB);
-        const along = (r * solidR + g * solidG + b * solidB) / contrast;
+        const { contrast, along } = gauge(word, solid);
         const floor = floorFor(contrast);
         const ceiling = contrast - grain;
         if (ceiling <= distance || along >= ceiling - ROUNDING) {
@@ -33,14 +28,12 @@ export default function createUnmixer({ source, cut, color, distance }, grain, f
         // What the mix leaves unexplained is texture in a strong pixel and a fringe in a faint one.
         const own = alpha * alpha;
         const lent = 1 - (own * along) / contrast;
-        to[at] =
-            alpha * (word >>> 24) < 1
-                ? 0
-                : wordOf(
-                      red + own * r + lent * solidR,
-                      green + own * g + lent * solidG,
-                      blue + own * b + lent * solidB,
-                      alpha * (word >>> 24),
-                  );
+        const rest = 1 - own - lent;
+        const unmixed = wordOf(
+            rest * red + own * (word & 255) + lent * (solid & 255),
+            rest * green + own * ((word >> 8) & 255) + lent * ((solid >> 8) & 255),
+            rest * blue + own * ((word >> 16) & 255) + lent * ((solid >> 16) & 255),
+        );
+        to[at] = withAlpha(unmixed, alpha * (word >>> 24));
     };
 }
