@@ -14,7 +14,7 @@ function pickFiles(types, multiple) {
     return new Promise((resolve) => {
         input.onchange = input.oncancel = () => {
             input.remove();
-            resolve(Array.from(input.files, pickOfFile));
+            resolve(Array.from(input.files, (file) => ({ ...pickOfFile(file), isOnDisk: true })));
         };
         input.click();
     });

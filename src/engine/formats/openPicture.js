@@ -1,7 +1,7 @@
-import { isBitmap, wordsOf } from '../bitmap.js';
+import { isBitmap } from '../bitmap.js';
 import KisscutError from '../KisscutError.js';
+import { hasClearPixel } from '../render/transparency.js';
 import orientBitmap from '../transform/orientBitmap.js';
-import changePixels from './changePixels.js';
 import convertToSrgb, { isSrgb } from './colors/convertToSrgb.js';
 import { HIDE_ORIENTATION } from './hideOrientation.js';
 import readCredits from './metadata/readCredits.js';
@@ -26,19 +26,9 @@ function asOpenFailure(error) {
     throw new KisscutError(lacksMemory ? 'outOfMemory' : 'open.damaged');
 }
 
-function isOpaque(words) {
-    let common = -1;
-    for (let at = 0; at < words.length; at++) common &= words[at];
-    return common >>> 24 === 255;
-}
-
 /** Many files have an alpha channel that they do not use. */
-async function withOpacityKnown(picture, job) {
-    if (picture.opaque || !isBitmap(picture)) return picture;
-    let opaque = true;
-    await changePixels([picture], (data) => (opaque &&= isOpaque(wordsOf({ data }))), job);
-    return { ...picture, opaque };
-}
+const withOpacityKnown = async (picture, job) =>
+    isBitmap(picture) ? { ...picture, opaque: !(await hasClearPixel(picture, job)) } : picture;
 
 /** A file's first picture, upright and in sRGB, with the facts of the file. */
 export default async function openPicture(source, job) {
