@@ -119,13 +119,16 @@ describe('flat colors', () => {
         expect(commandsOf(svg).match(/M/g).length).toBeLessThanOrEqual(4);
     });
 
-    test('leave no seam in a square split diagonally, drawn at 3.3 times its size', async () => {
-        const shapes =
-            '<rect width="100" height="100" fill="blue"/><path d="M0 0h100v100z" fill="red"/>';
-        const square = await drawShapes(100, 100, shapes);
-        const drawn = await redraw(await trace(square), scaledSize(square, 3.3));
-        expect(new Set(alphasOf(drawn))).toEqual(new Set([255]));
-    });
+    test.each(['auto', 'crispEdges'])(
+        'leave no seam in a square split diagonally (%s), drawn at 3.3×',
+        async (edges) => {
+            const shapes = `<rect width="100" height="100" fill="blue"/>
+            <path d="M0 0h100v100z" fill="red" shape-rendering="${edges}"/>`;
+            const square = await drawShapes(100, 100, shapes);
+            const drawn = await redraw(await trace(square), scaledSize(square, 3.3));
+            expect(new Set(alphasOf(drawn))).toEqual(new Set([255]));
+        },
+    );
 
     test('are no more than asked for, and still cover the artwork', async () => {
         const badge = await drawShapes(200, 160, BADGE);

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { chain, translation } from '../../engine/geometry.js';
 import useFinding from '../../state/useFinding.js';
@@ -22,17 +23,19 @@ export default function PathsOverlay({ frame, viewer, toViewer }) {
         <Path d={paths[0].d} fill="none" stroke={stroke} strokeWidth={points / toViewer[0]} />
     );
     return (
-        <Svg aria-hidden {...viewer} style={layout.veil}>
-            <G transform={`matrix(${chain(translation(-page.x, -page.y), toViewer)})`}>
-                {sticker ? (
-                    <G strokeLinejoin="round">
-                        {line(BRAND.white, 4)}
-                        {line(paths[0].color, 2)}
-                    </G>
-                ) : (
-                    paths.map(({ color, d }) => <Path key={color} d={d} fill={color} />)
-                )}
-            </G>
-        </Svg>
+        <View aria-hidden style={layout.veil}>
+            <Svg {...viewer}>
+                <G transform={`matrix(${chain(translation(-page.x, -page.y), toViewer)})`}>
+                    {sticker ? (
+                        <G strokeLinejoin="round">
+                            {line(BRAND.white, 4)}
+                            {line(paths[0].color, 2)}
+                        </G>
+                    ) : (
+                        paths.map(({ color, d }) => <Path key={color} d={d} fill={color} />)
+                    )}
+                </G>
+            </Svg>
+        </View>
     );
 }

@@ -15,6 +15,7 @@ const MOST_PIXELS = 4;
 // The radius of the tightest inner bend at full smoothing.
 const WIDEST_BEND_MM = 5;
 const DUST_MM = 0.5;
+const WIDEST_BLUR = 3;
 const CURVE_SMOOTHING = 40;
 
 async function maskOf(bitmap, background, tolerance, padding, job) {
@@ -56,7 +57,7 @@ export default async function traceCutLine(artwork, background, layout, pipeline
         artwork.width * artwork.height * wanted ** 2,
         job,
     );
-    const padding = Math.ceil((offset + bend) * scale) + 4;
+    const padding = Math.ceil((offset + bend) * scale) + WIDEST_BLUR + 1;
 
     const bitmap = await job.pixelsOf(picture);
     let mask = await maskOf(bitmap, background, pipeline.bg.tolerance, padding, job);
@@ -64,7 +65,7 @@ export default async function traceCutLine(artwork, background, layout, pipeline
     for (const distance of [offset + bend, -bend].filter(Boolean)) {
         mask = await growMask(mask, distance * scale, job, HALF);
     }
-    mask = await blurMask(mask, Math.min(3, offset * scale), job);
+    mask = await blurMask(mask, Math.min(WIDEST_BLUR, (offset + bend) * scale), job);
     await keepSolidPieces(mask, (2 * offset + DUST_MM / mmPerPixel) * scale, job);
 
     const [layer] = await traceMask(mask, CURVE_SMOOTHING, job);

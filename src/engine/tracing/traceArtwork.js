@@ -33,7 +33,7 @@ export async function traceMask(mask, smoothing, job) {
     );
 }
 
-/** Layers `{ color, outlines }` in pixels of the artwork, bottom first, without the `background`. */
+/** Layers `{ color, outlines }` in the artwork's pixels, bottom first, without the `background`. */
 export default async function traceArtwork(artwork, background, { mode, colors, smoothing }, job) {
     const { draftPixels } = job.limits;
     const isSilhouette = mode === 'silhouette';

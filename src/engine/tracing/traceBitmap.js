@@ -1,6 +1,5 @@
 import clamp from 'lodash/clamp.js';
 import { cropBitmap } from '../bitmap.js';
-import { OPAQUE } from './colors/tones.js';
 import fitOutline from './curves/fitOutline.js';
 import precisionFor from './curves/precisionFor.js';
 import createContourFinder from './layers/createContourFinder.js';
@@ -8,7 +7,7 @@ import labelPixels from './layers/labelPixels.js';
 import { edgePixels, withMargin } from './layers/pixelLists.js';
 import removeSpecks from './layers/removeSpecks.js';
 import settleBlends from './layers/settleBlends.js';
-import stackLayers, { BELOW, OWN } from './layers/stackLayers.js';
+import stackLayers, { silhouetteLayer } from './layers/stackLayers.js';
 
 const PREPARED_SHARE = 0.8;
 const USUAL_SIDE = 800;
@@ -22,8 +21,8 @@ const CLEAN = { stain: 3, shade: 4, edgeWidth: 2, doubtCost: 12, leastJitter: 0 
 const NOISY = { stain: 16, shade: 48, edgeWidth: 6, doubtCost: 24, leastJitter: 0.25 };
 
 /**
- * Traces a bitmap in the colors of a palette, or all of them in black if it `isSilhouette`. Gives layers
- * `{ word, outlines }` from the bottom up, to be filled by the nonzero rule.
+ * Traces a bitmap in the colors of a palette, or all of them in black if it `isSilhouette`. Gives
+ * layers `{ word, outlines }` from the bottom up, to be filled by the nonzero rule.
  */
 export default async function traceBitmap(source, palette, options, job) {
     const { smoothing, isSilhouette, isClean } = options;
@@ -39,12 +38,7 @@ export default async function traceBitmap(source, palette, options, job) {
     const leastArea = { dot, stain: dot + rules.stain, shade: dot + rules.shade };
     await removeSpecks(labels, edges, palette, leastArea, job);
     const stack = isSilhouette
-        ? [
-              {
-                  word: OPAQUE,
-                  roles: Uint8Array.from(palette, ({ isGround }) => (isGround ? BELOW : OWN)),
-              },
-          ]
+        ? [silhouetteLayer(palette)]
         : await stackLayers(labels, edges, palette, job);
 
     // A small picture will be enlarged the most, and its curves keep closer.

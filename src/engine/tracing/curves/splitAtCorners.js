@@ -76,7 +76,7 @@ export default function splitAtCorners(points, isClosed, flatness) {
             : { at, point: pointAt(at), rounded: 1 };
     }
 
-    /** An open run ends where three colors meet, often in a small hook. It goes straight on instead. */
+    /** An open run ends where three colors meet, often in a small hook, which is left off. */
     function unhooked(at, next) {
         const way = Math.sign(next - at);
         const hook = Math.min(LONGEST_HOOK, (Math.abs(next - at) >> 1) - 1);

@@ -1,12 +1,19 @@
 import maxBy from 'lodash/maxBy.js';
 import pull from 'lodash/pull.js';
 import sumBy from 'lodash/sumBy.js';
+import { OPAQUE } from '../colors/tones.js';
 import { forEachPixel, sidesOf } from './pixelLists.js';
 
 /** What a label is to a layer: one that it lies on, its own, or one that will hide it. */
 export const [BELOW, OWN, ABOVE] = [0, 1, 2];
 
 const isOpaque = ({ word }) => word >> 24 === -1;
+
+/** All inks as one black layer. */
+export const silhouetteLayer = (palette) => ({
+    word: OPAQUE,
+    roles: Uint8Array.from(palette, ({ isGround }) => (isGround ? BELOW : OWN)),
+});
 
 /**
  * One layer for each ink, bottom first: its `word`, and the `roles` of all labels. Layers go from
