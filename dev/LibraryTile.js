@@ -44,7 +44,7 @@ export default function LibraryTile({ photo, checked, onPress }) {
 const styles = StyleSheet.create({
     tile: {
         width: '33.3%',
-        minWidth: 96,
+        minWidth: 92,
         alignItems: 'center',
         gap: 2,
         paddingVertical: 6,

@@ -15,9 +15,9 @@ async function askFor({ name, source }) {
 /** The files that items were opened from. */
 export default {
     /** Whether the way to an item's file is 'held', can be had if we 'ask', or there is 'none'. */
-    accessTo({ handle }) {
+    accessTo({ handle, isOnDisk }) {
         if (handle) return 'held';
-        return 'showOpenFilePicker' in window ? 'ask' : 'none';
+        return isOnDisk && 'showOpenFilePicker' in window ? 'ask' : 'none';
     },
 
     /** A handle that may be written, or null if the user cancels. Only works during a press. */

@@ -11,6 +11,9 @@ import useExportAhead from './useExportAhead.js';
 import useOverwrite from './useOverwrite.js';
 import useSaveAttempt from './useSaveAttempt.js';
 
+// A directory sink stays open and is reused by subsequent saves.
+const isDirectorySink = (sink) => 'folderName' in sink;
+
 /** The ways to save one item as `output` under the base name `nameOf(size)`, and their state. */
 export default function useSaveActions(item, { output, nameOf, onSaved }) {
     const { clipboard, destinations } = useServices();
@@ -35,8 +38,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
 
     async function openDestination(kind) {
         const sink = await destinations.open(kind);
-        if (sink)
-            chooseDestination({ kind, folder: sink.folderName === undefined ? undefined : sink });
+        if (sink) chooseDestination({ kind, folder: isDirectorySink(sink) ? sink : null });
         return sink;
     }
 
@@ -46,7 +48,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
             if (!sink) return;
             const result = await approved(ahead.exported());
             const savedName = await sink.write(fileToWrite(nameOf(result), result));
-            if (sink.folderName === undefined) await sink.close();
+            if (!isDirectorySink(sink)) await sink.close();
             if (result.format !== output.format) {
                 notify({ text: t('save.fallback', { format: t(`formats.${output.format}`) }) });
             }
