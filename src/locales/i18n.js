@@ -1,7 +1,7 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import english from './en/index.js';
+import english from './en.json';
 
 const i18n = createInstance();
 
