@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { isSrgb } from '../../src/engine/formats/colors/convertToSrgb.js';
 import readHeader, { factsOf } from '../../src/engine/formats/readHeader.js';
-import opening from '../../src/locales/en/opening.json';
+import english from '../../src/locales/en.json';
 import { SEEDED } from '../support/arbitraries.js';
 import openInNode from '../support/openInNode.js';
 import {
@@ -41,7 +41,7 @@ function mutationsOf(file) {
 
 function expectWordedRefusal(error) {
     if (!error.code) throw error;
-    expect(opening.errors).toHaveProperty(error.code);
+    expect(english.errors).toHaveProperty(error.code);
 }
 
 test.each([
