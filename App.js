@@ -21,6 +21,9 @@ import { WorkbenchProvider } from './src/state/WorkbenchContext.js';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 on, a swipe anywhere would go back, also one that starts on a slider or a tool.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // A batch gets every core and all the memory, so no Editor stays at work beneath it.
 function EditorUnlessInBatch() {
     const isInBatch = useNavigationState(({ routes }) =>
@@ -34,13 +37,17 @@ function Screens() {
     const hasItems = useQueue(({ items }) => items.length > 0);
     return (
         <NavigationContainer documentTitle={{ formatter: () => t('app.name') }}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                 {hasItems ? (
                     <>
                         <Stack.Screen name="Editor" component={EditorUnlessInBatch} />
                         <Stack.Screen name="Save" component={Save} />
                         <Stack.Screen name="Batch" component={Batch} />
-                        <Stack.Screen name="TouchUp" component={Editor} />
+                        <Stack.Screen
+                            name="TouchUp"
+                            component={Editor}
+                            options={{ gestureEnabled: false }}
+                        />
                     </>
                 ) : (
                     <Stack.Screen name="Start" component={Start} />

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { BRAND, layout, RADIUS, themedStyles } from '../styles/theme.js';
 import Button from './Button.js';
+import DialogWindow from './DialogWindow';
+import FormScrollView from './FormScrollView.js';
 import Label from './Label.js';
 
 /** Shown while it is rendered. `confirm` holds the props of its main button, if it has one. */
@@ -9,27 +11,20 @@ export default function Dialog({ title, text, confirm, closeLabel, onClose, chil
     const { t } = useTranslation();
     const styles = useStyles();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={title}
-            supportedOrientations={['portrait', 'landscape']}
-            onRequestClose={onClose}
-        >
+        <DialogWindow aria-label={title} onRequestClose={onClose}>
             <KeyboardAvoidingView behavior="padding" style={[layout.center, styles.scrim]}>
                 <View style={styles.dialog}>
                     <View style={styles.stripes} />
-                    <ScrollView
+                    <FormScrollView
                         tabIndex={0}
-                        keyboardShouldPersistTaps="handled"
+
                         contentContainerStyle={styles.content}
                         style={styles.scroller}
                     >
                         <Label kind="title">{title}</Label>
                         {text && <Label>{text}</Label>}
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                     <View style={[layout.wrap, styles.buttons]}>
                         <Button
                             label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
@@ -40,7 +35,7 @@ export default function Dialog({ title, text, confirm, closeLabel, onClose, chil
                     </View>
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </DialogWindow>
     );
 }
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BRAND, layout, themedStyles } from '../styles/theme.js';
+import FormScrollView from './FormScrollView.js';
 import Header from './Header.js';
 import HeaderIcon from './HeaderIcon.js';
 import Label from './Label.js';
@@ -34,12 +35,9 @@ export default function Page({ title, actions, foot, scrolls = true, children })
                 style={layout.fill}
             >
                 {scrolls ? (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.column}
-                    >
+                    <FormScrollView contentContainerStyle={styles.column}>
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                 ) : (
                     children
                 )}

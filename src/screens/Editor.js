@@ -10,6 +10,7 @@ import useEditorShortcuts from '../components/editor/useEditorShortcuts.js';
 import useZoomControls from '../components/editor/useZoomControls.js';
 import Filmstrip from '../components/queue/Filmstrip.js';
 import QueuePane from '../components/queue/QueuePane.js';
+import useIsKeyboardOpen from '../components/useIsKeyboardOpen.js';
 import { layout, themedStyles } from '../styles/theme.js';
 import useFormFactor from '../styles/useFormFactor.js';
 
@@ -17,6 +18,7 @@ export default function Editor() {
     const styles = useStyles();
     const formFactor = useFormFactor();
     const zoom = useZoomControls();
+    const isKeyboardOpen = useIsKeyboardOpen();
     const [wantsQueue, setWantsQueue] = useState(false);
     const hideQueue = useCallback(() => setWantsQueue(false), []);
     useEditorShortcuts(zoom);
@@ -39,14 +41,18 @@ export default function Editor() {
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.screen}>
             <EditorHeader formFactor={formFactor} queueToggle={queueToggle} />
-            <SafeAreaView role="main" edges={['left', 'right', 'bottom']} style={layout.fill}>
+            <SafeAreaView
+                role="main"
+                edges={isKeyboardOpen ? ['left', 'right'] : ['left', 'right', 'bottom']}
+                style={layout.fill}
+            >
                 {formFactor === 'tablet' && <Filmstrip />}
                 <View style={styles.columns}>
                     {formFactor === 'desktop' && <QueuePane style={styles.queue} />}
                     <View style={layout.fill}>
-                        <PictureArea zoom={zoom} />
+                        <PictureArea zoom={zoom} showsViewBar={!isKeyboardOpen} />
                         {isUpright && pane}
-                        {!showsQueue && <StageStrip />}
+                        {!showsQueue && !isKeyboardOpen && <StageStrip />}
                     </View>
                     {!isUpright && pane}
                 </View>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { cachedFiles, fileAt, filesUnder } from '../standIns/phone/fileSystem.js';
 import { isAndroid, phone } from '../standIns/phone/phone.js';
@@ -139,7 +139,7 @@ if (isAndroid) {
         goBack();
         expect(screen.queryByLabelText('Crop ratio')).not.toBeOnTheScreen();
         goBack();
-        fireEvent.press(await screen.findByText('Close all pictures'));
+        await app.chooseMenuEntry('Close all pictures');
         expect(await screen.findByText('Choose from Files')).toBeOnTheScreen();
     });
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import useFormFactor from '../../styles/useFormFactor.js';
+import FormScrollView from '../FormScrollView.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Page from '../Page.js';
@@ -21,9 +22,7 @@ export default function BatchFrame({ options, gist, actions, isLocked, children 
     const showsOptions = !isLocked && (isUnfolded || !isUpright);
 
     const fields = showsOptions && (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
-            {options}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.padded}>{options}</FormScrollView>
     );
     const words = (
         <View style={isUpright && layout.fill}>

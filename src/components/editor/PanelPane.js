@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { resetOf, withChanges } from '../../engine/pipeline.js';
 import { useCurrentItem, useEdit, usePipeline } from '../../state/QueueContext.js';
 import { useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout } from '../../styles/theme.js';
 import useFormFactor from '../../styles/useFormFactor.js';
 import Button from '../Button.js';
+import FormScrollView from '../FormScrollView.js';
 import Label from '../Label.js';
 import { PANELS } from '../panels/index.js';
 import SavePresetButton from '../presets/SavePresetButton.js';
@@ -25,9 +26,9 @@ export default function PanelPane({ style }) {
 
     return (
         <View role="region" aria-label={title} style={style}>
-            <ScrollView
+            <FormScrollView
                 key={id}
-                keyboardShouldPersistTaps="handled"
+
                 contentContainerStyle={styles.content}
             >
                 <View style={[layout.row, styles.head]}>
@@ -42,7 +43,7 @@ export default function PanelPane({ style }) {
                     />
                 </View>
                 {editableId && <Panel key={editableId} />}
-            </ScrollView>
+            </FormScrollView>
             {isRoomy && <SavePresetButton style={styles.savePreset} />}
         </View>
     );

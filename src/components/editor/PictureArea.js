@@ -10,7 +10,7 @@ import ItemViewer from './ItemViewer.js';
 import PreviewStatus from './PreviewStatus.js';
 import ViewBar from './ViewBar.js';
 
-export default function PictureArea({ zoom }) {
+export default function PictureArea({ zoom, showsViewBar }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const id = useCurrentItem((item) => item.id);
@@ -43,7 +43,7 @@ export default function PictureArea({ zoom }) {
                     viewer && <ItemViewer key={id} id={id} viewer={viewer} zoom={zoom} />
                 )}
             </View>
-            {!error && <ViewBar zoom={zoom} />}
+            {showsViewBar && !error && <ViewBar zoom={zoom} />}
         </View>
     );
 }

@@ -1,19 +1,25 @@
 import { useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, MouseButton } from 'react-native-gesture-handler';
 import { invert, mapPoint } from '../../engine/geometry.js';
 
 function createGestures(latest) {
     // In an object, as the gesture callbacks are compiled with copies of what they close over.
-    const pointer = { isDown: false };
+    const pointer = { isDown: false, lastEvent: null, transform: null };
 
     function send(name, event) {
         const { toViewer, [name]: handler } = latest.current;
         handler?.(mapPoint(invert(toViewer), event));
     }
 
-    function finish(name, event) {
-        if (pointer.isDown) send(name, event);
+    function track(name, event) {
+        pointer.lastEvent = event;
+        send(name, event);
+    }
+
+    // A tap ends on iOS only after its touch is gone, so the last position is the one to use.
+    function finish(name) {
+        if (pointer.isDown) send(name, pointer.lastEvent);
         pointer.isDown = false;
     }
 
@@ -23,38 +29,44 @@ function createGestures(latest) {
         .minDistance(0)
         .onBegin((event) => {
             pointer.isDown = true;
-            send('onStart', event);
+            pointer.transform = null;
+            track('onStart', event);
         })
-        .onTouchesDown(
-            ({ allTouches }) => allTouches.length > 1 && finish('onCancel', allTouches[0]),
-        )
-        .onUpdate((event) => pointer.isDown && send('onMove', event))
-        .onFinalize((event) => finish('onEnd', event));
+        .onTouchesDown(({ allTouches }) => allTouches.length > 1 && finish('onCancel'))
+        .onUpdate((event) => pointer.isDown && track('onMove', event))
+        .onFinalize(() => finish('onEnd'));
 
     const pinch = Gesture.Pinch()
         .runOnJS(true)
-        .onChange(({ scaleChange, focalX, focalY }) =>
-            latest.current.zoom.zoomBy(scaleChange, { x: focalX, y: focalY }),
-        );
+        .onChange(({ scaleChange, focalX: x, focalY: y }) => {
+            pointer.transform = latest.current.zoom.zoomBy(
+                scaleChange,
+                { x, y },
+                pointer.transform,
+            );
+        });
 
-    const pan = () =>
-        Gesture.Pan()
-            .runOnJS(true)
-            .averageTouches(true)
-            .onChange(({ changeX, changeY }) => latest.current.zoom.panBy(changeX, changeY));
+    const twoFingerPan = Gesture.Pan()
+        .runOnJS(true)
+        .minPointers(2)
+        .averageTouches(true)
+        .onChange(({ changeX, changeY }) => {
+            pointer.transform = latest.current.zoom.panBy(changeX, changeY, pointer.transform);
+        });
+
+    const middleButtonPan = Gesture.Pan()
+        .runOnJS(true)
+        // On phones `mouseButton` does not exclude fingers.
+        .enabled(Platform.OS === 'web')
+        .mouseButton(MouseButton.MIDDLE)
+        .onChange(({ changeX, changeY }) => latest.current.zoom.panBy(changeX, changeY));
 
     const hover = Gesture.Hover()
         .runOnJS(true)
         .onUpdate((event) => send('onHover', event))
         .onFinalize(() => latest.current.onHover?.(null));
 
-    return Gesture.Simultaneous(
-        drag,
-        pinch,
-        pan().minPointers(2),
-        pan().mouseButton(MouseButton.MIDDLE),
-        hover,
-    );
+    return Gesture.Simultaneous(drag, pinch, twoFingerPan, middleButtonPan, hover);
 }
 
 /**

@@ -8,14 +8,15 @@ import PreviewFrames from './PreviewFrames.js';
 import { fittedSize } from './viewport.js';
 
 const MOST_POINTS_A_PIXEL = 32;
-const NO_SIZE = { width: 0, height: 0 };
+// Android's image view loads nothing at a size of 0, and the first frame has to load to be shown.
+const LOADING_SIZE = { width: 1, height: 1 };
 
 export default function ZoomablePicture({ id, viewer, zoomRef }) {
     const theme = useTheme();
     const changeWorkbench = useChangeWorkbench();
     const width = useWorkbench((state) => shownFrame(state)?.width);
     const height = useWorkbench((state) => shownFrame(state)?.height);
-    const size = width ? fittedSize({ width, height }, viewer) : NO_SIZE;
+    const size = width ? fittedSize({ width, height }, viewer) : LOADING_SIZE;
 
     const reportZoom = useCallback(
         ({ scale, translateX, translateY }) => {
@@ -28,7 +29,14 @@ export default function ZoomablePicture({ id, viewer, zoomRef }) {
     // The checkerboard lies still under the whole viewer. This mat moves with the picture and
     // hides the rest of it, so the squares keep their size at any zoom.
     const reach = Math.max(viewer.width, viewer.height);
-    const mat = { position: 'absolute', inset: -reach, borderWidth: reach, borderColor: theme.mat };
+    const mat = {
+        position: 'absolute',
+        inset: -reach,
+        borderWidth: reach,
+        borderColor: theme.mat,
+        // Without this, iOS renders the border into a bitmap of its full size.
+        overflow: 'hidden',
+    };
 
     return (
         <ResumableZoom

@@ -12,11 +12,16 @@ export default function useZoomControls() {
     const { getState } = useWorkbenchStore();
 
     return useMemo(() => {
-        /** Zooms around a point of the viewer, or its center. */
-        function zoomBy(factor, point) {
+        /**
+         * Zooms around a point of the viewer, or its center, and returns the new transform. On phones
+         * the view reports it only later, so a gesture passes it back in as `previous`.
+         */
+        function zoomBy(factor, point, previous) {
             if (!ref.current) return;
-            const { scale, translateX, translateY, maxScale, containerSize } =
-                ref.current.getState();
+            const { scale, translateX, translateY, maxScale, containerSize } = {
+                ...ref.current.getState(),
+                ...previous,
+            };
             const change = clamp(scale * factor, 1, maxScale) / scale;
             const x = point ? point.x - containerSize.width / 2 : 0;
             const y = point ? point.y - containerSize.height / 2 : 0;
@@ -26,13 +31,15 @@ export default function useZoomControls() {
                 translateY: y + (translateY - y) * change,
             };
             ref.current.setTransformState(next, false);
+            return next;
         }
 
-        function panBy(x, y) {
+        function panBy(x, y, previous) {
             if (!ref.current) return;
-            const { scale, translateX, translateY } = ref.current.getState();
+            const { scale, translateX, translateY } = { ...ref.current.getState(), ...previous };
             const next = { scale, translateX: translateX + x, translateY: translateY + y };
             ref.current.setTransformState(next, false);
+            return next;
         }
 
         function showActualPixels() {

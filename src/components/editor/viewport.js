@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
 import { chain, scaledSize, scaleToFit, scaling, translation } from '../../engine/geometry.js';
 import { shownFrame, useWorkbench } from '../../state/WorkbenchContext.js';
 
-// Room around the fitted picture, for the handles of a crop at its very edge.
-const INSET = 16;
+// Room around the fitted picture, for the handles of a crop at its very edge. On Android, a drag
+// from nearer the screen's edge is the system's Back gesture.
+const INSET = Platform.OS === 'android' ? 32 : 16;
 
 export const roomIn = (viewer) => ({
     width: Math.max(1, viewer.width - 2 * INSET),

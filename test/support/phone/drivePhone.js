@@ -57,7 +57,18 @@ const systemMenu = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mock
 
 async function menu(entry) {
     await press('button', 'More actions');
-    if (isAndroid) return void fireEvent.press(await screen.findByText(entry));
+    await chooseMenuEntry(entry);
+}
+
+async function chooseMenuEntry(entry) {
+    if (isAndroid) {
+        const row = await screen.findByText(entry);
+        // The sheet ignores presses until its opening animation has ended.
+        return waitFor(() => {
+            if (screen.queryByText(entry) === row) fireEvent.press(row);
+            expect(row).not.toBeOnTheScreen();
+        });
+    }
     const [{ options }, onChoose] = systemMenu.mock.lastCall;
     expect(options).toContain(entry);
     act(() => void onChoose(options.indexOf(entry)));
@@ -67,6 +78,7 @@ async function menu(entry) {
 export const app = {
     choose,
     menu,
+    chooseMenuEntry,
     settled,
     button: (name) => press('button', name),
     radio: (name) => press('radio', name),
