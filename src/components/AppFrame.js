@@ -5,7 +5,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { FONTS, layout } from '../styles/theme.js';
+import { FONT_FAMILIES } from '../styles/fontFamilies.js';
+import { layout } from '../styles/theme.js';
 import Downloads from './download/Downloads.js';
 import DropZone from './DropZone.js';
 import { ICON_FONT } from './Icon.js';
@@ -16,8 +17,8 @@ SplashScreen.preventAutoHideAsync();
 /** What surrounds every screen. The splash stays up until the typefaces are there. */
 export default function AppFrame({ children }) {
     const [areLoaded, failure] = useFonts({
-        [FONTS.regular]: DMSans_400Regular,
-        [FONTS.bold]: DMSans_700Bold,
+        [FONT_FAMILIES.regular]: DMSans_400Regular,
+        [FONT_FAMILIES.bold]: DMSans_700Bold,
         ...ICON_FONT,
     });
     const isReady = areLoaded || failure !== null;

@@ -6,6 +6,7 @@ import { useNotify } from './NoticeContext.js';
 import { useServices } from './ServicesContext.js';
 import settingsRecord, { DEFAULT_SETTINGS } from './settingsRecord.js';
 import storedRecord from './storedRecord.js';
+import useLanguage from './useLanguage.js';
 
 const SettingsContext = createContext(null);
 
@@ -17,14 +18,22 @@ export function SettingsProvider({ children }) {
     const notify = useNotify();
     const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const [settings, setSettings] = useState(null);
+    const [hasReadFailed, setReadFailed] = useState(false);
+    const isLanguageLoaded = useLanguage(settings?.language);
     const record = useMemo(() => storedRecord(storage, settingsRecord), [storage]);
 
     useEffect(() => {
         record.load().then(setSettings, () => {
             setSettings(DEFAULT_SETTINGS);
-            notify({ text: i18n.t('settings.readFailed'), tone: 'warning' });
+            setReadFailed(true);
         });
-    }, [record, notify]);
+    }, [record]);
+
+    useEffect(() => {
+        if (hasReadFailed && isLanguageLoaded) {
+            notify({ text: i18n.t('settings.readFailed'), tone: 'warning' });
+        }
+    }, [hasReadFailed, isLanguageLoaded, notify]);
 
     const value = useMemo(() => {
         function changeSettings(changes) {
@@ -37,7 +46,7 @@ export function SettingsProvider({ children }) {
         return { settings, changeSettings };
     }, [settings, record, notify]);
 
-    if (!settings) return null;
+    if (!isLanguageLoaded) return null;
     const theme = THEMES[settings.theme === 'system' ? systemTheme : settings.theme];
     return (
         <SettingsContext value={value}>

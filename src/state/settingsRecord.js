@@ -1,6 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 import { PICTURE_FORMATS, SETTINGS } from '../engine/settings.js';
+import { LANGUAGE_TAGS } from '../locales/languages.js';
 
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGE_TAGS];
 export const THEME_CHOICES = ['system', 'light', 'dark'];
 
 export const DEFAULT_SETTINGS = {
@@ -13,7 +15,7 @@ export const DEFAULT_SETTINGS = {
 const { min, max } = SETTINGS['output.quality'];
 
 const IS_VALID = {
-    language: (value) => typeof value === 'string',
+    language: (value) => LANGUAGE_CHOICES.includes(value),
     theme: (value) => THEME_CHOICES.includes(value),
     defaultFormat: (value) => PICTURE_FORMATS.includes(value),
     defaultQuality: (value) => Number.isInteger(value) && value >= min && value <= max,

@@ -37,7 +37,7 @@ export const THEMES = {
     },
 };
 
-export const FONTS = { regular: 'DMSans-Regular', bold: 'DMSans-Bold' };
+export { FONTS } from './fontFamilies.js';
 export const RADIUS = { field: 6, card: 10, picture: 20 };
 export const TOUCH_TARGET = 44;
 export const LIFT = '0 2px 8px rgba(0, 0, 0, 0.22)';
