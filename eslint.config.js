@@ -51,7 +51,10 @@ module.exports = [
         languageOptions: { globals: { ...globals['shared-node-browser'], require: false } },
         rules: { 'no-console': 'error', 'react/jsx-no-literals': 'error' },
     },
-    { files: ['src/api/**', 'src/**/*.web.js'], languageOptions: { globals: globals.browser } },
+    {
+        files: ['public/**', 'src/api/**', 'src/**/*.web.js'],
+        languageOptions: { globals: globals.browser },
+    },
     {
         files: ['*.config.js', '{bench,dev,plugins,scripts,test}/**'],
         languageOptions: { globals: { ...globals.node, ...globals.browser } },

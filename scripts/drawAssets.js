@@ -19,3 +19,16 @@ for (const name of ['logo', 'character', 'sheet']) {
         .toFile(`assets/samples/${name}.png`);
 }
 await drawing('product').jpeg({ quality: 92 }).toFile('assets/samples/product.jpg');
+
+const resizeIcon = (size) => sharp('assets/icons/icon.png').resize(size);
+const createCornerMask = (size) =>
+    Buffer.from(
+        `<svg width="${size}" height="${size}"><rect width="100%" height="100%" rx="22%"/></svg>`,
+    );
+
+await resizeIcon(512).toFile('public/icons/maskable-512.png');
+for (const size of [192, 512]) {
+    await resizeIcon(size)
+        .composite([{ input: createCornerMask(size), blend: 'dest-in' }])
+        .toFile(`public/icons/icon-${size}.png`);
+}

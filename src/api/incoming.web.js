@@ -3,7 +3,9 @@ import { pickOfFile } from './files.web.js';
 
 const carriesFiles = ({ dataTransfer }) => dataTransfer.types.includes('Files');
 
-/** Files that arrive unasked: dropped anywhere on the window, or pasted. */
+const readLaunchedFile = async (handle) => ({ ...pickOfFile(await handle.getFile()), handle });
+
+/** Files received without a picker: by drag and drop, paste, or the system's "Open with". */
 export default {
     takesDrops: true,
 
@@ -26,6 +28,9 @@ export default {
         });
         on('paste', ({ clipboardData }) =>
             onArrive({ picks: [...clipboardData.files].map(pickOfFile) }),
+        );
+        window.launchQueue?.setConsumer(({ files }) =>
+            Promise.all(files.map(readLaunchedFile)).then((picks) => onArrive({ picks }), onError),
         );
         return () => listening.abort();
     },
