@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame.js';
+import ScreenFrame from './src/components/ScreenFrame.js';
 import Batch from './src/screens/Batch.js';
 import Editor from './src/screens/Editor.js';
+import Licenses from './src/screens/Licenses.js';
 import Presets from './src/screens/Presets.js';
 import Save from './src/screens/Save.js';
 import Settings from './src/screens/Settings.js';
@@ -24,6 +26,8 @@ const Stack = createNativeStackNavigator();
 // From iOS 26 on, a swipe anywhere would go back, also one that starts on a slider or a tool.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+const renderScreenFrame = (props) => <ScreenFrame {...props} />;
+
 // A batch gets every core and all the memory, so no Editor stays at work beneath it.
 function EditorUnlessInBatch() {
     const isInBatch = useNavigationState(({ routes }) =>
@@ -37,7 +41,7 @@ function Screens() {
     const hasItems = useQueue(({ items }) => items.length > 0);
     return (
         <NavigationContainer documentTitle={{ formatter: () => t('app.name') }}>
-            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenFrame}>
                 {hasItems ? (
                     <>
                         <Stack.Screen name="Editor" component={EditorUnlessInBatch} />
@@ -55,6 +59,7 @@ function Screens() {
                 <Stack.Group navigationKey={String(hasItems)}>
                     <Stack.Screen name="Presets" component={Presets} />
                     <Stack.Screen name="Settings" component={Settings} />
+                    <Stack.Screen name="Licenses" component={Licenses} />
                 </Stack.Group>
             </Stack.Navigator>
         </NavigationContainer>

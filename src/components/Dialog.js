@@ -5,11 +5,13 @@ import Button from './Button.js';
 import DialogWindow from './DialogWindow';
 import FormScrollView from './FormScrollView.js';
 import Label from './Label.js';
+import useBackHandler from './useBackHandler.js';
 
 /** Shown while it is rendered. `confirm` holds the props of its main button, if it has one. */
 export default function Dialog({ title, text, confirm, closeLabel, onClose, children }) {
     const { t } = useTranslation();
     const styles = useStyles();
+    useBackHandler(onClose);
     return (
         <DialogWindow aria-label={title} onRequestClose={onClose}>
             <KeyboardAvoidingView behavior="padding" style={[layout.center, styles.scrim]}>

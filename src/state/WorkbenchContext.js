@@ -11,9 +11,10 @@ export const NO_PREVIEW = {
     previewError: null,
 };
 
+export const INITIAL_PANEL = { panel: 'transform', tool: 'straighten' };
+
 const WORKBENCH = {
-    panel: 'transform',
-    tool: 'straighten',
+    ...INITIAL_PANEL,
     /** Choices that belong to a tool, not to the picture, by the tool's name. */
     toolOptions: {},
     /** What jobs found out about the open item, by the job's name. */
