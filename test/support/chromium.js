@@ -2,6 +2,8 @@ import which from 'which';
 
 export const launchOptions = {
     executablePath: process.env.CHROMIUM ?? which.sync('chromium'),
+    // The address bar's popups are web pages that cost about 1 s of CPU per browser context.
+    args: ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
 };
 
 export const SCREENS = {
