@@ -1,14 +1,14 @@
 import createModelSegmenter from '../src/api/segmenter/createModelSegmenter.js';
-import keptModel from '../src/api/segmenter/keptModel.js';
+import modelStore from '../src/api/segmenter/modelStore.js';
 
-const ADDRESS = '/development.onnx';
+const MODEL_URL = '/development.onnx';
 
 async function findDevelopmentModel() {
-    const { headers } = await fetch(ADDRESS, { method: 'HEAD' });
+    const { headers } = await fetch(MODEL_URL, { method: 'HEAD' });
     return {
         family: 'isnet',
         byteCount: Number(headers.get('Content-Length')),
-        read: async () => new Uint8Array(await (await fetch(ADDRESS)).arrayBuffer()),
+        read: async () => new Uint8Array(await (await fetch(MODEL_URL)).arrayBuffer()),
     };
 }
 
@@ -16,10 +16,10 @@ let isRemoved = false;
 
 /** The real Segmenter with a model already added. Once removed, it is back after a reload. */
 export default createModelSegmenter({
-    find: async () => (await keptModel.find()) ?? (isRemoved ? null : findDevelopmentModel()),
-    keep: keptModel.keep,
+    find: async () => (await modelStore.find()) ?? (isRemoved ? null : findDevelopmentModel()),
+    save: modelStore.save,
     remove() {
         isRemoved = true;
-        return keptModel.remove();
+        return modelStore.remove();
     },
 });

@@ -12,6 +12,5 @@ if (!existsSync(modelPath)) {
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = appConfig.resolver.assetExts;
-config.resolver.resolveRequest = appConfig.resolver.resolveRequest;
 
 module.exports = config;

@@ -14,7 +14,7 @@ export const DISC_MASK = {
 export default function fixedMaskSegmenter(mask = DISC_MASK) {
     return {
         takesModels: false,
-        status: async () => ({ isAvailable: true, model: null }),
+        getStatus: async () => ({ isAvailable: true, model: null }),
         prepare: async () => ({}),
         segment: async () => mask,
         cancel() {},

@@ -1,51 +1,63 @@
 import { createBitmap } from '../../engine/bitmap.js';
 import KisscutError from '../../engine/KisscutError.js';
 import readBytes from '../readBytes';
-import startModel from './startModel.js';
+import startModelWorker from './startModelWorker.js';
 
-/** A Segmenter that runs an ONNX model, which it gets from a `shelf` such as keptModel. */
-export default function createModelSegmenter(shelf) {
-    let running = null;
-    let loaded = null;
+/** Runs `bytes` once in a worker of its own, and returns the model's family or throws. */
+async function validateModel(bytes) {
+    const worker = startModelWorker();
+    const { family, size } = await worker.load(bytes.slice());
+    await worker.segment(createBitmap(size.width, size.height));
+    worker.terminate();
+    return family;
+}
 
-    const cancel = () => running?.stop();
+/** Creates a Segmenter that runs the ONNX model in `store`; see modelStore.js. */
+export default function createModelSegmenter(store) {
+    let worker = null;
+    let modelInfo = null;
+
+    async function loadStoredModel(target) {
+        try {
+            const model = await store.find();
+            if (!model) throw new KisscutError('subject.unavailable');
+            return await target.load(await model.read());
+        } catch (error) {
+            target.terminate();
+            throw error;
+        }
+    }
+
+    const terminateWorker = () => worker?.terminate();
 
     return {
         takesModels: true,
-        cancel,
+        cancel: terminateWorker,
 
-        async status() {
-            const model = await shelf.find();
+        async getStatus() {
+            const model = await store.find();
             return { isAvailable: model !== null, model };
         },
 
-        async prepare() {
-            if (!running?.isRunning) {
-                const model = await shelf.find();
-                if (!model) throw new KisscutError('subject.unavailable');
-                const bytes = await model.read();
-                running = startModel();
-                loaded = running.load(bytes);
+        prepare() {
+            if (!worker?.isRunning()) {
+                worker = startModelWorker();
+                modelInfo = loadStoredModel(worker);
             }
-            return loaded;
+            return modelInfo;
         },
 
-        segment: (bitmap) => running.segment(bitmap),
+        segment: (bitmap) => worker.segment(bitmap),
 
-        /** Keeps a file in place of the present model, once it has made a mask. */
         async addModel(source) {
             const bytes = await readBytes(source);
-            const trial = startModel();
-            const { family, size } = await trial.load(bytes.slice());
-            await trial.segment(createBitmap(size.width, size.height));
-            trial.stop();
-            await shelf.keep(bytes, family);
-            cancel();
+            await store.save(bytes, await validateModel(bytes));
+            terminateWorker();
         },
 
         async removeModel() {
-            await shelf.remove();
-            cancel();
+            await store.remove();
+            terminateWorker();
         },
     };
 }

@@ -1,14 +1,15 @@
-import '../engine/workerRuntime.js';
 import { expose } from 'comlink';
-import * as runtime from 'onnxruntime-web/webgpu';
-import { asKisscutError } from '../../engine/KisscutError.js';
+import KisscutError, { asKisscutError } from '../../engine/KisscutError.js';
 import loadModel from './loadModel.js';
 
 let model = null;
 
-const CALLS = {
-    async load({ bytes, wasmPaths }) {
-        runtime.env.wasm.wasmPaths = wasmPaths;
+const METHODS = {
+    async load({ bytes, runtimeUrl, wasmUrl }) {
+        const runtime = await import(/* @metro-ignore */ runtimeUrl).catch(() => {
+            throw new KisscutError('partMissing');
+        });
+        runtime.env.wasm.wasmPaths = { wasm: wasmUrl };
         model = await loadModel(runtime, bytes, { executionProviders: ['webgpu', 'wasm'] });
         return { family: model.family, size: model.size };
     },
@@ -17,7 +18,7 @@ const CALLS = {
 
 expose(async (name, input) => {
     try {
-        return { result: await CALLS[name](input) };
+        return { result: await METHODS[name](input) };
     } catch (error) {
         const { code, details } = asKisscutError(error);
         return { failure: { code, details } };

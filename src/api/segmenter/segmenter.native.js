@@ -7,7 +7,7 @@ const isAvailable = Boolean(vision?.isAvailable());
 // Android's own segmenter downloads its model and reports usage, so it has Box alone.
 export default {
     takesModels: false,
-    status: async () => ({ isAvailable, model: null }),
+    getStatus: async () => ({ isAvailable, model: null }),
 
     async prepare() {
         if (!isAvailable) throw new KisscutError('subject.unavailable');

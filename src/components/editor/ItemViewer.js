@@ -9,6 +9,7 @@ import describeError from '../../utilities/describeError.js';
 import { useWheelZoom } from '../../utilities/pointerAndKeys';
 import Checkerboard from '../Checkerboard.js';
 import Notice from '../Notice.js';
+import SubjectProgress from '../subject/SubjectProgress.js';
 import ToolOverlay from './ToolOverlay.js';
 import { TOOLS } from './tools.js';
 import { roomIn } from './viewport.js';
@@ -48,6 +49,7 @@ export default function ItemViewer({ id, viewer, zoom }) {
                     style={layout.veil}
                 />
             )}
+            <SubjectProgress />
             {error && (
                 <Notice
                     tone="warning"

@@ -1,31 +1,30 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SETTINGS } from '../../engine/settings.js';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import { useServices } from '../../state/ServicesContext.js';
 import { useHasSubject } from '../../state/useSubjectMasks.js';
-import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
+import { useChangeWorkbench } from '../../state/WorkbenchContext.js';
 import Button from '../Button.js';
 import ChoiceRow from '../ChoiceRow.js';
 import Hint from '../Hint.js';
-import AddModelButton from './AddModelButton.js';
-import SearchProgress from './SearchProgress.js';
+import AddModelDialog from './AddModelDialog.js';
+import BoxControls from './BoxControls.js';
 
-/** The Background modes, with what Subject and Box need beside them. */
+/** The Background modes, with the controls of Box and the reason why Subject is unavailable. */
 export default function ModePicker() {
     const { t } = useTranslation();
     const { takesModels } = useServices().segmenter;
     const hasSubject = useHasSubject();
     const mode = usePipeline('bg.mode');
-    const isAdjusting = useWorkbench(({ tool }) => tool === 'box');
     const { edit } = useEdit();
     const changeWorkbench = useChangeWorkbench();
-    const modeAfterCancel = useRef('off');
+    const [isAddingModel, setIsAddingModel] = useState(false);
 
-    function choose(next) {
-        if (mode === 'off' || mode === 'auto') modeAfterCancel.current = mode;
-        edit({ 'bg.mode': next });
-        if (next === 'box') changeWorkbench({ tool: 'box' });
+    function selectMode(value) {
+        edit({ 'bg.mode': value });
+        if (value === 'box') changeWorkbench({ tool: 'box' });
     }
 
     const options = SETTINGS['bg.mode'].options.map((value) => ({
@@ -33,28 +32,38 @@ export default function ModePicker() {
         label: t(`subject.modes.${value}`),
         disabled: value === 'subject' && !hasSubject,
     }));
+    const explainsSubject = !hasSubject && mode !== 'box';
     return (
         <>
-            <ChoiceRow label={t('subject.mode')} options={options} value={mode} onChange={choose} />
-            <SearchProgress onCancel={() => choose(modeAfterCancel.current)}>
-                {mode === 'box' && (
-                    <Button
-                        kind={isAdjusting ? 'primary' : 'plain'}
-                        icon={isAdjusting ? 'check' : 'selection-drag'}
-                        label={t(isAdjusting ? 'common.done' : 'subject.adjustBox')}
-                        onPress={() => changeWorkbench({ tool: isAdjusting ? null : 'box' })}
-                    />
-                )}
-            </SearchProgress>
-            {mode === 'box' && <Hint>{t('subject.boxHint')}</Hint>}
-            {mode !== 'box' && !hasSubject && (
-                <>
-                    <Hint>{t(takesModels ? 'subject.needsModel' : 'subject.needsSystem')}</Hint>
-                    {takesModels && (
-                        <AddModelButton kind="link" icon="plus" onAdded={() => choose('subject')} />
-                    )}
-                </>
+            <ChoiceRow
+                label={t('subject.mode')}
+                options={options}
+                value={mode}
+                onChange={selectMode}
+            />
+            {mode === 'box' && <BoxControls />}
+            {explainsSubject && (
+                <Hint>{t(takesModels ? 'subject.needsModel' : 'subject.needsSystem')}</Hint>
+            )}
+            {explainsSubject && takesModels && (
+                <Button
+                    kind="link"
+                    icon="plus"
+                    label={t('subject.addModel')}
+                    onPress={() => setIsAddingModel(true)}
+                    style={styles.addModel}
+                />
+            )}
+            {isAddingModel && (
+                <AddModelDialog
+                    onAdded={() => selectMode('subject')}
+                    onClose={() => setIsAddingModel(false)}
+                />
             )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    addModel: { alignSelf: 'flex-start', marginLeft: -10, marginTop: -8 },
+});

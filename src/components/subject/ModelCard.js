@@ -1,42 +1,59 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReportError } from '../../state/NoticeContext.js';
-import useSubjectMasks, { useSubjectState } from '../../state/useSubjectMasks.js';
+import { useSubjectState, useSubjectStore } from '../../state/useSubjectMasks.js';
 import { layout } from '../../styles/theme.js';
+import { fileSize } from '../../utilities/measures.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import Hint from '../Hint.js';
+import Icon from '../Icon.js';
 import Label from '../Label.js';
-import AddModelButton from './AddModelButton.js';
+import AddModelDialog from './AddModelDialog.js';
 
 const FAMILY_NAMES = { u2net: 'U²-Net', isnet: 'IS-Net' };
 
+/** The Settings card that shows, replaces and removes the Subject model. */
 export default function ModelCard() {
-    const { t } = useTranslation();
-    const { removeModel } = useSubjectMasks();
+    const { t, i18n } = useTranslation();
+    const { removeModel } = useSubjectStore();
     const model = useSubjectState((state) => state.model);
-    const report = useReportError();
+    const isChanging = useSubjectState((state) => state.isChangingModel);
+    const reportError = useReportError();
+    const [isAdding, setIsAdding] = useState(false);
 
     return (
         <Card title={t('subject.modelTitle')}>
-            {model ? (
-                <View style={layout.wrap}>
-                    <Label style={layout.grow}>
-                        {t('subject.model', {
-                            family: FAMILY_NAMES[model.family],
-                            megabytes: Math.ceil(model.byteCount / 1e6),
-                        })}
+            <View style={layout.wrap}>
+                <View style={[layout.row, layout.grow]}>
+                    {model && <Icon name="check-circle" size={20} color="accent" />}
+                    <Label>
+                        {model
+                            ? t('subject.modelSummary', {
+                                  family: FAMILY_NAMES[model.family],
+                                  size: fileSize(model.byteCount, i18n),
+                              })
+                            : t('subject.noModel')}
                     </Label>
-                    <AddModelButton label={t('subject.replaceModel')} />
-                    <Button
-                        label={t('subject.removeModel')}
-                        onPress={() => removeModel().catch(report)}
-                    />
                 </View>
-            ) : (
-                <AddModelButton icon="plus" />
-            )}
-            <Hint>{t('subject.whichModel')}</Hint>
+                <View style={layout.wrap}>
+                    <Button
+                        icon={model ? undefined : 'plus'}
+                        label={t(model ? 'subject.replaceModel' : 'subject.addModel')}
+                        onPress={() => setIsAdding(true)}
+                    />
+                    {model && (
+                        <Button
+                            label={t('subject.removeModel')}
+                            disabled={isChanging}
+                            onPress={() => removeModel().catch(reportError)}
+                        />
+                    )}
+                </View>
+            </View>
+            <Hint>{t('subject.modelHint')}</Hint>
+            {isAdding && <AddModelDialog onClose={() => setIsAdding(false)} />}
         </Card>
     );
 }

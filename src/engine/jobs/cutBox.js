@@ -1,3 +1,4 @@
+import noop from 'lodash/noop.js';
 import paintMarks from '../cutout/paintMarks.js';
 import { chain, mapRect, pixelsTouched } from '../geometry.js';
 import blurMask from '../masks/blurMask.js';
@@ -12,6 +13,8 @@ import proposeBox from './proposeBox.js';
 
 // How much around the box shows the background, as a share of its longer side.
 const SURROUNDINGS = 0.12;
+// The mask's border values are repeated beyond it, so the edge must never reach that border.
+const MIN_PADDING = 8;
 
 /** The strokes' marks, with one for every pixel of the photo. */
 async function marksOn(photo, strokes, job) {
@@ -26,11 +29,13 @@ async function marksOn(photo, strokes, job) {
 /** The subject mask of Box mode. It covers the box and its surroundings. */
 export default async function cutBox(request, job) {
     const { bg, transform } = request.pipeline;
-    const { picture } = await renderArtwork(request.pipeline, job, { upTo: 'open' });
+    const silentJob = { ...job, report: noop };
+    const { picture } = await renderArtwork(request.pipeline, silentJob, { upTo: 'open' });
     const upright = { ...boxFrame(transform), crop: bg.box ?? (await proposeBox(request, job)) };
     const frame = seenFrame(picture, upright);
     const box = seenCrop(picture, upright);
-    const part = pixelsTouched(box, frame, SURROUNDINGS * Math.max(box.width, box.height));
+    const padding = Math.max(MIN_PADDING, SURROUNDINGS * Math.max(box.width, box.height));
+    const part = pixelsTouched(box, frame, padding);
     const photoAt = (size) =>
         smallPhoto(picture, size, job, chain(frame.matrix, fitting(part, size)));
     job.report(0.2);

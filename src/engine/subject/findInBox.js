@@ -79,7 +79,8 @@ export default async function findInBox(photo, box, marks, job) {
     const removes = await learnFlow(photo, marks, -1, job);
 
     function leaningAt(at) {
-        if (marks[at] || isOutside[at]) return marks[at] > 0 ? CERTAIN : -CERTAIN;
+        if (isOutside[at]) return -CERTAIN;
+        if (marks[at]) return Math.sign(marks[at]) * CERTAIN;
         const across = (2 * ((at % width) + 0.5 - box.x)) / box.width - 1;
         const down = (2 * (Math.floor(at / width) + 0.5 - box.y)) / box.height - 1;
         return (

@@ -4,6 +4,7 @@ import { chain, invert } from '../geometry.js';
 import KisscutError from '../KisscutError.js';
 import { findEdgeBand } from './edgeBand.js';
 import edgeColors from './edgeColors.js';
+import { decompressMask } from './maskCompression.js';
 import smallPhoto from './smallPhoto.js';
 
 // Below about this distance between the two sides' colors, detail is mostly noise.
@@ -82,8 +83,8 @@ function cutRow(y, width, words, mask, [a, b, c, d, e, f], cutEdge) {
  * opened picture onto it. Only the edge is computed: the inside keeps its bytes.
  */
 export default async function liftSubject(artwork, job) {
-    const mask = job.request.subjectMask;
-    if (!mask) throw new KisscutError('subject.unavailable');
+    if (!job.request.subjectMask) throw new KisscutError('subject.unavailable');
+    const mask = decompressMask(job.request.subjectMask);
     const { picture } = artwork;
     const toMask = chain(invert(openedToPicture(artwork)), mask.matrix);
     const inputs = [mask.id, toMask, picture.width, picture.height];

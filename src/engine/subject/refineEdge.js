@@ -1,6 +1,7 @@
 import { wordsOf } from '../bitmap.js';
 import { findEdgeBand, forEachPixel } from './edgeBand.js';
 import edgeColors from './edgeColors.js';
+import { compressMask } from './maskCompression.js';
 import solveMatte from './solveMatte.js';
 
 // How far the edge may move, as a share of the photo's mean side.
@@ -86,5 +87,5 @@ export default async function refineEdge(photo, mask, job) {
     await forEachPixel(band.pixels, 1, job, (at, row) => {
         clamped[at] = steeper(alpha[at], evidence.steepness[row]);
     });
-    return { ...mask, matrix: photo.matrix };
+    return compressMask({ ...mask, matrix: photo.matrix });
 }

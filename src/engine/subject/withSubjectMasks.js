@@ -1,130 +1,128 @@
-import remove from 'lodash/remove.js';
-import sumBy from 'lodash/sumBy.js';
+import pull from 'lodash/pull.js';
 import uniqueId from 'lodash/uniqueId.js';
 import PQueue from 'p-queue';
 import KisscutError from '../KisscutError.js';
-import { boxFrame } from './boxFrame.js';
+import { withChanges } from '../pipeline.js';
+import createMaskCache, { getMaskKey } from './createMaskCache.js';
 
-const KEPT_BYTES = 48 * 2 ** 20;
+const getPriority = ({ canWait }) => (canWait ? 0 : 1);
 
-/** All that an item's mask depends on. */
-const keyOf = ({ bg, transform }) =>
-    bg.mode === 'box' ? JSON.stringify([bg.box, bg.protectMask, boxFrame(transform)]) : bg.mode;
-
-function unlessAborted(promise, signal) {
+function rejectOnAbort(promise, signal) {
     return new Promise((resolve, reject) => {
-        const giveUp = () => reject(new KisscutError('canceled'));
-        if (signal?.aborted) giveUp();
-        signal?.addEventListener('abort', giveUp);
-        promise.then(resolve, reject).then(() => signal?.removeEventListener('abort', giveUp));
+        const onAbort = () => reject(new KisscutError('canceled'));
+        if (signal?.aborted) onAbort();
+        signal?.addEventListener('abort', onAbort);
+        promise.then(resolve, reject).then(() => signal?.removeEventListener('abort', onAbort));
     });
 }
 
 /**
- * An engine's `run` that finds the mask of Subject or Box when a job turns out to need it, once
- * for an item, and hands it in as `subjectMask`. A request that `isInterim` never waits for one.
- * `onSearch(itemId, progress)` follows each search, and gets null at its end.
+ * Wraps `engine.run` so that a job that needs the mask of Subject or Box receives it as
+ * `subjectMask`. Concurrent jobs share one search, and its mask is cached. A request with
+ * `isInterim` never waits: it renders with the item's previous mask, or uncut.
+ * `onProgress(itemId, fraction)` follows each search, and receives null when it ends.
  */
-export default function withSubjectMasks(engine, segmenter, onSearch) {
-    const segmenterTurns = new PQueue({ concurrency: 1 });
+export default function withSubjectMasks(engine, segmenter, onProgress) {
+    const segmenterQueue = new PQueue({ concurrency: 1 });
+    const cache = createMaskCache();
+    // A search's `phase` is 'box', or for Subject 'queued', 'segmenting' and then 'refining'.
     const searches = [];
-    // The most recently used mask is last.
-    const found = [];
 
-    function keep(entry) {
-        remove(found, { id: entry.id, key: entry.key });
-        found.push(entry);
-        while (sumBy(found, 'mask.data.length') > KEPT_BYTES) found.shift();
-        return entry.mask;
-    }
-
-    function recall({ id, pipeline, isInterim }) {
-        const own = found.filter((entry) => entry.id === id && entry.mode === pipeline?.bg.mode);
-        if (own.length === 0) return undefined;
-        const key = keyOf(pipeline);
-        const entry = own.find((one) => one.key === key);
-        if (entry) return keep(entry);
-        return isInterim ? own.at(-1).mask : undefined;
-    }
-
-    async function askSegmenter(request, search) {
+    async function runSegmenter(request, search) {
         const { signal } = search.controller;
         if (signal.aborted) throw new KisscutError('canceled');
-        // From here on the work is worth finishing: the next job will ask for the same mask.
-        search.isSegmenting = true;
+        search.phase = 'segmenting';
         const { size } = await segmenter.prepare();
         search.report(0.2);
-        const { photo, input } = await engine.run(
-            'sampleSubject',
-            { ...request, size },
-            { signal },
-        );
+        const sample = await engine.run('sampleSubject', { ...request, size }, { signal });
         search.report(0.4);
-        const roughMask = await segmenter.segment(input);
-        search.report(0.8);
-        return engine.run('refineSubject', { ...request, photo, roughMask }, { signal });
+        return { photo: sample.photo, roughMask: await segmenter.segment(sample.input) };
     }
 
-    function startSearch({ id, source, pipeline, pixels, canWait }) {
-        const request = { id, source, pipeline, pixels };
+    async function findSubjectMask({ canWait, ...request }, search) {
+        const segmented = await segmenterQueue.add(() => runSegmenter(request, search), {
+            id: search.id,
+            priority: getPriority({ canWait }),
+        });
+        search.phase = 'refining';
+        search.report(0.8);
+        const { signal } = search.controller;
+        return engine.run('refineSubject', { id: request.id, ...segmented }, { signal });
+    }
+
+    function startSearch({ id: itemId, source, pipeline, pixels, canWait }) {
+        const request = { id: itemId, source, pipeline, pixels, canWait };
+        const isBox = pipeline.bg.mode === 'box';
         const controller = new AbortController();
         const { signal } = controller;
-        const name = { id, key: keyOf(pipeline), mode: pipeline.bg.mode };
-        const report = (progress) => signal.aborted || onSearch?.(id, progress);
-        const search = { ...name, controller, report, waiting: 0 };
-
-        report(0);
-        const work =
-            name.mode === 'box'
-                ? engine.run('cutBox', { ...request, canWait }, { signal, onProgress: report })
-                : segmenterTurns.add(() => askSegmenter(request, search), {
-                      priority: canWait ? 0 : 1,
-                  });
-        search.mask = unlessAborted(work, signal)
-            .then((mask) => keep({ ...name, mask: { ...mask, id: uniqueId('mask') } }))
-            .finally(() => end(search));
+        const search = {
+            id: uniqueId('mask'),
+            itemId,
+            key: getMaskKey(pipeline),
+            phase: isBox ? 'box' : 'queued',
+            waiterCount: 0,
+            controller,
+            report: (fraction) => signal.aborted || onProgress?.(itemId, fraction),
+        };
         searches.push(search);
+        search.report(0);
+
+        const work = isBox
+            ? engine.run('cutBox', request, { signal, onProgress: search.report })
+            : findSubjectMask(request, search);
+        search.mask = rejectOnAbort(work, signal)
+            .then((mask) => cache.add(itemId, pipeline, { ...mask, id: search.id }))
+            .finally(() => endSearch(search));
         return search;
     }
 
-    function end(search) {
+    function endSearch(search) {
         search.controller.abort();
-        remove(searches, (other) => other === search);
-        if (!searches.some(({ id }) => id === search.id)) onSearch?.(search.id, null);
+        pull(searches, search);
+        const isLast = !searches.some(({ itemId }) => itemId === search.itemId);
+        if (isLast) onProgress?.(search.itemId, null);
     }
 
-    async function find(request, signal) {
-        const key = keyOf(request.pipeline);
+    function cancelSearch(search) {
+        if (search.phase === 'segmenting') segmenter.cancel();
+        endSearch(search);
+    }
+
+    async function waitForMask(request, signal) {
+        const maskKey = getMaskKey(request.pipeline);
         const search =
-            searches.find((one) => one.id === request.id && one.key === key) ??
+            searches.find(({ itemId, key }) => itemId === request.id && key === maskKey) ??
             startSearch(request);
-        search.waiting++;
-        try {
-            return await unlessAborted(search.mask, signal);
-        } finally {
-            if (--search.waiting === 0 && !search.isSegmenting) end(search);
+        if (search.phase === 'queued' && !request.canWait) {
+            segmenterQueue.setPriority(search.id, getPriority(request));
         }
-    }
-
-    function cancel(search) {
-        if (search.isSegmenting) segmenter.cancel();
-        end(search);
+        search.waiterCount++;
+        try {
+            return await rejectOnAbort(search.mask, signal);
+        } finally {
+            search.waiterCount--;
+            // A started model run is finished even without waiters: the next job needs its mask.
+            const isDisposable = search.phase === 'box' || search.phase === 'queued';
+            if (search.waiterCount === 0 && isDisposable) endSearch(search);
+        }
     }
 
     return {
         async run(name, request, options = {}) {
-            const runWith = (subjectMask) => engine.run(name, { ...request, subjectMask }, options);
+            const { id, pipeline, isInterim } = request;
+            const runWith = (fields) => engine.run(name, { ...request, ...fields }, options);
             try {
-                return await runWith(recall(request));
+                return await runWith({ subjectMask: pipeline && cache.find(id, pipeline) });
             } catch (error) {
-                if (error.code !== 'subject.unavailable' || request.isInterim) throw error;
-                return runWith(recall(request) ?? (await find(request, options.signal)));
+                if (error.code !== 'subject.unavailable') throw error;
             }
+            const subjectMask = isInterim
+                ? cache.findLatest(id, pipeline)
+                : (cache.find(id, pipeline) ?? (await waitForMask(request, options.signal)));
+            if (subjectMask) return runWith({ subjectMask });
+            return runWith({ pipeline: withChanges(pipeline, { 'bg.mode': 'off' }) });
         },
 
-        cancel: (itemId) => searches.filter(({ id }) => id === itemId).forEach(cancel),
-
-        /** Drops what the Segmenter has found, for when its model changes. */
-        forget: () => remove(found, { mode: 'subject' }),
+        cancel: (id) => searches.filter(({ itemId }) => itemId === id).forEach(cancelSearch),
     };
 }

@@ -18,7 +18,9 @@ export default function useLooks() {
     const notify = useNotify();
 
     return useMemo(() => {
-        const changesHere = (look) => changesOf(hasSubject ? look : withoutSubject(look));
+        // A user's preset keeps Subject, so that saving fails instead of writing an uncut picture.
+        const changesHere = (look) =>
+            changesOf(look.template && !hasSubject ? withoutSubject(look) : look);
 
         function take(look) {
             if (look.id) change({ type: 'used', id: look.id });
