@@ -16,6 +16,7 @@ import Start from './src/screens/Start.js';
 import { NoticeProvider } from './src/state/NoticeContext.js';
 import { PresetsProvider } from './src/state/PresetsContext.js';
 import { QueueProvider, useQueue } from './src/state/QueueContext.js';
+import { ReviewsProvider } from './src/state/ReviewsContext.js';
 import { SavingProvider } from './src/state/SavingContext.js';
 import { ServicesContext } from './src/state/ServicesContext.js';
 import { SettingsProvider } from './src/state/SettingsContext.js';
@@ -79,7 +80,9 @@ export default function App({ services }) {
                                         <ActionSheetProvider>
                                             <AppFrame>
                                                 <WorkbenchProvider>
-                                                    <Screens />
+                                                    <ReviewsProvider>
+                                                        <Screens />
+                                                    </ReviewsProvider>
                                                 </WorkbenchProvider>
                                             </AppFrame>
                                         </ActionSheetProvider>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import BatchButtons from '../components/batch/BatchButtons.js';
 import BatchFrame from '../components/batch/BatchFrame.js';
@@ -7,49 +7,49 @@ import BatchProgress from '../components/batch/BatchProgress.js';
 import BatchSummary from '../components/batch/BatchSummary.js';
 import NamePatternField from '../components/batch/NamePatternField.js';
 import ResultGrid from '../components/batch/ResultGrid.js';
+import useTouchUp from '../components/batch/useTouchUp.js';
 import DestinationField from '../components/save/DestinationField.js';
 import FlattenWarning from '../components/save/FlattenWarning.js';
 import OutputFields from '../components/save/OutputFields.js';
 import { SETTINGS } from '../engine/settings.js';
-import { batchEntries } from '../state/batch/batchEntries.js';
+import { createBatchEntries } from '../state/batch/batchEntries.js';
 import { exampleName } from '../state/batch/namePattern.js';
 import useBatchItems from '../state/batch/useBatchItems.js';
 import useBatchOutput from '../state/batch/useBatchOutput.js';
 import useBatchSave from '../state/batch/useBatchSave.js';
-import useReviews from '../state/batch/useReviews.js';
-import { useQueueStore } from '../state/QueueContext.js';
+import { useReviewer, useReviews } from '../state/ReviewsContext.js';
 import { useSaving } from '../state/SavingContext.js';
 
 const FORMATS = SETTINGS['output.format'].options;
 
 export default function Batch({ navigation }) {
     const { t } = useTranslation();
-    const { dispatch } = useQueueStore();
     const { destination, chooseDestination } = useSaving();
     const [output, changeOutput] = useBatchOutput();
-    const [reviews, reviewer] = useReviews();
-    const { progress, answerFlatten, summary, failures, ...batch } = useBatchSave(reviewer);
+    const reviewer = useReviewer();
+    const reviews = useReviews();
+    const { progress, answerFlatten, summary, failures, ...batch } = useBatchSave();
     const isSaving = Boolean(progress);
     const items = useBatchItems(isSaving);
+    const openTouchUp = useTouchUp(batch.isRunning);
+    const isFocused = useIsFocused();
 
-    const mayReview = useIsFocused() && !isSaving && !summary;
     useEffect(() => {
-        if (mayReview) reviewer.follow(items);
-        else reviewer.pause();
-    }, [reviewer, mayReview, items]);
+        if (isFocused) reviewer.setScope(isSaving ? 'none' : 'all');
+    }, [reviewer, isFocused, isSaving]);
 
-    const { isRunning } = batch;
-    const touchUp = useCallback(
-        (id) => {
-            if (isRunning()) return;
-            dispatch({ type: 'select', id });
-            navigation.navigate('TouchUp');
-        },
-        [isRunning, dispatch, navigation],
-    );
+    useEffect(() => {
+        if (isFocused) return () => reviewer.setScope('visible');
+    }, [reviewer, isFocused]);
 
-    if (items.length === 0) return null;
-    const entries = batchEntries(items, reviews, failures);
+    // Removing items during a touch-up can leave only a split sheet in the queue.
+    const isEmpty = items.length === 0;
+    useEffect(() => {
+        if (isEmpty && isFocused && navigation.canGoBack()) navigation.goBack();
+    }, [navigation, isEmpty, isFocused]);
+    if (isEmpty) return null;
+
+    const entries = createBatchEntries(items, reviews, failures);
     const example = exampleName(output, entries);
     const save = (chosen) => batch.save(chosen, output, destination.kind);
 
@@ -81,7 +81,7 @@ export default function Batch({ navigation }) {
                 isLocked={isSaving}
                 actions={
                     isSaving ? (
-                        <BatchProgress progress={progress} />
+                        <BatchProgress progress={progress} onCancel={batch.cancel} />
                     ) : (
                         <BatchButtons items={items} onSave={save} />
                     )
@@ -90,8 +90,8 @@ export default function Batch({ navigation }) {
                 <ResultGrid
                     entries={entries}
                     isLocked={isSaving}
-                    onShow={reviewer.show}
-                    onOpen={touchUp}
+                    onOpen={openTouchUp}
+                    onSave={save}
                 />
             </BatchFrame>
             {answerFlatten && (

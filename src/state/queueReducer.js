@@ -102,6 +102,15 @@ const ACTIONS = {
             });
         }),
 
+    editItems(queue, { ids, changes, group }) {
+        const editedIds = new Set(ids);
+        return mapItems(queue, (item) =>
+            editedIds.has(item.id)
+                ? edited(item, withChanges(item.pipeline, changes), { group })
+                : item,
+        );
+    },
+
     endGesture: (queue) =>
         mapItems(queue, (item) => (item.gesture ? { ...item, gesture: null } : item)),
     undo: (queue, { id }) => travel(queue, 'past', id),

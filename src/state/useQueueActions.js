@@ -41,6 +41,20 @@ export default function useQueueActions() {
                 });
             },
 
+            removeAll() {
+                const { items, currentId } = getState();
+                dispatch({ type: 'clear' });
+                function restoreItems() {
+                    dispatch({ type: 'add', items, at: 0 });
+                    dispatch({ type: 'select', id: currentId });
+                }
+                notify({
+                    text: t('queue.closedAll', { count: items.length }),
+                    topic: 'removed',
+                    action: { label: t('common.undo'), onPress: restoreItems },
+                });
+            },
+
             /** Returns to Start once nothing is left to save. */
             finishIfDone() {
                 if (getState().items.some(awaitsSave)) return;

@@ -96,6 +96,30 @@ test('a watermark picture outlives its file, a restart and a move', async ({
     await freshPage.close();
 });
 
+test('the watermark template stamps the typed text and keeps it as a preset', async ({
+    app,
+    page,
+}) => {
+    await app.button('Presets').click();
+    await inCard(page, 'Corner watermark', 'Apply').click();
+    await app.type('Watermark text', '© Mia');
+    await expect(page.getByRole('checkbox', { name: '© Mia' })).toBeChecked();
+    await app.open(fileOf('a.png', WHITE));
+    const { data } = await app.savedPixels();
+    expect(data.some((byte) => byte < 250)).toBe(true);
+});
+
+test('a preset is updated from the open picture', async ({ app, page }) => {
+    await app.open(fileOf('a.png', WHITE), presetFile({ transform: { rot90: 1 } }, 'Turn'));
+    await app.button('Rotate right').click();
+    await app.button('Presets').click();
+    await inCard(page, 'Turn', 'More actions').click();
+    await app.button('Update from the open picture').click();
+    await expect(page.getByText('Updated Turn').first()).toBeVisible();
+    const { bytes } = await app.downloadFrom(app.button('Export all'));
+    expect(JSON.parse(bytes).presets).toMatchObject([{ pipeline: { transform: { rot90: 2 } } }]);
+});
+
 test('a preset file dropped with pictures is applied, and kept once', async ({ app, page }) => {
     const [picture, preset] = ['a.png', 'half.json'].map((name) => test.info().outputPath(name));
     await writeFile(picture, await pngOf(WHITE));

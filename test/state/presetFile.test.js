@@ -70,6 +70,8 @@ describe('a preset file', () => {
         ['quoted numbers', TEXT.replace('1200', '"1,200 px"').replace('80', '"80%"')],
         ['quoted switches', TEXT.replaceAll('true', '"TRUE"')],
         ['keys in another case', TEXT.replace('fillPct', 'fill_pct').replaceAll('"bg"', '"BG"')],
+        ['capitalized keys', TEXT.replace(/"[a-z](?=\w+":)/g, (start) => start.toUpperCase())],
+        ['a control character in the name', sampleWith('presets.0.name', 'Shop photos\0')],
         ['no list of stages', sampleWith('presets.0.stages', undefined)],
         ['a crop', sampleWith('presets.0.pipeline.transform.crop', { x: 1 })],
     ])('reads the same with %s', async (kind, text) => {
@@ -97,9 +99,14 @@ describe('a preset file', () => {
         [sampleWith('presets.0.name', 'x'.repeat(41)), 'name must have 1 to 40 characters'],
         [sampleWith('presets.0.stages', ['sparkle']), 'stages must be one of these'],
         [sampleWith('presets', []), 'holds no presets'],
-        [TEXT.slice(0, 90), 'is not JSON'],
+        [TEXT.slice(0, 90), 'is not valid JSON'],
     ])('refuses a wrong outline (%#)', async (text, message) => {
         expect(await refusalOf(text)).toContain(message);
+    });
+
+    test.each(['latin1', 'utf16le'])('in %s is refused, not misread', async (encoding) => {
+        const bytes = Buffer.from(sampleWith('presets.0.name', '© Café'), encoding);
+        await expect(readPresetFile(bytes, {})).rejects.toMatchObject({ code: 'preset.encoding' });
     });
 
     test('with any value anywhere is read or refused in words', async () => {

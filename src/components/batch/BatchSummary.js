@@ -12,7 +12,7 @@ const MOST_NAMED = 20;
 
 /** How a run ended. `onRetry` gets the items that failed. */
 export default function BatchSummary({ summary, entries, onRetry, onClose }) {
-    const { saved, error, formatNotWritten } = summary;
+    const { saved, error, formatNotWritten, location } = summary;
     const { t } = useTranslation();
     const { finishIfDone } = useQueueActions();
     const failed = entries.filter((entry) => entry.error);
@@ -32,6 +32,9 @@ export default function BatchSummary({ summary, entries, onRetry, onClose }) {
             closeLabel={t('common.close')}
             onClose={onClose}
         >
+            {saved > 0 && location && (
+                <Label>{t(`batch.location.${location.kind}`, { name: location.name })}</Label>
+            )}
             {error && <Notice tone="warning" text={describeError(error, t)} />}
             {formatNotWritten && (
                 <Notice text={t('save.fallback', { format: t(`formats.${formatNotWritten}`) })} />

@@ -1,8 +1,12 @@
+import partition from 'lodash/partition.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { idsNeedingLook, withFirst } from '../../state/batch/batchEntries.js';
+import { isFlagged } from '../../state/batch/batchEntries.js';
 import { layout } from '../../styles/theme.js';
+import Button from '../Button.js';
+import useVisibleItems from '../queue/useVisibleItems.js';
+import FlaggedMenuButton from './FlaggedMenuButton.js';
 import ResultTile, { tileHeight } from './ResultTile.js';
 import ReviewBar from './ReviewBar.js';
 
@@ -14,21 +18,23 @@ const MARGIN = 10;
  * Every result, with those that need a look first. Once a pointer, a finger or the focus has
  * reached the grid, its order holds until the user asks for the new one.
  */
-export default function ResultGrid({ entries, isLocked, onShow, onOpen }) {
+export default function ResultGrid({ entries, isLocked, onOpen, onSave }) {
     const { t } = useTranslation();
     const { fontScale } = useWindowDimensions();
+    const onViewableItemsChanged = useVisibleItems();
     const list = useRef(null);
     const [room, setRoom] = useState(0);
-    const [heldFirst, setHeldFirst] = useState(null);
+    const [pinnedIds, setPinnedIds] = useState(null);
 
-    const flagged = idsNeedingLook(entries);
-    const ordered = withFirst(heldFirst ?? flagged, entries);
-    const areFirst = ordered.slice(0, flagged.size).every(({ item }) => flagged.has(item.id));
-    const hold = () => setHeldFirst((held) => held ?? flagged);
-    if (isLocked && !heldFirst) hold();
+    const flaggedIds = new Set(entries.filter(isFlagged).map(({ id }) => id));
+    const leadingIds = pinnedIds ?? flaggedIds;
+    const ordered = partition(entries, ({ id }) => leadingIds.has(id)).flat();
+    const areFlaggedFirst = [...flaggedIds].every((id) => leadingIds.has(id));
+    const pinOrder = () => setPinnedIds((pinned) => pinned ?? flaggedIds);
+    if (isLocked && !pinnedIds) pinOrder();
 
-    function showFirst() {
-        setHeldFirst(flagged);
+    function showFlaggedFirst() {
+        setPinnedIds(flaggedIds);
         list.current.scrollToOffset({ offset: 0, animated: false });
     }
 
@@ -41,7 +47,19 @@ export default function ResultGrid({ entries, isLocked, onShow, onOpen }) {
 
     return (
         <View role="region" aria-label={t('batch.results')} onLayout={measure} style={layout.fill}>
-            <ReviewBar entries={entries} onShowFirst={areFirst ? null : showFirst} />
+            <ReviewBar entries={entries} isLocked={isLocked}>
+                {!areFlaggedFirst && (
+                    <Button kind="link" label={t('batch.showFirst')} onPress={showFlaggedFirst} />
+                )}
+                {areFlaggedFirst && flaggedIds.size > 0 && !isLocked && (
+                    <FlaggedMenuButton
+                        entries={entries}
+                        onMenuOpen={showFlaggedFirst}
+                        onOpen={onOpen}
+                        onSave={onSave}
+                    />
+                )}
+            </ReviewBar>
             {room > 0 && (
                 <FlatList
                     key={columns}
@@ -52,25 +70,19 @@ export default function ResultGrid({ entries, isLocked, onShow, onOpen }) {
                     maxToRenderPerBatch={1}
                     updateCellsBatchingPeriod={10}
                     windowSize={2}
-                    keyExtractor={({ item }) => item.id}
+                    onViewableItemsChanged={onViewableItemsChanged}
                     getItemLayout={(all, index) => ({
                         index,
                         length: height,
                         offset: height * index,
                     })}
-                    onPointerMove={hold}
-                    onTouchStart={hold}
-                    onScroll={hold}
-                    onFocus={hold}
+                    onPointerMove={pinOrder}
+                    onTouchStart={pinOrder}
+                    onScroll={pinOrder}
+                    onFocus={pinOrder}
                     contentContainerStyle={styles.tiles}
                     renderItem={({ item: entry }) => (
-                        <ResultTile
-                            {...entry}
-                            width={width}
-                            height={height}
-                            onShow={onShow}
-                            onOpen={onOpen}
-                        />
+                        <ResultTile {...entry} width={width} height={height} onOpen={onOpen} />
                     )}
                 />
             )}

@@ -1,7 +1,9 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isFlagged } from '../../state/batch/batchEntries.js';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
+import describeError from '../../utilities/describeError.js';
 import FileName from '../FileName.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
@@ -14,31 +16,32 @@ const FRAME = 2;
 /** Every tile is as high as one with three lines of words, so a flag that comes moves nothing. */
 export const tileHeight = (width, fontScale) => width + Math.ceil(58 * fontScale);
 
-function statusOf({ item, doubt, error, isChecked }) {
-    if (error) return { icon: 'alert-circle', words: 'queue.status.failed', color: 'warning' };
-    if (doubt) return { icon: 'alert', words: `doubts.${doubt}`, color: 'warning' };
-    if (item.status === 'saved') return { icon: 'check-circle', words: 'queue.status.saved' };
-    if (isChecked) return { icon: 'clock-outline', words: 'queue.status.ready' };
-    return { icon: 'timer-sand', words: 'queue.status.pending' };
+function describeStatus({ item, doubt, error, isChecked }, t) {
+    const savedLines = item.status === 'saved' ? [t('queue.status.saved')] : [];
+    if (error) {
+        return { icon: 'alert-circle', lines: [t('queue.status.failed'), describeError(error, t)] };
+    }
+    if (doubt) return { icon: 'alert', lines: [t(`doubts.${doubt}`), ...savedLines] };
+    if (item.status === 'saved') return { icon: 'check-circle', lines: savedLines };
+    if (isChecked) return { icon: 'clock-outline', lines: [t('queue.status.ready')] };
+    return { icon: 'timer-sand', lines: [t('queue.status.pending')] };
 }
 
 export default memo(function ResultTile(props) {
-    const { item, uri, doubt, error, width, height, onShow, onOpen } = props;
+    const { item, uri, doubt, error, width, height, onOpen } = props;
     const { t } = useTranslation();
     const styles = useStyles();
-    const { icon, words, color = 'quiet' } = statusOf(props);
-    const isSavedInDoubt = doubt && item.status === 'saved';
-    const status = isSavedInDoubt ? `${t(words)}\n${t('queue.status.saved')}` : t(words);
-
-    useEffect(() => onShow(item.id), [onShow, item.id]);
+    const { icon, lines } = describeStatus(props, t);
+    const status = lines.join('\n');
+    const color = isFlagged(props) ? 'warning' : 'quiet';
 
     return (
         <Touchable
             aria-label={`${item.name} ${status}`}
-            onPress={() => onOpen(item.id)}
+            onPress={() => onOpen(item.id, doubt)}
             style={[styles.tile, { width, height }]}
         >
-            <View style={[styles.frame, (doubt || error) && styles.flagged]}>
+            <View style={[styles.frame, isFlagged(props) && styles.flagged]}>
                 <PictureBox source={uri} side={width - 2 * (PADDING + FRAME)}>
                     {error && !uri && <Icon name="image-broken-variant" size={32} color="quiet" />}
                 </PictureBox>

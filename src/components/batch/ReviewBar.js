@@ -1,33 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { needsLook } from '../../state/batch/batchEntries.js';
+import { isFlagged } from '../../state/batch/batchEntries.js';
 import { layout } from '../../styles/theme.js';
-import Button from '../Button.js';
 import Label from '../Label.js';
 
-/** Always two lines, so that what the review finds never pushes the grid down. */
-export default function ReviewBar({ entries, onShowFirst }) {
+/** The state of the review above the grid. `children` end the row. */
+export default function ReviewBar({ entries, isLocked, children }) {
     const { t } = useTranslation();
     const total = entries.length;
     const done = entries.filter(({ isChecked }) => isChecked).length;
-    const count = entries.filter(needsLook).length;
+    const count = entries.filter(isFlagged).length;
+    const reviewText = done < total ? t('batch.checking', { done, total }) : t('batch.checked');
     return (
-        <View style={[layout.row, styles.bar]}>
-            <View style={layout.fill}>
-                <Label kind="heading" numberOfLines={1}>
+        <View style={[layout.wrap, styles.bar]}>
+            <View style={styles.text}>
+                <Label kind="heading">
                     {count > 0 ? t('batch.doubtful', { count }) : t('batch.results')}
                 </Label>
-                <Label kind="small" color="quiet" numberOfLines={1}>
-                    {done < total ? t('batch.checking', { done, total }) : t('batch.checked')}
+                <Label kind="small" color="quiet">
+                    {isLocked ? t('batch.keepOpen') : reviewText}
                 </Label>
             </View>
-            {onShowFirst && (
-                <Button kind="link" label={t('batch.showFirst')} onPress={onShowFirst} />
-            )}
+            {children}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    bar: { minHeight: 64, paddingHorizontal: 16, paddingTop: 8 },
+    bar: { alignContent: 'center', minHeight: 64, paddingLeft: 16, paddingRight: 8, paddingTop: 8 },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

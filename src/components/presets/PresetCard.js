@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useIsBatch from '../../state/batch/useIsBatch.js';
@@ -8,44 +9,68 @@ import { useCurrentItem } from '../../state/QueueContext.js';
 import { layout } from '../../styles/theme.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
+import PresetIcon from './PresetIcon.js';
+import PresetMenu from './PresetMenu.js';
 import PresetPreview from './PresetPreview.js';
 import PresetWords from './PresetWords.js';
+import WatermarkDialog from './WatermarkDialog.js';
 
-/** With no picture open, Apply keeps the preset for those that come next. `children` follow its name. */
-export default function PresetCard({ preset, children }) {
+/** With no picture open, Apply selects `preset` for the pictures that are added next. */
+export default function PresetCard({ preset, previewSide }) {
     const { t } = useTranslation();
     const { goBack } = useNavigation();
     const { choose } = usePresets();
     const { apply, applyToAll } = useLooks();
     const item = useCurrentItem();
     const isBatch = useIsBatch();
+    // Set while the watermark template waits for its text.
+    const [pendingTarget, setPendingTarget] = useState(null);
 
-    const andLeave = (act) => () => {
-        act(preset);
+    function applyAndLeave(target, appliedPreset) {
+        if (target === 'all') applyToAll(appliedPreset);
+        else if (item) apply(appliedPreset);
+        else choose(appliedPreset);
         goBack();
-    };
+    }
+
+    function startApplying(target) {
+        if (preset.template === 'watermark') setPendingTarget(target);
+        else applyAndLeave(target, preset);
+    }
 
     return (
         <Card label={preset.name} style={[layout.row, styles.card]}>
-            {item && <PresetPreview preset={preset} item={item} side={96} />}
-            <View style={[layout.fill, layout.wrap]}>
-                <View style={[layout.row, styles.words]}>
+            {item ? (
+                <PresetPreview preset={preset} item={item} side={previewSide} />
+            ) : (
+                <PresetIcon preset={preset} />
+            )}
+            <View style={[layout.fill, item ? layout.stack : layout.wrap]}>
+                <View style={[layout.row, !item && styles.besideButtons]}>
                     <PresetWords preset={preset} />
-                    {children}
+                    {!preset.template && <PresetMenu preset={preset} />}
                 </View>
-                <View style={[layout.wrap, styles.buttons]}>
-                    <Button label={t('presets.apply')} onPress={andLeave(item ? apply : choose)} />
+                <View style={layout.wrap}>
+                    <Button label={t('presets.apply')} onPress={() => startApplying('one')} />
                     {isBatch && (
-                        <Button label={t('presets.applyToAll')} onPress={andLeave(applyToAll)} />
+                        <Button
+                            label={t('presets.applyToAll')}
+                            onPress={() => startApplying('all')}
+                        />
                     )}
                 </View>
             </View>
+            {pendingTarget && (
+                <WatermarkDialog
+                    onCreated={(created) => applyAndLeave(pendingTarget, created)}
+                    onClose={() => setPendingTarget(null)}
+                />
+            )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 12, paddingHorizontal: 10, paddingVertical: 10 },
-    words: { flexGrow: 1, flexBasis: 170 },
-    buttons: { flexShrink: 1 },
+    card: { flexGrow: 1, gap: 12, paddingHorizontal: 10, paddingVertical: 10 },
+    besideButtons: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotify } from '../../state/NoticeContext.js';
+import useCaptureLook from '../../state/presets/useCaptureLook.js';
 import usePresetFiles from '../../state/presets/usePresetFiles.js';
 import { usePresets } from '../../state/PresetsContext.js';
+import { useCurrentItem } from '../../state/QueueContext.js';
 import IconButton from '../IconButton.js';
 import useMenu from '../useMenu.js';
 import RenameDialog from './RenameDialog.js';
@@ -14,20 +16,26 @@ export default function PresetMenu({ preset }) {
     const notify = useNotify();
     const showMenu = useMenu();
     const [isRenaming, setRenaming] = useState(false);
-    const { id, name } = preset;
+    const hasOpenItem = useCurrentItem(Boolean);
+    const captureLook = useCaptureLook();
+    const { id, name, stages } = preset;
+    const undo = { label: t('common.undo'), onPress: () => change({ type: 'add', preset }) };
 
-    function remove() {
+    function updatePreset() {
+        change({ type: 'add', preset: { ...preset, ...captureLook(stages) } });
+        notify({ text: t('presets.updated', { name }), action: undo });
+    }
+
+    function deletePreset() {
         change({ type: 'remove', id });
-        notify({
-            text: t('presets.deleted', { name }),
-            action: { label: t('common.undo'), onPress: () => change({ type: 'add', preset }) },
-        });
+        notify({ text: t('presets.deleted', { name }), action: undo });
     }
 
     const entries = [
         { label: t('presets.rename'), onPress: () => setRenaming(true) },
+        hasOpenItem && { label: t('presets.update'), onPress: updatePreset },
         { label: t('presets.export'), onPress: () => exportFile([preset]) },
-        { label: t('presets.delete'), destructive: true, onPress: remove },
+        { label: t('presets.delete'), destructive: true, onPress: deletePreset },
     ];
 
     return (

@@ -1,12 +1,11 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNotify } from '../../state/NoticeContext.js';
-import { lookOf } from '../../state/presets/look.js';
 import { tidyName } from '../../state/presets/presetNames.js';
 import { createPreset } from '../../state/presets/presetsReducer.js';
+import useCaptureLook from '../../state/presets/useCaptureLook.js';
 import { usePresets } from '../../state/PresetsContext.js';
 import { usePipeline } from '../../state/QueueContext.js';
-import { useOutputOf } from '../../state/SavingContext.js';
 import Dialog from '../Dialog.js';
 import PresetNameField from './PresetNameField.js';
 import StageChoices from './StageChoices.js';
@@ -16,12 +15,12 @@ export default function SavePresetDialog({ onClose }) {
     const { change } = usePresets();
     const notify = useNotify();
     const pipeline = usePipeline((whole) => whole);
-    const output = useOutputOf()(pipeline);
+    const captureLook = useCaptureLook();
     const { control, handleSubmit } = useForm();
 
     const save = handleSubmit((form) => {
         const name = tidyName(form.name);
-        const look = lookOf({ ...pipeline, output }, form.stages);
+        const look = captureLook(form.stages);
         change({ type: 'add', preset: createPreset({ name, ...look }) });
         notify({ text: t('presets.saved', { name }), tone: 'success' });
         onClose();

@@ -1,21 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout, themedStyles } from '../../styles/theme.js';
-import Label from '../Label.js';
 import ApplyToAllButton from '../presets/ApplyToAllButton.js';
 import AddButton from './AddButton.js';
+import QueueHeading from './QueueHeading.js';
 import QueueList from './QueueList.js';
-import SavedCount from './SavedCount.js';
 
 export default function Filmstrip() {
     const { t } = useTranslation();
     const styles = useStyles();
     return (
         <View role="region" aria-label={t('queue.title')} style={[layout.row, styles.strip]}>
-            <View>
-                <Label kind="heading">{t('queue.title')}</Label>
-                <SavedCount />
-            </View>
+            <QueueHeading />
             <QueueList horizontal />
             <ApplyToAllButton />
             <AddButton />

@@ -1,21 +1,25 @@
+import clamp from 'lodash/clamp.js';
 import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useQueue, useQueueStore } from '../../state/QueueContext.js';
 import { currentIndex } from '../../state/queueReducer.js';
 import useSettledItems from '../../state/useSettledItems.js';
 import QueueRow from './QueueRow.js';
+import useVisibleItems from './useVisibleItems.js';
+
+const PADDING = 6;
 
 export default function QueueList({ horizontal = false, onSelected }) {
     const { dispatch } = useQueueStore();
     // The open picture is drawn first; the rows follow.
     const items = useDeferredValue(useSettledItems(), []);
     const currentId = useQueue((queue) => queue.currentId);
-    const index = useQueue(currentIndex);
-    const textGrowth = Math.max(1, useWindowDimensions().fontScale);
-    const rowLength = (horizontal ? 200 : 74) * textGrowth;
-    const list = useRef(null);
+    const openIndex = useQueue(currentIndex);
+    const onViewableItemsChanged = useVisibleItems();
+    const rowLength = (horizontal ? 200 : 74) * Math.max(1, useWindowDimensions().fontScale);
+    const [axis, dimension] = horizontal ? ['x', 'width'] : ['y', 'height'];
 
-    const select = useCallback(
+    const selectItem = useCallback(
         (id) => {
             dispatch({ type: 'select', id });
             onSelected?.();
@@ -23,11 +27,20 @@ export default function QueueList({ horizontal = false, onSelected }) {
         [dispatch, onSelected],
     );
 
-    const [listLength, setListLength] = useState(0);
-    const isListed = index >= 0 && index < items.length && listLength > rowLength * index;
+    const list = useRef(null);
+    const scrollOffset = useRef(0);
+    const [viewportLength, setViewportLength] = useState(0);
+    const [contentLength, setContentLength] = useState(0);
+    const openRowStart = rowLength * openIndex;
+    const canScroll = viewportLength > 0 && contentLength > openRowStart + rowLength;
+
+    // Scrolls no further than it takes to show the open row, so a pressed row stays in place.
     useEffect(() => {
-        if (isListed) list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-    }, [index, isListed]);
+        if (!canScroll) return;
+        const minOffset = openRowStart + rowLength + 2 * PADDING - viewportLength;
+        const offset = clamp(scrollOffset.current, minOffset, openRowStart);
+        list.current.scrollToOffset({ offset, animated: false });
+    }, [canScroll, openRowStart, rowLength, viewportLength]);
 
     return (
         <FlatList
@@ -36,16 +49,23 @@ export default function QueueList({ horizontal = false, onSelected }) {
             data={items}
             extraData={currentId}
             windowSize={3}
-            onContentSizeChange={(width, height) => setListLength(horizontal ? width : height)}
+            onViewableItemsChanged={onViewableItemsChanged}
+            onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset[axis])}
+            onLayout={({ nativeEvent }) => setViewportLength(nativeEvent.layout[dimension])}
+            onContentSizeChange={(width, height) => setContentLength(horizontal ? width : height)}
             contentContainerStyle={styles.rows}
-            getItemLayout={(data, at) => ({ index: at, length: rowLength, offset: rowLength * at })}
+            getItemLayout={(data, index) => ({
+                index,
+                length: rowLength,
+                offset: PADDING + rowLength * index,
+            })}
             renderItem={({ item }) => (
                 <QueueRow
                     item={item}
                     isCurrent={item.id === currentId}
                     inFilmstrip={horizontal}
                     length={rowLength}
-                    onSelect={select}
+                    onSelect={selectItem}
                 />
             )}
         />
@@ -53,5 +73,5 @@ export default function QueueList({ horizontal = false, onSelected }) {
 }
 
 const styles = StyleSheet.create({
-    rows: { paddingHorizontal: 8, paddingVertical: 4 },
+    rows: { padding: PADDING },
 });

@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import doubtOf from '../../state/batch/doubtOf.js';
-import useThumbnail from '../../state/useThumbnail.js';
+import { isFlagged } from '../../state/batch/batchEntries.js';
+import { useReview } from '../../state/ReviewsContext.js';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import FileName from '../FileName.js';
 import Icon from '../Icon.js';
@@ -17,25 +16,25 @@ const STATUS_ICONS = {
     ready: 'clock-outline',
     editing: 'pencil',
     doubtful: 'alert',
-    failed: 'alert',
+    failed: 'alert-circle',
     split: 'view-grid-outline',
     saved: 'check-circle',
 };
 
-function statusOf({ status }, isCurrent, frame) {
+function getRowStatus({ status }, isCurrent, review) {
     if (status !== 'ready') return status;
     if (isCurrent) return 'editing';
-    return frame && doubtOf(frame.facts) ? 'doubtful' : status;
+    return review && isFlagged(review) ? 'doubtful' : status;
 }
 
 export default memo(function QueueRow({ item, isCurrent, inFilmstrip, length, onSelect }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const side = inFilmstrip ? 48 : 58;
-    const thumbnail = useThumbnail(item, side, !useIsFocused());
-    const status = statusOf(item, isCurrent, thumbnail.frame);
+    const review = useReview(item.id);
+    const status = getRowStatus(item, isCurrent, review);
     const statusText = t(`queue.status.${status}`);
-    const color = STATUS_ICONS[status] === 'alert' ? 'warning' : 'quiet';
+    const color = ['doubtful', 'failed'].includes(status) ? 'warning' : 'quiet';
     return (
         <Touchable
             aria-label={`${item.name} ${statusText}`}
@@ -48,7 +47,7 @@ export default memo(function QueueRow({ item, isCurrent, inFilmstrip, length, on
                 isCurrent && styles.current,
             ]}
         >
-            <PictureBox source={thumbnail.frame?.uri} side={side} error={thumbnail.error} />
+            <PictureBox source={review?.uri} side={side} error={item.error ?? review?.error} />
             <View style={layout.fill}>
                 <FileName name={item.name} />
                 <View style={styles.status}>

@@ -1,94 +1,123 @@
 import doubtOf from './doubtOf.js';
 
-const MOST_PICTURES = 240;
+const MAX_THUMBNAILS = 240;
 
 /**
- * Renders every item small to find the doubtful ones, starting with those whose tiles are shown.
- * `onChange` gets a Map from ids to reviews: `{ pipeline, size, doubt, uri }` or
- * `{ pipeline, error }`. However long the queue, only so many reviews keep their picture.
+ * The store of reviews that the queue list and the batch grid share. A review is
+ * `{ pipeline, size, doubt, uri }` or `{ pipeline, error }`, and is valid for that pipeline only.
+ * Beyond MAX_THUMBNAILS, the least recently visible reviews lose their thumbnail `uri`.
  */
-export default function createReviewer({ render, dismiss, atOnce, onChange }) {
+export default function createReviewer({ getItems, render, dismiss, concurrency }) {
     const reviews = new Map();
-    const withPicture = new Set();
-    const shown = new Map();
-    const running = new Map();
-    let items = [];
+    // In eviction order.
+    const thumbnailIds = new Set();
+    const controllers = new Map();
+    const listeners = new Set();
+    let visibleIds = new Set();
+    let scope = 'visible';
 
-    const isFresh = ({ id, pipeline }) => reviews.get(id)?.pipeline === pipeline;
-    const lacksPicture = ({ id }) => !withPicture.has(id) && !reviews.get(id)?.error;
-    const canStart = ({ id, source, status }) => source && status !== 'failed' && !running.has(id);
+    const notifyListeners = () => listeners.forEach((listener) => listener());
+    const isStale = ({ id, pipeline }) => reviews.get(id)?.pipeline !== pipeline;
+    const lacksThumbnail = ({ id }) => !thumbnailIds.has(id) && !reviews.get(id)?.error;
+    const isInScope = (id) => scope === 'all' || (scope === 'visible' && visibleIds.has(id));
 
-    function dropPicture(id) {
-        if (!withPicture.delete(id)) return;
-        const { uri, ...rest } = reviews.get(id);
-        reviews.set(id, rest);
+    function canStart({ id, source, status, gesture }) {
+        // In the Editor, an item with a `gesture` changes on every frame.
+        if (gesture && scope === 'visible') return false;
+        return isInScope(id) && Boolean(source) && status !== 'failed' && !controllers.has(id);
+    }
+
+    function evictThumbnail(id) {
+        if (!thumbnailIds.delete(id)) return;
+        const { uri, ...review } = reviews.get(id);
+        reviews.set(id, review);
         dismiss(uri);
     }
 
-    function record({ id, pipeline }, { uri, width, height, facts, error }) {
-        dropPicture(id);
-        const found = error ? { error } : { uri, size: { width, height }, doubt: doubtOf(facts) };
-        reviews.set(id, { pipeline, ...found });
-        if (uri) withPicture.add(id);
-        if (withPicture.size > MOST_PICTURES) {
-            dropPicture([id, ...withPicture].find((other) => !shown.get(other)));
-        }
-        onChange(reviews);
+    function removeReview(id) {
+        controllers.get(id)?.abort();
+        evictThumbnail(id);
+        reviews.delete(id);
     }
 
-    async function review(item) {
+    function storeReview({ id, pipeline }, { uri, width, height, facts, error }) {
+        evictThumbnail(id);
+        const result = error ? { error } : { uri, size: { width, height }, doubt: doubtOf(facts) };
+        reviews.set(id, { pipeline, ...result });
+        if (uri) thumbnailIds.add(id);
+        if (thumbnailIds.size > MAX_THUMBNAILS) {
+            evictThumbnail([id, ...thumbnailIds].find((other) => !visibleIds.has(other)));
+        }
+        notifyListeners();
+    }
+
+    async function reviewItem(item) {
         const controller = new AbortController();
-        running.set(item.id, controller);
+        controllers.set(item.id, controller);
         const frame = await render(item, controller.signal).catch((error) => ({ error }));
-        running.delete(item.id);
-        if (!controller.signal.aborted) record(item, frame);
+        controllers.delete(item.id);
+        if (!controller.signal.aborted) storeReview(item, frame);
         else if (frame.uri) dismiss(frame.uri);
-        advance();
+        startJobs();
     }
 
-    function advance() {
-        while (running.size < atOnce) {
-            const open = items.filter(canStart);
-            const item =
-                open.find((one) => shown.get(one.id) && (!isFresh(one) || lacksPicture(one))) ??
-                open.find((one) => !isFresh(one));
+    function findNextItem() {
+        const candidates = getItems().filter(canStart);
+        const isUrgent = (item) =>
+            visibleIds.has(item.id) && (isStale(item) || lacksThumbnail(item));
+        return candidates.find(isUrgent) ?? candidates.find(isStale);
+    }
+
+    function startJobs() {
+        while (controllers.size < concurrency) {
+            const item = findNextItem();
             if (!item) return;
-            review(item);
+            reviewItem(item);
         }
     }
 
-    function pause() {
-        items = [];
-        running.forEach((controller) => controller.abort());
+    /** Brings reviews and running jobs in line with the queue and the scope. */
+    function refresh() {
+        const queuedIds = new Set(getItems().map(({ id }) => id));
+        for (const id of [...reviews.keys(), ...controllers.keys()]) {
+            if (!queuedIds.has(id)) removeReview(id);
+            else if (!isInScope(id)) controllers.get(id)?.abort();
+        }
+        startJobs();
     }
 
     return {
-        /** Works through these items, until `pause()`. */
-        follow(queueItems) {
-            items = queueItems;
-            advance();
-        },
-        pause,
+        refresh,
+        removeReview,
+        getReviews: () => reviews,
 
-        /** Counts a tile of an item as shown, until the function that it gives is called. */
-        show(id) {
-            const count = (change) => shown.set(id, (shown.get(id) ?? 0) + change);
-            count(1);
-            advance();
-            return () => void count(-1);
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
         },
 
-        /** Takes a saved file's facts as the review of an item that has had none. */
-        learn: (item, result) => isFresh(item) || record(item, result),
-
-        forget(id) {
-            dropPicture(id);
-            reviews.delete(id);
+        /** Which items are reviewed: the 'visible' ones, 'all' (visible first) or 'none'. */
+        setScope(nextScope) {
+            scope = nextScope;
+            refresh();
         },
 
-        stop() {
-            pause();
-            withPicture.forEach(dropPicture);
+        setVisibleIds(ids) {
+            visibleIds = new Set(ids);
+            for (const id of ids) {
+                if (thumbnailIds.delete(id)) thumbnailIds.add(id);
+            }
+            refresh();
+        },
+
+        /** Uses an export's result as the review of an item that has no valid one. */
+        addExportResult(item, result) {
+            if (isStale(item)) storeReview(item, result);
+        },
+
+        clear() {
+            [...reviews.keys(), ...controllers.keys()].forEach(removeReview);
+            notifyListeners();
         },
     };
 }

@@ -12,3 +12,6 @@ const DOUBTS = {
 export default function doubtOf(facts) {
     return Object.keys(DOUBTS).find((doubt) => DOUBTS[doubt](facts));
 }
+
+/** Whether the Background stage is the cause of `doubt`. */
+export const isCutOutDoubt = (doubt) => doubt in DOUBTS && doubt !== 'enlarged';

@@ -5,7 +5,7 @@ import KisscutError, { isCanceled } from '../../engine/KisscutError.js';
 
 /**
  * Renders the items with these `ids`, `atOnce` at a time, and writes each into the sink as it
- * comes. `onSaved(ids)` follows the hand-over of their files, and `mayFlatten()` is asked once,
+ * comes. `onSaved(ids)` follows the hand-over of their files, and `mayFlatten(signal)` is asked once,
  * before the first file that lost its transparency is written.
  *
  * Gives `{ cancel, finished }`. The latter resolves to `{ saved, failures, error }`: a count, each
@@ -23,7 +23,8 @@ export default function startBatch(batch) {
     let done = 0;
 
     const mayFlatten = once(async () => {
-        isWithdrawn = signal.aborted ? false : !(await batch.mayFlatten());
+        const isConfirmed = !signal.aborted && (await batch.mayFlatten(signal));
+        isWithdrawn = !isConfirmed && !signal.aborted;
         if (isWithdrawn) cancel();
         return !signal.aborted;
     });

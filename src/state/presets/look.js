@@ -23,8 +23,8 @@ export const lookOf = (pipeline, stages) => ({
 
 export const asksForSubject = (look) => changesOf(look)['bg.mode'] === 'subject';
 
-// A product's own white label or highlight must not become a hole.
-const IN_PLACE_OF_SUBJECT = { 'bg.mode': 'auto', 'bg.keepEnclosed': true };
+// A product's own white label or highlight must not become a hole, nor dust widen its bounds.
+const IN_PLACE_OF_SUBJECT = { 'bg.mode': 'auto', 'bg.keepEnclosed': true, 'bg.removeSpecks': true };
 
 /** The look as a device without Subject mode can give it. */
 export const withoutSubject = (look) =>

@@ -1,6 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
+import mapKeys from 'lodash/mapKeys.js';
 import { mediaTypeOf } from '../../engine/formats/fileNames.js';
 import KisscutError, { isOpenFailure } from '../../engine/KisscutError.js';
 import { mapPictures } from './look.js';
@@ -11,15 +12,20 @@ const DATA_URI_HEAD = /^\s*data:[^,]*;base64,/i;
 
 export const isPresetFile = ({ name }) => /\.json$/i.test(name);
 
-function parse(bytes) {
-    const file = attempt(JSON.parse, new TextDecoder().decode(bytes));
+// Keys inside `pipeline` are matched by readPreset.
+const lowerCaseKeys = (object) => mapKeys(object, (value, key) => key.trim().toLowerCase());
+
+function parsePresets(bytes) {
+    // Without `fatal`, the © of a file in Windows-1252 would be stamped as U+FFFD.
+    const text = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    if (isError(text)) throw new KisscutError('preset.encoding');
+    const file = attempt(JSON.parse, text);
     if (isError(file)) throw new KisscutError('preset.notJson', { cause: file.message });
-    if (!Array.isArray(file?.presets) || file.presets.length === 0) {
-        throw new KisscutError('preset.none');
-    }
-    const { version = VERSION, presets } = file;
+
+    const { version = VERSION, presets } = lowerCaseKeys(file);
+    if (!Array.isArray(presets) || presets.length === 0) throw new KisscutError('preset.none');
     if (Number(version) !== VERSION) throw wrongField('version', 'choice', { options: VERSION });
-    return presets;
+    return presets.map(lowerCaseKeys);
 }
 
 function bytesOfDataUri(uri, field) {
@@ -39,11 +45,11 @@ export async function readPresetFile(bytes, pictures) {
         });
 
     const looks = [];
-    for (const given of parse(bytes)) {
+    for (const given of parsePresets(bytes)) {
         try {
             looks.push(await mapPictures(readPreset(given), keep));
         } catch (error) {
-            throw Object.assign(error, { presetName: given?.name });
+            throw Object.assign(error, { presetName: given.name });
         }
     }
     return looks;

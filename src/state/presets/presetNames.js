@@ -2,7 +2,14 @@ import toArray from 'lodash/toArray.js';
 
 export const LONGEST_NAME = 40;
 
-export const tidyName = (typed) => typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+export const tidyName = (typed) =>
+    typed
+        .normalize('NFC')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim();
+
+export const shortenName = (name, maxLength = LONGEST_NAME) =>
+    toArray(name).slice(0, maxLength).join('').trimEnd();
 
 export function hasNameLength(typed) {
     const { length } = toArray(tidyName(typed));
@@ -18,8 +25,8 @@ export function isNameFree(typed, presets) {
 export function freePresetName(name, presets) {
     let free = name;
     for (let number = 2; !isNameFree(free, presets); number++) {
-        const stem = toArray(name).slice(0, LONGEST_NAME - ` ${number}`.length);
-        free = tidyName(`${stem.join('')} ${number}`);
+        const suffix = ` ${number}`;
+        free = shortenName(name, LONGEST_NAME - suffix.length) + suffix;
     }
     return free;
 }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import { lookOf } from './look.js';
 
 const TRIM = { auto: true };
@@ -5,6 +6,15 @@ const PHOTO_CUT_OUT = { bg: { mode: 'subject' }, trim: TRIM };
 const ARTWORK_CUT_OUT = { bg: { mode: 'auto' }, trim: TRIM };
 // Stages at their defaults: a template promises a result, whichever one was tried before it.
 const PLAIN = { stylize: {}, backdrop: {}, frame: {} };
+
+const WIDTH_PERCENT_PER_CHARACTER = 2;
+
+/** `sizePct` is the width of the whole text, so it grows with `text` to keep the type size. */
+export function createWatermarkLook(text) {
+    const sizePct = clamp(text.length * WIDTH_PERCENT_PER_CHARACTER, 6, 60);
+    const watermark = { text, sizePct, position: 8, margin: 48, opacity: 90 };
+    return lookOf({ text: { watermark } }, ['text']);
+}
 
 const PIPELINES = {
     marketplace: {
@@ -24,7 +34,7 @@ const PIPELINES = {
     whatsApp: {
         ...PLAIN,
         ...ARTWORK_CUT_OUT,
-        stylize: { outline: { on: true, width: 8, color: '#FFFFFFFF' } },
+        stylize: { outline: { on: true, width: 8, fillHoles: true } },
         frame: { on: true, w: 512, h: 512, fillPct: 90 },
         output: { format: 'webp', quality: 90, maxKb: 100 },
     },
@@ -34,7 +44,8 @@ const PIPELINES = {
         frame: { on: true, w: 4500, h: 5400, fillPct: 90 },
         output: { format: 'png', dpi: 300 },
     },
-    watermark: { text: { watermark: { text: '©', sizePct: 6, position: 8 } } },
+    // Only previewed: applying this template asks for the user's own text.
+    watermark: createWatermarkLook('© Kisscut Studio').pipeline,
 };
 
 /** The built-in presets. Their names are translated, under `templates.<template>`. */

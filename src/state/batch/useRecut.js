@@ -1,0 +1,25 @@
+import uniqueId from 'lodash/uniqueId.js';
+import { useTranslation } from 'react-i18next';
+import { useHasSubject } from '../useSubjectMasks.js';
+import useUndoableEdit from '../useUndoableEdit.js';
+import { isCutOutDoubt } from './doubtOf.js';
+
+const needsAnotherMode = ({ item, doubt, error }) =>
+    error?.code === 'subject.unavailable' ||
+    (item.pipeline.bg.mode === 'auto' && isCutOutDoubt(doubt));
+
+/** `apply()` switches the `count` entries whose cut-out failed to the best available `mode`. */
+export default function useRecut(entries) {
+    const { t } = useTranslation();
+    const applyEdit = useUndoableEdit();
+    const mode = useHasSubject() ? 'subject' : 'box';
+    const ids = entries.filter(needsAnotherMode).map(({ id }) => id);
+
+    function apply() {
+        const changes = { 'bg.mode': mode };
+        const text = t('presets.appliedToAll', { count: ids.length });
+        applyEdit({ type: 'editItems', ids, changes, group: uniqueId('recut') }, text, ids[0]);
+    }
+
+    return { mode, count: ids.length, apply };
+}
