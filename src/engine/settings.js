@@ -127,7 +127,8 @@ export const SETTINGS = {
     'vectorize.cutLine.spotName': text('CutContour', 40),
 
     'split.by': ofOnePicture(choice(['gaps', 'shape'], null)),
-    'split.leastGap': ofOnePicture(number(8, 1, 100)),
+    'split.leastGap': ofOnePicture(number(8, 1, 200)),
+    'split.joinDistance': ofOnePicture(number(0, 0, 200)),
     'split.piece': ofOnePicture(optional('piece')),
 
     'output.format': choice([...PICTURE_FORMATS, 'svg'], null),

@@ -113,6 +113,41 @@ describe('by gaps', () => {
         expect((await find(await drawShapes(2850, 2350, shapes))).gaps).toHaveLength(2);
     });
 
+    test('the downscaled search of a large sheet still finds small tiles', async () => {
+        const shapes = `${PAPER}<rect x="100" y="100" width="24" height="24"/>
+            <rect x="200" y="100" width="24" height="24"/>`;
+        expect((await find(await drawShapes(1600, 1600, shapes))).gaps).toHaveLength(2);
+    });
+
+    test.each([
+        ['two sides', 'M2 0V298H300'],
+        ['all sides', 'M2 2V298H298V2z'],
+    ])("a scanner's shadow on %s is neither background nor a tile", async (name, shadowPath) => {
+        const shapes = `${PAPER}<path d="${shadowPath}" fill="none" stroke="#333" stroke-width="4"/>
+            <rect x="40" y="40" width="80" height="80" fill="red"/>
+            <rect x="160" y="40" width="80" height="80" fill="blue"/>`;
+        expect(await find(await drawShapes(300, 300, shapes))).toMatchObject({
+            color: '#FFFFFFFF',
+            gaps: [rect(40, 40, 80, 80), rect(160, 40, 80, 80)],
+        });
+    });
+
+    test('a tile includes a pale area that is within the tolerance', async () => {
+        const shapes = `${PAPER}<rect x="40" y="40" width="80" height="40" fill="#E8F0FF"/>
+            <rect x="40" y="80" width="80" height="40" fill="green"/>
+            <rect x="160" y="40" width="80" height="80" fill="blue"/>`;
+        expect((await find(await drawShapes(300, 160, shapes))).gaps[0]).toEqual(
+            rect(40, 40, 80, 80),
+        );
+    });
+
+    test('a pattern of more than 1000 tiles is not a sheet', async () => {
+        const pattern = bitmapOf(792, 792, (x, y) =>
+            (x + 20) % 24 < 16 && (y + 20) % 24 < 16 ? [0, 0, 0] : WHITE,
+        );
+        expect(await find(pattern)).toMatchObject({ gaps: [], shape: [] });
+    });
+
     test('two things under a fading sky are no sheet', async () => {
         const things = [rect(30, 60, 40, 40), rect(130, 60, 40, 40)];
         const sky = (x, y) => [120, 150, 200].map((level) => level + 20 * Math.sin(y / 9));
@@ -186,6 +221,26 @@ describe('by shape', () => {
         expect(countPixels(red, isRed)).toBeGreaterThanOrEqual(countPixels(sheet, isRed));
         expect(countPixels(blue, isRed)).toBe(0);
     });
+
+    test('a piece inside an open outline belongs to that outline', async () => {
+        const shapes = `<path d="M20 110V20H110V110" fill="none" stroke="black" stroke-width="8"/>
+            <circle cx="65" cy="65" r="15"/><circle cx="170" cy="70" r="40"/>`;
+        expect((await find(await drawShapes(220, 130, shapes))).shape).toHaveLength(2);
+    });
+
+    test.each([
+        [0, [30, 30, 30]],
+        [10, [70, 30]],
+    ])(
+        'a join distance of %d px gives tiles of widths %j',
+        async (joinDistance, expectedWidths) => {
+            const rects = [rect(10, 10, 30, 30), rect(50, 10, 30, 30), rect(100, 10, 30, 30)];
+            const { shape } = await find(sheetOf(140, 50, rects), {
+                'split.joinDistance': joinDistance,
+            });
+            expect(shape.map(({ width }) => width)).toEqual(expectedWidths);
+        },
+    );
 
     test('what a piece encloses, and a dot beside it, stay with it', async () => {
         const shapes = `<circle cx="60" cy="70" r="44" fill="none" stroke="black" stroke-width="12"/>

@@ -23,7 +23,7 @@ async function mayBeSheet(artwork, pipeline, job) {
 export default async function findTiles({ pipeline }, job) {
     const { transform, bg, split } = pipeline;
     if (split.piece) return NO_TILES;
-    const inputs = [transform, bg.detectedColor, bg.tolerance, split.leastGap];
+    const inputs = [transform, bg.detectedColor, bg.tolerance, split.leastGap, split.joinDistance];
     return job.remember('tiles', inputs, async () => {
         const sheet = await renderArtwork(pipeline, job, { upTo: 'transform' });
         if (!(await mayBeSheet(sheet, pipeline, job))) return NO_TILES;

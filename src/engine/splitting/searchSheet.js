@@ -1,76 +1,73 @@
 import { wordsOf } from '../bitmap.js';
 import { rgbaToHex } from '../color.js';
 import { wordsNear } from '../cutout/colorWords.js';
-import readBackground from '../cutout/readBackground.js';
-import { findPieces } from '../masks/findPieces.js';
-import { distanceFor, runsOfAlpha, runsUnlike } from '../masks/findRuns.js';
-import gutterColor from './gutterColor.js';
+import { distanceFor } from '../masks/findRuns.js';
+import findInk from './findInk.js';
+import { getInnerRect, listBackgrounds } from './sheetBackgrounds.js';
+import { MAX_TILE_COUNT } from './tiles.js';
 import tilesByGaps from './tilesByGaps.js';
 import tilesByShape from './tilesByShape.js';
 
-const CLEAR = [0, 0, 0, 0];
-// Fainter pixels are left over from other tools' cut-outs, and nobody sees them.
-const LEAST_ALPHA = 4;
-const SAMPLES_A_SIDE = 100;
-const LEAST_BORDER_SHARE = 0.6;
-const LEAST_EVEN_SHARE = 0.85;
-const LEAST_SECOND_SHARE = 0.02;
+const TRANSPARENT = [0, 0, 0, 0];
+const MIN_TILE_SIDE = 16;
+const MIN_SECOND_AREA_RATIO = 0.02;
+const SAMPLES_PER_SIDE = 100;
+const MIN_UNIFORM_SHARE = 0.85;
 
 export const NO_TILES = { gaps: [], shape: [] };
 
-/** A scrap beside one subject does not make a sheet. */
-function holdsSeveral(tiles) {
-    const [largest, second] = tiles
+/** Rejects one subject with a small fragment beside it, and patterns such as a halftone. */
+function hasPlausibleTiles(tiles) {
+    const [largestArea, secondArea] = tiles
         .map(({ width, height }) => width * height)
         .sort((a, b) => b - a);
-    return second >= largest * LEAST_SECOND_SHARE;
+    return tiles.length <= MAX_TILE_COUNT && secondArea >= largestArea * MIN_SECOND_AREA_RATIO;
 }
 
-/** Paper is all one color around its tiles. A wall or a sky only drifts in and out of tolerance. */
-async function liesOnEvenGround(tiles, bitmap, color, tolerance, job) {
-    const { width, height } = bitmap;
+/** Paper is uniform between its tiles, whereas a wall or a sky varies across the `tolerance`. */
+async function isUniformBetweenTiles(tiles, bitmap, color, tolerance, job) {
     const words = wordsOf(bitmap);
-    const around = [];
-    for (let y = 0; y < height; y += Math.ceil(height / SAMPLES_A_SIDE)) {
-        const inRow = tiles.filter((tile) => y >= tile.y && y < tile.y + tile.height);
-        for (let x = 0; x < width; x += Math.ceil(width / SAMPLES_A_SIDE)) {
-            const isInTile = inRow.some((tile) => x >= tile.x && x < tile.x + tile.width);
-            if (!isInTile && words[y * width + x] >> 24) around.push(words[y * width + x]);
+    const { x: left, y: top, width, height } = getInnerRect(bitmap);
+    const samples = [];
+    for (let y = top; y < top + height; y += Math.ceil(height / SAMPLES_PER_SIDE)) {
+        const rowTiles = tiles.filter((tile) => y >= tile.y && y < tile.y + tile.height);
+        for (let x = left; x < left + width; x += Math.ceil(width / SAMPLES_PER_SIDE)) {
+            const word = words[y * bitmap.width + x];
+            const isInTile = rowTiles.some((tile) => x >= tile.x && x < tile.x + tile.width);
+            if (!isInTile && word >>> 24 > 0) samples.push(word);
         }
         await job.breathe();
     }
-    const even = wordsNear(around, color, distanceFor(tolerance) / 2);
-    return even.length >= LEAST_EVEN_SHARE * around.length;
-}
-
-/** The `color` between the tiles, null where it is clear, and whether it `surrounds` them. */
-function groundOf(sheet, bitmap, bg) {
-    const { color = null, borderShare = 1 } = readBackground(sheet, bitmap, bg) ?? {};
-    const surrounds = borderShare >= LEAST_BORDER_SHARE;
-    if (surrounds || bg.detectedColor) return { color, surrounds };
-    return { color: gutterColor(bitmap) ?? color, surrounds };
+    const uniformSamples = wordsNear(samples, color, distanceFor(tolerance) / 2);
+    return uniformSamples.length >= MIN_UNIFORM_SHARE * samples.length;
 }
 
 /** The tiles of a sheet by its `gaps` and by `shape`, in pixels of its picture, and its `color`. */
 export default async function searchSheet(sheet, { bg, split }, job) {
     const bitmap = await job.pixelsOf(sheet.picture);
-    const leastGap = Math.max(1, Math.floor(split.leastGap * sheet.scale));
-    const { color, surrounds } = groundOf(sheet, bitmap, bg);
-    const ink = color
-        ? await runsUnlike(bitmap, color, bg.tolerance, job)
-        : await runsOfAlpha(bitmap, LEAST_ALPHA, job);
-    const { pieces } = await findPieces(ink, job);
+    const scaleLength = (length) => Math.floor(length * sheet.scale);
+    const lengths = {
+        minSide: scaleLength(MIN_TILE_SIDE),
+        minGap: Math.max(1, scaleLength(split.leastGap)),
+        joinDistance: scaleLength(split.joinDistance),
+    };
 
-    async function ifSheet(tiles) {
-        if (!holdsSeveral(tiles)) return [];
-        return !color || (await liesOnEvenGround(tiles, bitmap, color, bg.tolerance, job))
-            ? tiles
-            : [];
+    async function validateTiles(tiles, color) {
+        const isSheet =
+            hasPlausibleTiles(tiles) &&
+            (!color || (await isUniformBetweenTiles(tiles, bitmap, color, bg.tolerance, job)));
+        return isSheet ? tiles : [];
     }
 
-    return {
-        color: rgbaToHex(color ?? CLEAR),
-        gaps: await ifSheet(await tilesByGaps(ink, pieces, leastGap, job)),
-        shape: surrounds ? await ifSheet(await tilesByShape(ink, job)) : [],
-    };
+    for (const { color, surroundsTiles } of listBackgrounds(sheet, bitmap, bg)) {
+        const ink = await findInk(bitmap, color, bg.tolerance, job);
+        const gaps = await validateTiles(await tilesByGaps(ink, lengths, job), color);
+        const shape = surroundsTiles
+            ? await validateTiles(await tilesByShape(ink, lengths, job), color)
+            : [];
+        if (gaps.length + shape.length > 0) {
+            return { color: rgbaToHex(color ?? TRANSPARENT), gaps, shape };
+        }
+    }
+    return NO_TILES;
 }

@@ -1,14 +1,12 @@
 import { rectOf } from '../geometry.js';
-import { isLargeEnough, LEAST_SIDE } from './tiles.js';
+import { findPieces } from '../masks/findPieces.js';
+import { hasMinSide, overlapsRect } from './tiles.js';
 
 const ROWS = { start: 'y', extent: 'height', across: 'width' };
 const COLUMNS = { start: 'x', extent: 'width', across: 'height' };
 
 // How much of a line may be dust or noise.
 const DUST_SHARE = 0.005;
-
-const overlaps = (a, b) =>
-    a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
 const isLineArt = ({ area, width, height }) => area < (width * height) / 2;
 
@@ -35,11 +33,11 @@ async function inkPerLine({ rows, edges }, region, axis, job) {
 }
 
 /** The spans `{ from, to }` of lines with more than dust, joined across too narrow a gap. */
-function busySpans(counts, dust, leastGap) {
+function busySpans(counts, dust, minGap) {
     const spans = [];
     counts.forEach((count, line) => {
         if (count <= dust) return;
-        if (line - spans.at(-1)?.to < leastGap) spans.at(-1).to = line + 1;
+        if (line - spans.at(-1)?.to < minGap) spans.at(-1).to = line + 1;
         else spans.push({ from: line, to: line + 1 });
     });
     return spans;
@@ -59,7 +57,9 @@ function withTips(spans, pieces, length) {
 }
 
 /** Cuts a sheet at its gaps, and each strip at its own gaps again. Tiles come in reading order. */
-export default function tilesByGaps(ink, pieces, leastGap, job) {
+export default async function tilesByGaps(ink, { minSide, minGap }, job) {
+    const isLargeEnough = (rect) => hasMinSide(rect, minSide);
+
     async function stripsOf(region, inside, axis) {
         const { start, extent, across } = axis;
         const spanOf = (piece) => ({
@@ -71,8 +71,8 @@ export default function tilesByGaps(ink, pieces, leastGap, job) {
         for (const { from, to } of inside.filter(isLineArt).map(spanOf)) {
             counts.fill(ink[across], from, to);
         }
-        const dust = Math.min(ink[across] * DUST_SHARE, LEAST_SIDE - 1);
-        return withTips(busySpans(counts, dust, leastGap), inside.map(spanOf), region[extent])
+        const dust = Math.min(ink[across] * DUST_SHARE, minSide - 1);
+        return withTips(busySpans(counts, dust, minGap), inside.map(spanOf), region[extent])
             .map(({ from, to }) => ({
                 ...region,
                 [start]: region[start] + from,
@@ -82,7 +82,7 @@ export default function tilesByGaps(ink, pieces, leastGap, job) {
     }
 
     async function cut(region, nearby, axis, isSettledAcross) {
-        const inside = nearby.filter((piece) => overlaps(piece, region));
+        const inside = nearby.filter((piece) => overlapsRect(piece, region));
         const strips = await stripsOf(region, inside, axis);
         const isSettled = strips[0]?.[axis.extent] === region[axis.extent];
         if (isSettled && isSettledAcross) return strips;
@@ -93,5 +93,6 @@ export default function tilesByGaps(ink, pieces, leastGap, job) {
         return tiles;
     }
 
+    const { pieces } = await findPieces(ink, job);
     return cut(rectOf(ink), pieces.filter(isLargeEnough), ROWS, false);
 }
