@@ -38,3 +38,12 @@ test('a tile is left out by keyboard, and the others are numbered on', async ({ 
     expect(name).toBe('sheet-01.png');
     expect(pixelAt(star, star.width / 2, star.height / 2)).toEqual(pixelAt(sheet, 890, 330));
 });
+
+test('Undo after a split removes the tiles and reopens the sheet', async ({ app, page }) => {
+    await app.open(samplePath('sheet.png'));
+    await app.stage('Split');
+    await app.button('Split into 4 files').click();
+    await page.getByRole('button', { name: 'Undo', disabled: false }).click();
+    await expect(rowsOf(page)).toHaveCount(1);
+    await expect(app.button('Split into 4 files')).toBeEnabled();
+});

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browserTest.js';
 import { samplePath } from '../support/driveApp.js';
-import { decodeWithSharp, difference, pixelAt, sharpOf } from '../support/pictures.js';
-import { redraw, textOf, valuesOf } from '../support/svgFiles.js';
+import { decodeWithSharp, difference, pixelAt } from '../support/pictures.js';
+import { flattenOnWhite, redraw, textOf, valuesOf } from '../support/svgFiles.js';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -18,12 +18,8 @@ test('the traced picture is shown, exported and copied', async ({ app, page }) =
     await expect(resultOf(page).getByRole('listitem')).toHaveText(valuesOf(svg, 'fill'));
     await expect(page.locator(`path[d="${valuesOf(svg, 'd')[0]}"]`)).toBeVisible();
     const original = await decodeWithSharp(samplePath('character.png'));
-    const onWhite = sharpOf(await redraw(svg, original))
-        .flatten({ background: 'white' })
-        .png();
-    expect(
-        difference(original, await decodeWithSharp(await onWhite.toBuffer())).overall,
-    ).toBeLessThan(0.2);
+    const rendered = await flattenOnWhite(await redraw(svg, original));
+    expect(difference(original, rendered).overall).toBeLessThan(0.2);
 
     await app.radio('Silhouette').click();
     await app.button('Copy SVG').click();
@@ -53,7 +49,7 @@ test('a cut line set in inches shows over the sticker and leaves as a PDF', asyn
     await app.type('Printed width', 4);
     await app.type('Offset value', 0.1);
     await expect(resultOf(page)).toContainText('4 pieces to cut');
-    await expect(resultOf(page)).toContainText('The page is 4.28 in × 4.28 in.');
+    await expect(resultOf(page)).toContainText(/Cut size: 3\.\d+ in × 3\.\d+ in/);
     await expect(page.locator('path[stroke="#EC008C"]')).toBeVisible();
 
     const file = await app.downloadFrom(app.button('Export PDF'));

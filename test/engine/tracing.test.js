@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { scaledSize } from '../../src/engine/geometry.js';
+import { evenlySpaced } from '../../src/engine/tracing/curves/plane.js';
 import { anyBitmap, SEEDED } from '../support/arbitraries.js';
 import { createNodeEngine, NODE_LIMITS, requestFor, runJob } from '../support/nodeEngine.js';
 import { bitmapOf, difference, drawShapes, pixelAt, sharpOf } from '../support/pictures.js';
@@ -80,6 +81,14 @@ describe('curves', () => {
             ((x >> 2) * 7 + (y >> 2) ** 2) % 5 < 2 ? 255 : 0,
         ]);
         expect(difference(blocks, await redraw(await trace(blocks), blocks)).overall).toBe(0);
+    });
+
+    test('resampling a contour with duplicate points gives finite coordinates', () => {
+        const diagonal = [0, 1, 1, 2, 2, 3, 3, 4].map((offset) => ({ x: offset, y: offset }));
+        const coordinates = evenlySpaced(diagonal, 0.75).map(({ x }) => x);
+        expect(coordinates).toEqual(
+            [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4].map((x) => expect.closeTo(x)),
+        );
     });
 
     test('more smoothing leaves fewer nodes on a rough edge', async () => {
@@ -215,7 +224,7 @@ describe('a busy picture', () => {
         expect(valuesOf(svg, 'viewBox')).toEqual(['0 0 600 600']);
         expect(commandsOf(svg).length).toBeLessThan(5000);
         const alphas = alphasOf(await redraw(svg, { width: 600, height: 600 }));
-        expect(alphas.filter((alpha) => alpha < 250).length / alphas.length).toBeLessThan(0.002);
+        expect(new Set(alphas)).toEqual(new Set([255]));
     });
 
     test('can be canceled while it is traced', async () => {

@@ -1,4 +1,4 @@
-import { decodeWithSharp } from './pictures.js';
+import { decodeWithSharp, sharpOf } from './pictures.js';
 
 export const textOf = ({ bytes }) => Buffer.from(bytes).toString();
 
@@ -20,6 +20,9 @@ export function redraw(svg, { width, height }) {
     );
     return decodeWithSharp(Buffer.from(sized));
 }
+
+export const flattenOnWhite = async (bitmap) =>
+    decodeWithSharp(await sharpOf(bitmap).flatten({ background: 'white' }).png().toBuffer());
 
 /** Points along the paths of one of Kisscut's own files. */
 export function pointsAlong(svg) {

@@ -16,9 +16,8 @@ export default function SplitPanel() {
     const split = useSplitting();
     const kept = tiles.filter(({ isKept }) => isKept).map(({ rect }) => rect);
 
-    // Pins the way, which would turn to shapes under the finger once no gap is wide enough.
-    const changeLeastGap = (pixels) =>
-        edit({ 'split.by': 'gaps', 'split.leastGap': pixels }, 'leastGap');
+    // Also stores `by`, which would otherwise switch mid-drag once the method finds no tiles.
+    const changeDistance = (path, pixels) => edit({ 'split.by': by, [path]: pixels }, path);
 
     return (
         <>
@@ -37,14 +36,22 @@ export default function SplitPanel() {
                     label={t('split.by')}
                     labelOf={(way) => t(`split.ways.${way}`)}
                 />
-                {by === 'gaps' && (
+                {by === 'gaps' ? (
                     <Setting
                         path="split.leastGap"
                         label={t('split.leastGap')}
                         unit="px"
-                        onChange={changeLeastGap}
+                        onChange={(pixels) => changeDistance('split.leastGap', pixels)}
+                    />
+                ) : (
+                    <Setting
+                        path="split.joinDistance"
+                        label={t('split.joinDistance')}
+                        unit="px"
+                        onChange={(pixels) => changeDistance('split.joinDistance', pixels)}
                     />
                 )}
+                <Hint>{t('split.joinHint')}</Hint>
             </Card>
             {tiles.length > 0 && <Hint>{t('split.hint')}</Hint>}
             {found && tiles.length === 0 && <Notice text={t(`split.none.${by}`)} />}

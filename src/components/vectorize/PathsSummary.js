@@ -18,16 +18,16 @@ export default function PathsSummary({ result, isFresh }) {
     const theme = useTheme();
     const { edit } = useEdit();
     const unit = usePipeline('vectorize.cutLine.unit');
-    const { paths, page, sticker, fileBytes, dropped, isUncut } = result ?? {};
+    const { paths, sticker, fileBytes, background, isUncut } = result ?? {};
 
-    const length = (pixels) =>
+    const formatLength = (pixels) =>
         t(`units.${unit}`, {
             value: inUnit(pixels * sticker.mmPerPixel, unit).toLocaleString(i18n.language),
         });
 
-    function headline() {
+    function getHeadline() {
         if (!result) return t('vectorize.tracing');
-        if (sticker) return t('vectorize.pieces', { count: sticker.pieces });
+        if (sticker) return t('vectorize.pieces', { count: sticker.pieceCount });
         const count = sumBy(paths, 'nodes');
         return t('vectorize.summary', { count, fileSize: fileSize(fileBytes, i18n) });
     }
@@ -36,7 +36,7 @@ export default function PathsSummary({ result, isFresh }) {
         <Card label={t('vectorize.result')}>
             <View role="status" aria-busy={!isFresh} style={[layout.row, styles.headline]}>
                 <Label kind="strong" style={layout.fill}>
-                    {headline()}
+                    {getHeadline()}
                 </Label>
                 {!isFresh && (
                     <ActivityIndicator aria-label={t('vectorize.tracing')} color={theme.accent} />
@@ -44,20 +44,24 @@ export default function PathsSummary({ result, isFresh }) {
             </View>
             {sticker && (
                 <Hint>
-                    {t('vectorize.page', {
-                        width: length(page.width),
-                        height: length(page.height),
+                    {t('vectorize.cutSize', {
+                        width: formatLength(sticker.cutSize.width),
+                        height: formatLength(sticker.cutSize.height),
                     })}
                 </Hint>
             )}
             {result && !sticker && <Palette colors={paths.map(({ color }) => color)} />}
             {isUncut && <Hint>{t('vectorize.uncut')}</Hint>}
-            {dropped && !sticker && (
+            {background && (
                 <>
-                    <Hint>{t('vectorize.dropped', { hex: shortHex(dropped) })}</Hint>
+                    <Hint>
+                        {t(sticker ? 'vectorize.printed' : 'vectorize.dropped', {
+                            hex: shortHex(background),
+                        })}
+                    </Hint>
                     <Button
-                        kind="link"
-                        label={t('vectorize.keepInside')}
+                        label={t(sticker ? 'vectorize.removeBackground' : 'vectorize.keepInside')}
+                        style={styles.button}
                         onPress={() => edit({ 'bg.mode': 'auto', 'bg.keepEnclosed': true })}
                     />
                 </>
@@ -68,4 +72,5 @@ export default function PathsSummary({ result, isFresh }) {
 
 const styles = StyleSheet.create({
     headline: { minHeight: 32 },
+    button: { marginVertical: 6 },
 });

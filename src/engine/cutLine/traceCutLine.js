@@ -1,72 +1,77 @@
 import { chain, scaleWithin, scaling, translation } from '../geometry.js';
 import blurMask from '../masks/blurMask.js';
 import { alphaMask, createMask } from '../masks/byteMask.js';
+import { dilateRuns } from '../masks/dilateRuns.js';
 import { findHoles, findPieces } from '../masks/findPieces.js';
 import { runsOfMask, runsUnlike } from '../masks/findRuns.js';
 import growMask from '../masks/growMask.js';
 import { fillRuns, filterRuns, forEachRun } from '../masks/runs.js';
 import { shrunk } from '../render/artwork.js';
 import { mapOutlines } from '../tracing/outlines.js';
-import { traceMask } from '../tracing/traceArtwork.js';
+import traceMask from '../tracing/traceMask.js';
 
-const HALF = 128;
-// In multiples of the pixels that the device redraws at once.
-const MOST_PIXELS = 4;
-// The radius of the tightest inner bend at full smoothing.
-const WIDEST_BEND_MM = 5;
-const DUST_MM = 0.5;
-const WIDEST_BLUR = 3;
+const HALF_COVERAGE = 128;
+// The size limit of the working mask, in multiples of `limits.draftPixels`.
+const MAX_PIXELS_RATIO = 4;
+// The radius of concave corners at full smoothing.
+const MAX_FILLET_MM = 5;
+const MAX_DUST_MM = 0.8;
+const MAX_BLUR_RADIUS = 3;
 const CURVE_SMOOTHING = 40;
 
-async function maskOf(bitmap, background, tolerance, padding, job) {
+async function createArtworkMask(bitmap, background, tolerance, padding, job) {
     if (!background) return alphaMask(bitmap, padding, job);
     const mask = createMask(bitmap.width + 2 * padding, bitmap.height + 2 * padding);
-    await forEachRun(
-        await runsUnlike(bitmap, background, tolerance, job),
-        job,
-        (y, left, right) => {
-            const row = (y + padding) * mask.width + padding;
-            mask.data.fill(255, row + left, row + right);
-        },
-    );
+    const runs = await runsUnlike(bitmap, background, tolerance, job);
+    await forEachRun(runs, job, (y, left, right) => {
+        const rowStart = (y + padding) * mask.width + padding;
+        mask.data.fill(255, rowStart + left, rowStart + right);
+    });
     return mask;
 }
 
-/** Leaves each piece without holes, and no piece that is smaller than `leastSide` both ways. */
-async function keepSolidPieces(mask, leastSide, job) {
-    const runs = await runsOfMask(mask, HALF, job);
-    const { pieces, pieceOf } = await findPieces(runs, job);
-    const isDust = ({ width, height }) => Math.max(width, height) < leastSide;
-    await fillRuns(
-        await filterRuns(runs, (run) => isDust(pieces[pieceOf[run]]), job),
-        mask.data,
-        0,
-        job,
-    );
-    await fillRuns(await findHoles(await runsOfMask(mask, HALF, job), job), mask.data, 255, job);
+/** Clears each piece that is smaller than `dustSize` and has no other piece within that distance. */
+async function removeDust(mask, dustSize, job) {
+    const radius = Math.ceil(dustSize / 2);
+    const clusters = await dilateRuns(await runsOfMask(mask, HALF_COVERAGE, job), radius, job);
+    const { pieces, pieceOf } = await findPieces(clusters, job);
+    const isDust = ({ width, height }) => Math.max(width, height) - 2 * radius < dustSize;
+    const dust = await filterRuns(clusters, (run) => isDust(pieces[pieceOf[run]]), job);
+    await fillRuns(dust, mask.data, 0, job);
 }
 
-/** One closed outline around each piece of the artwork, `offset` of its pixels away. */
+async function fillHoles(mask, job) {
+    const holes = await findHoles(await runsOfMask(mask, HALF_COVERAGE, job), job);
+    await fillRuns(holes, mask.data, 255, job);
+}
+
+/** One closed outline around each piece of the artwork, at `layout.offset` pixels from it. */
 export default async function traceCutLine(artwork, background, layout, pipeline, job) {
     const { mmPerPixel, offset, page } = layout;
-    const bend = (WIDEST_BEND_MM * pipeline.vectorize.smoothing) / 100 / mmPerPixel;
-    const room = { width: page.width + 2 * bend, height: page.height + 2 * bend };
-    const wanted = scaleWithin(room, MOST_PIXELS * job.limits.draftPixels);
-    const { picture, scale } = await shrunk(
-        artwork,
-        artwork.width * artwork.height * wanted ** 2,
-        job,
-    );
-    const padding = Math.ceil((offset + bend) * scale) + WIDEST_BLUR + 1;
+    const filletRadius = (MAX_FILLET_MM * pipeline.vectorize.smoothing) / 100 / mmPerPixel;
+    const dustSize = MAX_DUST_MM / mmPerPixel;
+    const workArea = {
+        width: page.width + 2 * filletRadius,
+        height: page.height + 2 * filletRadius,
+    };
+    const maxScale = scaleWithin(workArea, MAX_PIXELS_RATIO * job.limits.draftPixels);
+    const maxPixels = artwork.width * artwork.height * maxScale ** 2;
+    const { picture, scale } = await shrunk(artwork, maxPixels, job);
+    const padding = Math.ceil((offset + filletRadius + dustSize) * scale) + MAX_BLUR_RADIUS + 1;
 
     const bitmap = await job.pixelsOf(picture);
-    let mask = await maskOf(bitmap, background, pipeline.bg.tolerance, padding, job);
-    // Going too far and coming back rounds off the notches that a blade would tear.
-    for (const distance of [offset + bend, -bend].filter(Boolean)) {
-        mask = await growMask(mask, distance * scale, job, HALF);
+    let mask = await createArtworkMask(bitmap, background, pipeline.bg.tolerance, padding, job);
+    await removeDust(mask, dustSize * scale, job);
+    // A morphological closing rounds the concave corners at which a blade would tear the vinyl.
+    const dilation = (offset + filletRadius) * scale;
+    if (dilation > 0) mask = await growMask(mask, dilation, job, HALF_COVERAGE);
+    if (filletRadius > 0) {
+        // A cavity that the dilation sealed would reopen as a keyhole with two cusps.
+        await fillHoles(mask, job);
+        mask = await growMask(mask, -filletRadius * scale, job, HALF_COVERAGE);
     }
-    mask = await blurMask(mask, Math.min(WIDEST_BLUR, (offset + bend) * scale), job);
-    await keepSolidPieces(mask, (2 * offset + DUST_MM / mmPerPixel) * scale, job);
+    mask = await blurMask(mask, Math.min(MAX_BLUR_RADIUS, dilation), job);
+    await fillHoles(mask, job);
 
     const [layer] = await traceMask(mask, CURVE_SMOOTHING, job);
     const toArtwork = chain(

@@ -1,4 +1,5 @@
 import { Zlib } from 'fflate';
+import { hexToRgba } from '../color.js';
 import { joinBytes } from '../formats/containers/binary.js';
 import { textBytes } from '../formats/writers/fields.js';
 import { chain, scaling, translation } from '../geometry.js';
@@ -25,16 +26,31 @@ const streamOf = (entries, bytes) =>
         textBytes('\nendstream'),
     ]);
 
-/** An image of `count` channels of a bitmap, from the `first` on. */
-async function imageOf({ width, height, data }, { first, count }, entries, job) {
+/** Transparent pixels become white. Readers resample color without alpha, so black would fringe. */
+function extractRgb(rgba) {
+    const rgb = new Uint8Array((rgba.length / 4) * 3).fill(255);
+    for (let source = 0, target = 0; source < rgba.length; source += 4, target += 3) {
+        if (rgba[source + 3] === 0) continue;
+        rgb[target] = rgba[source];
+        rgb[target + 1] = rgba[source + 1];
+        rgb[target + 2] = rgba[source + 2];
+    }
+    return rgb;
+}
+
+function extractAlpha(rgba) {
+    const alpha = new Uint8Array(rgba.length / 4);
+    for (let index = 0; index < alpha.length; index++) alpha[index] = rgba[index * 4 + 3];
+    return alpha;
+}
+
+/** An image object with the samples that `extractSamples(rgba)` returns for each band of rows. */
+async function writeImageObject({ width, height, data }, extractSamples, entries, job) {
     const parts = [];
     const deflater = new Zlib({ level: 3 }, (part) => parts.push(part));
     await job.inBands({ width, height }, (top, bottom) => {
-        const band = new Uint8Array((bottom - top) * width * count);
-        for (let from = top * width * 4 + first, to = 0; to < band.length; from += 4) {
-            for (let channel = 0; channel < count; channel++) band[to++] = data[from + channel];
-        }
-        deflater.push(band, bottom === height);
+        const band = data.subarray(top * width * 4, bottom * width * 4);
+        deflater.push(extractSamples(band), bottom === height);
     });
     const format = `/Width ${width} /Height ${height} /BitsPerComponent 8 /Filter /FlateDecode`;
     return streamOf(`/Type /XObject /Subtype /Image ${format} ${entries}`, joinBytes(parts));
@@ -62,14 +78,22 @@ const strokeOf = ({ start, segments }) => [
     's',
 ];
 
+function writeFilledRect({ x, y, width, height }, hexColor) {
+    const rgb = hexToRgba(hexColor)
+        .slice(0, 3)
+        .map((level) => level / 255);
+    return `${numbers(...rgb)} rg ${numbers(x, y, width, height)} re f`;
+}
+
 /** One page with the picture, and the cut line in a spot color that overprints it. */
-export default async function writeStickerPdf(picture, outlines, layout, job) {
+export default async function writeStickerPdf({ picture, outlines, layout, bleedColor }, job) {
     const { page, mmPerPixel, spotName } = layout;
     const bitmap = await job.pixelsOf(picture);
     const points = (mmPerPixel / MM_AN_INCH) * POINTS_AN_INCH;
     const toPage = chain(translation(-page.x, -page.y - page.height), scaling(points, -points));
     const drawing = [
         `${numbers(...toPage)} cm`,
+        ...(bleedColor ? [writeFilledRect(page, bleedColor)] : []),
         `q ${numbers(bitmap.width, 0, 0, -bitmap.height, 0, bitmap.height)} cm /Picture Do Q`,
         `/Overprint gs /Spot CS 1 SCN ${numbers(CUT_WIDTH_MM / mmPerPixel)} w 1 j`,
         ...outlines.flatMap(strokeOf),
@@ -87,7 +111,7 @@ export default async function writeStickerPdf(picture, outlines, layout, job) {
         textBytes('<< /Type /Pages /Kids [3 0 R] /Count 1 >>'),
         textBytes(`<< ${pageEntries.join('\n')} >>`),
         streamOf('', textBytes(drawing.join('\n'))),
-        await imageOf(bitmap, { first: 0, count: 3 }, '/ColorSpace /DeviceRGB /SMask 6 0 R', job),
-        await imageOf(bitmap, { first: 3, count: 1 }, '/ColorSpace /DeviceGray', job),
+        await writeImageObject(bitmap, extractRgb, '/ColorSpace /DeviceRGB /SMask 6 0 R', job),
+        await writeImageObject(bitmap, extractAlpha, '/ColorSpace /DeviceGray', job),
     ]);
 }

@@ -2,7 +2,7 @@ import { rgbaToHex } from '../color.js';
 import { CUT_COLOR } from '../cutLine/stickerLayout.js';
 import { rectOf } from '../geometry.js';
 import { findCutLine, findPaths } from '../tracing/findPaths.js';
-import { countNodes, pathData } from '../tracing/outlines.js';
+import { countNodes, measureOutlines, pathData } from '../tracing/outlines.js';
 import { backgroundLeft } from '../tracing/renderTraceable.js';
 import exportSvg from './exportSvg.js';
 
@@ -19,13 +19,19 @@ async function previewCutLine(pipeline, job) {
         artwork,
         page,
         paths: [{ color: CUT_COLOR, d: pathData(outlines), nodes: countNodes(outlines) }],
-        sticker: { pieces: outlines.length, mmPerPixel, widthMm: artwork.width * mmPerPixel },
+        sticker: {
+            pieceCount: outlines.length,
+            cutSize: measureOutlines(outlines),
+            mmPerPixel,
+            widthMm: artwork.width * mmPerPixel,
+        },
     };
 }
 
 /**
  * The `paths` that Vectorize would export, in pixels of a `page`, with a trace's `fileBytes` or a
- * cut line's `sticker`. A plain background is `dropped`; with any other the picture `isUncut`.
+ * cut line's `sticker`. `background` is a plain background color that is still in the picture,
+ * and `isUncut` is true for an opaque picture without one.
  */
 export default async function previewPaths({ pipeline }, job) {
     const preview = pipeline.vectorize.cutLine.on ? previewCutLine : previewTrace;
@@ -33,7 +39,7 @@ export default async function previewPaths({ pipeline }, job) {
     const background = await backgroundLeft(pipeline, job);
     return {
         ...shown,
-        dropped: background && rgbaToHex(background),
+        background: background && rgbaToHex(background),
         isUncut: Boolean(artwork.picture.opaque) && !background,
     };
 }

@@ -21,7 +21,7 @@ async function traced(pipeline, inputs, job, trace) {
 export async function findPaths(pipeline, job) {
     const artwork = await renderTraceable(pipeline, job);
     const paths = await traced(pipeline, null, job, async (background) => {
-        const layers = await traceArtwork(artwork, background, pipeline.vectorize, job);
+        const layers = await traceArtwork(artwork, background, pipeline, job);
         return layers.map(({ color, outlines }) => ({
             color,
             d: pathData(outlines),

@@ -1,70 +1,104 @@
-import { createBitmap, wordsOf } from '../bitmap.js';
 import { rgbaToHex } from '../color.js';
 import { colorOfWord, wordOf } from '../cutout/colorWords.js';
 import { scaling } from '../geometry.js';
 import { alphaMask } from '../masks/byteMask.js';
+import { distanceFor } from '../masks/findRuns.js';
 import { shrunk } from '../render/artwork.js';
-import choosePalette, { SHAPE_PALETTE } from './colors/choosePalette.js';
+import choosePalette, { measureDroppedShare } from './colors/choosePalette.js';
 import surveyColors from './colors/surveyColors.js';
 import { estimateEdges } from './layers/labelPixels.js';
-import { mapOutlines } from './outlines.js';
+import { createRectOutline, mapOutlines } from './outlines.js';
+import restoreBackground from './restoreBackground.js';
 import traceBitmap from './traceBitmap.js';
+import traceMask from './traceMask.js';
 
-// In multiples of the pixels that the device redraws at once. Flat areas cost little: it is the
-// edges, above all a photo's, that take time and make the file large.
-const MOST_PIXELS = 12;
-const MOST_NOISY_PIXELS = 6;
-const MOST_EDGES = 0.25;
-const SILHOUETTE_INKS = 12;
+// Size limits in multiples of `limits.draftPixels`. Time and file size depend mostly on the number
+// of edge pixels, so that has its own limit.
+const MAX_PIXELS_RATIO = 12;
+const MAX_NOISY_PIXELS_RATIO = 6;
+const MAX_EDGES_RATIO = 0.25;
+const MAX_DOWNSCALE_STEPS = 2;
 
-/** Traces the shape that a one-byte mask describes. */
-export async function traceMask(mask, smoothing, job) {
-    const bitmap = createBitmap(mask.width, mask.height);
-    const words = wordsOf(bitmap);
-    await job.inBands(mask, (top, bottom) => {
-        for (let at = top * mask.width; at < bottom * mask.width; at++)
-            words[at] = mask.data[at] << 24;
-    });
-    return traceBitmap(
+const SILHOUETTE_COLOR_COUNT = 12;
+const MAX_DROPPED_SHARE = 0.002;
+
+const countPixels = ({ width, height }) => width * height;
+
+async function readDownscaled(artwork, maxPixels, job) {
+    return job.pixelsOf((await shrunk(artwork, maxPixels, job)).picture);
+}
+
+/** Adds the `bitmap`, `survey` and `palette` to `{ artwork, background, hasEnclosedAreas }`. */
+async function analyzeColors(input, { mode, colors }, job) {
+    const { artwork, background, hasEnclosedAreas } = input;
+    const bitmap = await readDownscaled(artwork, MAX_PIXELS_RATIO * job.limits.draftPixels, job);
+    const survey = await surveyColors(
         bitmap,
-        SHAPE_PALETTE,
-        { smoothing, isSilhouette: true, isClean: true },
+        { isJpeg: artwork.facts.file.format === 'jpeg' },
         job,
     );
+    const groundWords = background ? [0, wordOf(...background)] : [0];
+    const colorCount = mode === 'silhouette' ? SILHOUETTE_COLOR_COUNT : colors;
+    const inkCount = hasEnclosedAreas ? colorCount - 1 : colorCount;
+    const palette = await choosePalette(survey, groundWords, inkCount, job);
+    return { ...input, bitmap, survey, palette };
+}
+
+/** The analysis of an Auto cut-out's source pixels, or null if the cut-out itself traces better. */
+async function analyzeSourceColors(cutOut, pipeline, job) {
+    if (countPixels(cutOut) > MAX_NOISY_PIXELS_RATIO * job.limits.draftPixels) return null;
+    const input = await restoreBackground(cutOut, pipeline, job);
+    if (!input) return null;
+    const analysis = await analyzeColors(input, pipeline.vectorize, job);
+    const droppedShare = await measureDroppedShare(
+        analysis,
+        distanceFor(pipeline.bg.tolerance),
+        job,
+    );
+    return droppedShare > MAX_DROPPED_SHARE ? null : analysis;
+}
+
+async function traceColors(analysis, { mode, smoothing }, job) {
+    const { artwork, survey, palette, hasEnclosedAreas } = analysis;
+    const { draftPixels } = job.limits;
+    const { isClean } = survey;
+    let { bitmap } = analysis;
+    if (!isClean && countPixels(bitmap) > MAX_NOISY_PIXELS_RATIO * draftPixels) {
+        bitmap = await readDownscaled(artwork, MAX_NOISY_PIXELS_RATIO * draftPixels, job);
+    }
+    for (let step = 0; step < MAX_DOWNSCALE_STEPS; step++) {
+        const edgeCount = await estimateEdges(bitmap, palette, job);
+        const excess = edgeCount / (MAX_EDGES_RATIO * draftPixels);
+        if (excess <= 1) break;
+        bitmap = await readDownscaled(artwork, countPixels(bitmap) / excess, job);
+    }
+    const options = { smoothing, isSilhouette: mode === 'silhouette', isClean, hasEnclosedAreas };
+    return { size: bitmap, layers: await traceBitmap(bitmap, palette, options, job) };
+}
+
+async function traceAlpha(artwork, { smoothing }, job) {
+    const bitmap = await readDownscaled(artwork, MAX_PIXELS_RATIO * job.limits.draftPixels, job);
+    const mask = await alphaMask(bitmap, 0, job);
+    return { size: mask, layers: await traceMask(mask, smoothing, job) };
+}
+
+async function traceLayers(artwork, background, pipeline, job) {
+    const { vectorize } = pipeline;
+    const sourceAnalysis = await analyzeSourceColors(artwork, pipeline, job);
+    if (sourceAnalysis) return traceColors(sourceAnalysis, vectorize, job);
+    if (vectorize.mode === 'silhouette' && !background) return traceAlpha(artwork, vectorize, job);
+    const analysis = await analyzeColors({ artwork, background }, vectorize, job);
+    return traceColors(analysis, vectorize, job);
 }
 
 /** Layers `{ color, outlines }` in the artwork's pixels, bottom first, without the `background`. */
-export default async function traceArtwork(artwork, background, { mode, colors, smoothing }, job) {
-    const { draftPixels } = job.limits;
-    const isSilhouette = mode === 'silhouette';
-    let bitmap = null;
-
-    async function shrinkTo(pixels) {
-        if (bitmap && bitmap.width * bitmap.height <= pixels) return;
-        bitmap = await job.pixelsOf((await shrunk(artwork, pixels, job)).picture);
+export default async function traceArtwork(artwork, background, pipeline, job) {
+    const { size, layers } = await traceLayers(artwork, background, pipeline, job);
+    if (artwork.picture.opaque && !background && layers.length > 0) {
+        // Otherwise a notch would show wherever two colors meet on the picture's border.
+        layers[0].outlines = [createRectOutline(size)];
     }
-
-    async function traceColors() {
-        const survey = await surveyColors(bitmap, job);
-        const { isClean } = survey;
-        const grounds = background ? [0, wordOf(...background)] : [0];
-        const most = isSilhouette ? SILHOUETTE_INKS : colors;
-        const palette = await choosePalette(survey, grounds, most, job);
-        if (!isClean) await shrinkTo(MOST_NOISY_PIXELS * draftPixels);
-        for (let round = 0; round < 2; round++) {
-            const excess = (await estimateEdges(bitmap, palette, job)) / (MOST_EDGES * draftPixels);
-            if (excess <= 1) break;
-            await shrinkTo((bitmap.width * bitmap.height) / excess);
-        }
-        return traceBitmap(bitmap, palette, { smoothing, isSilhouette, isClean }, job);
-    }
-
-    await shrinkTo(MOST_PIXELS * draftPixels);
-    const layers =
-        isSilhouette && !background
-            ? await traceMask(await alphaMask(bitmap, 0, job), smoothing, job)
-            : await traceColors();
-    const toArtwork = scaling(artwork.width / bitmap.width, artwork.height / bitmap.height);
+    const toArtwork = scaling(artwork.width / size.width, artwork.height / size.height);
     return layers.map(({ word, outlines }) => ({
         color: rgbaToHex([...colorOfWord(word), word >>> 24]),
         outlines: mapOutlines(outlines, toArtwork),

@@ -15,14 +15,14 @@ export function filledPath({ color, d }) {
     return svgElement('path', { fill: color.slice(0, 7), ...opacity, d });
 }
 
-/** The bytes of an SVG that shows a rectangle of pixels, at its printed size if that is known. */
-export default function writeSvg({ x = 0, y = 0, width, height }, mmPerPixel, elements) {
+/** The bytes of an SVG with a size in pixels, at its printed size if that is known. */
+export default function writeSvg({ width, height }, mmPerPixel, elements) {
     const side = (pixels) => (mmPerPixel ? `${round(pixels * mmPerPixel, 3)}mm` : pixels);
     const root = attributesOf({
         xmlns: 'http://www.w3.org/2000/svg',
         width: side(width),
         height: side(height),
-        viewBox: [x, y, width, height].join(' '),
+        viewBox: `0 0 ${width} ${height}`,
     });
     return new TextEncoder().encode([`<svg${root}>`, ...elements, '</svg>\n'].join('\n'));
 }

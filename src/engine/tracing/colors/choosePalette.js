@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy.js';
-
 import sortBy from 'lodash/sortBy.js';
+import { squaredDistance } from '../../cutout/colorWords.js';
 import bestInks from './bestInks.js';
 import { distanceToBlend, OPAQUE, toneDistance, toneOf } from './tones.js';
 
@@ -74,6 +74,22 @@ export default async function choosePalette(survey, groundWords, most, job) {
         inks.push(line);
     }
     return [...grounds, ...(await bestInks(inks, grounds, most, job))];
+}
+
+/**
+ * Of the surveyed pixels farther than `minDistance` from `background` in RGB, the fraction that
+ * `palette` maps to a ground color and so leaves out.
+ */
+export async function measureDroppedShare({ survey, palette, background }, minDistance, job) {
+    let totalCount = 0;
+    let droppedCount = 0;
+    for (const { word, count } of survey.cells) {
+        if (squaredDistance(word, ...background) <= minDistance ** 2) continue;
+        totalCount += count;
+        if (nearestTo(toneOf(word), palette).isGround) droppedCount += count;
+        await job.breathe();
+    }
+    return droppedCount / Math.max(1, totalCount);
 }
 
 /** The palette of a shape that only its alpha describes. */

@@ -69,7 +69,7 @@ function surveyRow(words, width, y, survey) {
  * `ridges` are pixels of lines too thin to be flat anywhere. A picture `isClean` without noise,
  * blur or gradients.
  */
-export default async function surveyColors(bitmap, job) {
+export default async function surveyColors(bitmap, { isJpeg }, job) {
     const { width, height } = bitmap;
     const words = wordsOf(bitmap);
     const rowStep = Math.min(MOST_ROW_STEP, Math.ceil((width * height) / ENOUGH_SAMPLES));
@@ -81,7 +81,7 @@ export default async function surveyColors(bitmap, job) {
     });
 
     const { cells, unevenCells, ridges, onEdges, uneven } = survey;
-    const isClean = uneven <= onEdges / 2;
+    const isClean = !isJpeg && uneven <= onEdges / 2;
     return {
         cells: [
             ...Array.from(cells.values(), (cell) => ({ ...cell, isExact: isClean })),

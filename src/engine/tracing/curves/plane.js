@@ -64,7 +64,8 @@ export function evenlySpaced(points, step) {
     const spaced = [points[0]];
     for (let at = 0, passed = 0; spaced.length < count;) {
         const ahead = (spaced.length * total) / count - passed;
-        if (ahead > lengths[at]) passed += lengths[at++];
+        // `>=` also skips a zero-length segment, which would otherwise divide by zero.
+        if (ahead >= lengths[at]) passed += lengths[at++];
         else spaced.push(moved(points[at], minus(points[at + 1], points[at]), ahead / lengths[at]));
     }
     return [...spaced, points.at(-1)];

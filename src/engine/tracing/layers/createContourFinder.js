@@ -1,5 +1,5 @@
 import { wordsOf } from '../../bitmap.js';
-import { shareOf, toneOf } from '../colors/tones.js';
+import { shareOf, stepBetween, toneOf } from '../colors/tones.js';
 import { forEachPixel, MARGIN, sidesOf } from './pixelLists.js';
 import { ABOVE, OWN } from './stackLayers.js';
 import tuckUnder from './tuckUnder.js';
@@ -11,6 +11,9 @@ const HARD = { reach: 0.5, sharpness: 1 };
 const SLACK_A_DEPTH = 0.45;
 // Where two colors cross corner to corner, the rarer one is likely a thin line and stays whole.
 const THIN_LINE_BIAS = 0.15;
+// In a gradient, adjacent pixels differ by a few levels, and by far less than their two labels do.
+const MAX_GRADUAL_STEP = 10;
+const MAX_GRADUAL_STEP_RATIO = 0.3;
 
 /** Where a third color meets an edge, its pixels are no blend of two and would dent the line. */
 function withoutJunctions(contour) {
@@ -92,6 +95,13 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
         return { reach: Math.max(0, Math.min(1, 0.5 + (near + far - 1) / sharpness)), sharpness };
     }
 
+    function isGradualBetween(index, neighborIndex) {
+        const step = stepBetween(words[index], words[neighborIndex]);
+        if (step > MAX_GRADUAL_STEP) return false;
+        const contrast = stepBetween(palette[data[index]].word, palette[data[neighborIndex]].word);
+        return step < contrast * MAX_GRADUAL_STEP_RATIO;
+    }
+
     function pointOn(at, side) {
         const isHidden = roles[data[at + sides[side]]] === ABOVE;
         const { reach, sharpness } = isHidden ? HARD : edgeBeside(at, sides[side]);
@@ -101,6 +111,7 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
             slack: isHidden ? Math.max(1, depths[at]) * SLACK_A_DEPTH : 0,
             sharpness,
             isSoft: Math.abs(reach - 0.5) > 0.05,
+            isGradual: isGradualBetween(at, at + sides[side]),
             between: (data[at] << 8) | data[at + sides[side]],
         };
     }

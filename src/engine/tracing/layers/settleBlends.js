@@ -66,6 +66,16 @@ function labelsAround(data, width, at, reach) {
     return above | below | (1 << data[at - reach]) | (1 << data[at + reach]);
 }
 
+/** Whether a pixel's label spans at most two pixels horizontally or vertically. */
+function isInThinStroke({ width, data }, index) {
+    const label = data[index];
+    const isThinAlong = (step) =>
+        data[index - step] === label
+            ? data[index - 2 * step] !== label && data[index + step] !== label
+            : data[index + step] !== label || data[index + 2 * step] !== label;
+    return isThinAlong(1) || isThinAlong(width);
+}
+
 /**
  * The gray between black and white is not the palette's gray. This relabels each pixel on an edge
  * with one of the colors that meet there, which it trusts by `doubtCost` more than any other.
@@ -77,7 +87,13 @@ export default async function settleBlends(bitmap, labels, palette, { edgeWidth,
     const ring = ringOf(labels);
     const { list, marks } = await findDoubtful(words, labels, edgeWidth, job);
     const trust = new Float32Array(palette.length);
+    const tone = toneOf(0);
     const changes = [];
+
+    const mayHaveWrongLabel = (index) =>
+        edgeWidth <= SHARP_EDGE &&
+        words[index] !== palette[data[index]].word &&
+        isInThinStroke(labels, index);
 
     await forEachPixel(list, job, (at) => {
         let seen = 1 << data[at];
@@ -85,7 +101,8 @@ export default async function settleBlends(bitmap, labels, palette, { edgeWidth,
             seen |= labelsAround(data, width, at, reach);
         const butOne = seen & (seen - 1);
         const butTwo = butOne & (butOne - 1);
-        if (butTwo === 0) return;
+        const isSuspect = mayHaveWrongLabel(at);
+        if (butTwo === 0 && !isSuspect) return;
 
         trust.fill(0);
         for (let way = 0; way < 8; way++) {
@@ -95,7 +112,9 @@ export default async function settleBlends(bitmap, labels, palette, { edgeWidth,
             if (marks[plain]) continue;
             trust[data[plain]] = (trust[data[plain]] || doubtCost) + NEARNESS_BONUS / steps;
         }
-        const label = labelByBlend(toneOf(words[at]), seen, trust, palette);
+        // No pixel of a thin stroke need be nearest to its true color, so try the whole palette.
+        const candidates = isSuspect && trust[data[at]] === 0 ? (1 << palette.length) - 1 : seen;
+        const label = labelByBlend(toneOf(words[at], tone), candidates, trust, palette);
         if (label !== data[at]) changes.push({ at, label });
     });
     for (const { at, label } of changes) data[at] = label;
