@@ -27,6 +27,16 @@ const everywhere = Object.fromEntries(
     ['AbortController', 'TextDecoder', 'TextEncoder', 'atob', 'btoa'].map((name) => [name, false]),
 );
 
+// Browsers and Node have these, so no test would show that they throw on a phone.
+const missingInHermes = [
+    ...['throwIfAborted', 'toSorted'].map((property) => ({ property })),
+    ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+        (property) => ({ object: 'Intl', property }),
+    ),
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'signal', property: 'reason' },
+].map((api) => ({ ...api, message: 'Hermes or React Native does not implement it.' }));
+
 module.exports = [
     { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/', 'bench/out/'] },
     js.configs.recommended,
@@ -58,6 +68,11 @@ module.exports = [
     {
         files: ['*.config.js', '{bench,dev,plugins,scripts,test}/**'],
         languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    },
+    {
+        files: ['src/**'],
+        ignores: ['src/**/*.web.js'],
+        rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
     },
     { files: ['test/**'], languageOptions: { globals: globals.jest } },
     forbid(['index.js'], []),

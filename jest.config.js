@@ -2,21 +2,17 @@ const shared = {
     // Packages that ship only ES modules or untranspiled source.
     transformIgnorePatterns: [
         'node_modules/(?!(.*react-native|@react-navigation|@?expo|reanimated-|standard-navigation|p-queue|p-timeout|nanoid))',
+        'node_modules/react-native/Libraries/Renderer/implementations/',
     ],
     // Pixel loops run many times slower when Math is looked up through the sandbox.
     sandboxInjectedGlobals: ['Math'],
 };
 
 // As Metro compiles for Hermes, which leaves most syntax alone. Jest cannot run `import()`.
-const compiledFor = (platform) => ({
-    '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-            caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-            plugins: ['@babel/plugin-transform-dynamic-import'],
-        },
-    ],
-});
+const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform: 'ios' },
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+};
 
 const phone = (platform) => ({
     ...shared,
@@ -28,7 +24,7 @@ const phone = (platform) => ({
     resolver: '<rootDir>/test/support/phone/resolver.js',
     transform: {
         '\\.(png|jpg|ttf)$': '<rootDir>/test/support/phone/assetTransformer.js',
-        ...compiledFor(platform),
+        '\\.[jt]sx?$': '<rootDir>/test/support/phone/scriptTransformer.js',
     },
 });
 
@@ -38,10 +34,11 @@ module.exports = {
         {
             ...shared,
             displayName: 'logic',
-            transform: compiledFor('ios'),
+            transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
             testMatch: ['<rootDir>/test/{engine,native,state,utilities}/**/*.test.js'],
         },
-        phone('ios'),
-        phone('android'),
+        // These two suites cover code that iOS and Android share, so each runs once.
+        { ...phone('ios'), testPathIgnorePatterns: ['layout.test.js'] },
+        { ...phone('android'), testPathIgnorePatterns: ['raster.test.js'] },
     ],
 };

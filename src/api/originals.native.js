@@ -18,9 +18,18 @@ const openedInPlace = {
     replace: (token, bytes) => deviceModule.replaceDocument(token, bytes),
 };
 
-// `write` leaves the end of a longer file behind, and a handle never closes its descriptor, which
-// is what tells a cloud provider to upload. So the handle empties the file and `write` fills it.
-const empty = (document) => document.open(FileMode.Truncate).close();
+const hasLength = async (document, length) => (await document.bytes()).length === length;
+
+async function overwriteDocument(document, bytes) {
+    document.write(bytes);
+    if (await hasLength(document, bytes.length)) return;
+
+    // This provider does not truncate on `write`. A handle does, but leaks its descriptor, and a
+    // cloud provider may upload the empty file when that is collected. So it is the second choice.
+    document.open(FileMode.Truncate).close();
+    document.write(bytes);
+    if (!(await hasLength(document, bytes.length))) throw new KisscutError('save.refused');
+}
 
 const androidDocuments = {
     read: async (uri) => new File(uri).bytes(),
@@ -28,15 +37,11 @@ const androidDocuments = {
     /** Android cannot swap a document in one step, so a write that fails puts the old bytes back. */
     async replace(uri, bytes) {
         const document = new File(uri);
-        const before = await document.bytes();
-        empty(document);
+        const originalBytes = await document.bytes();
         try {
-            document.write(bytes);
-            if ((await document.bytes()).length !== bytes.length)
-                throw new KisscutError('save.refused');
+            await overwriteDocument(document, bytes);
         } catch (error) {
-            empty(document);
-            document.write(before);
+            await overwriteDocument(document, originalBytes);
             throw error;
         }
     },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
@@ -11,8 +12,16 @@ const SWATCHES = 'fff 808080 000 E41366 FF8A2B FFD21F 2E9160 94FEEC 4D85D9 8F6BE
 
 export default function ColorChooser({ label, value, onChange, onCommit }) {
     const { t } = useTranslation();
+    // On phones `value` lags behind the finger, and the picker would animate back to it.
+    const [valueBeforeDrag, setValueBeforeDrag] = useState(null);
+
+    function dragColor({ hex }) {
+        setValueBeforeDrag((previous) => previous ?? value);
+        onChange(normalizeHex(hex));
+    }
 
     function choose(color) {
+        setValueBeforeDrag(null);
         onChange(normalizeHex(color));
         onCommit?.();
     }
@@ -33,11 +42,11 @@ export default function ColorChooser({ label, value, onChange, onCommit }) {
                 ))}
             </View>
             <ColorPicker
-                value={value}
+                value={valueBeforeDrag ?? value}
                 thumbSize={28}
                 sliderThickness={28}
                 boundedThumb
-                onChangeJS={({ hex }) => onChange(normalizeHex(hex))}
+                onChangeJS={dragColor}
                 onCompleteJS={({ hex }) => choose(hex)}
                 style={styles.picker}
             >

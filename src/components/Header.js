@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { BRAND } from '../styles/theme.js';
+import { BRAND, TOUCH_TARGET } from '../styles/theme.js';
 
 /** The raspberry bar. `centered` gives `start` and `end` equal room, so `children` sit midway. */
 export default function Header({ start, end, centered = true, striped = true, children }) {
@@ -31,7 +31,11 @@ const styles = StyleSheet.create({
     },
     side: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     end: { justifyContent: 'flex-end' },
-    even: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
+    even: Platform.select({
+        web: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
+        // Yoga has no automatic minimum width, so a basis of 0 would let the title cover the buttons.
+        default: { flexGrow: 1, minWidth: TOUCH_TARGET },
+    }),
     middle: { flexDirection: 'row', flexShrink: 1, alignItems: 'center' },
     wide: { flexGrow: 1 },
 });

@@ -49,6 +49,8 @@ export const layout = StyleSheet.create({
     stack: { gap: 8 },
     center: { alignItems: 'center', justifyContent: 'center' },
     grow: { flexGrow: 1 },
+    // For text in a row: it shrinks by default in a browser, but not on a phone.
+    shrink: { flexShrink: 1 },
     veil: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });
 

@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { isAndroid, phone } from '../standIns/phone/phone.js';
-import { app, itemOf, VIEWER } from '../support/phone/drivePhone.js';
+import { app, itemOf } from '../support/phone/drivePhone.js';
+import updateLayout from '../support/phone/updateLayout.js';
 import { decodeWithSharp, drawShapes, pixelAt, sizeOf } from '../support/pictures.js';
 
 const WHITE = [255, 255, 255, 255];
@@ -54,7 +55,8 @@ it('4. restores an eye white under a Protect stroke', async () => {
     await app.radio('Auto');
     await app.radio('Protect');
     await app.settled();
-    const [x, y] = [VIEWER.width / 2, VIEWER.height / 2];
+    const { layout } = updateLayout().find(({ style }) => style.cursor === 'crosshair');
+    const [x, y] = [layout.width / 2, layout.height / 2];
     const stroke = await waitFor(() => getByGestureTestId('tool'));
     act(() =>
         fireGestureHandler(stroke, [

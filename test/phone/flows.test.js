@@ -84,7 +84,7 @@ describe('saving', () => {
             80, 120,
         ]);
         await waitFor(() => expect(liveImages.size).toBe(0));
-        expect(cachedFiles().map(({ name }) => name)).not.toContain('preview.png');
+        expect(cachedFiles().filter(({ name }) => name.startsWith('preview.'))).toEqual([]);
     });
 
     it('offers Files when Photos is refused', async () => {

@@ -1,14 +1,16 @@
+import findKey from 'lodash/findKey.js';
 import KisscutError from '../../engine/KisscutError.js';
 
-// Expo passes on only the system's own words, under a code that is the same for every cause.
-const CAUSES = {
-    'save.diskFull': /ENOSPC|No space left|out of space|enough space/i,
-    'save.refused': /EACCES|EROFS|SecurityException|permission|read.only/i,
-    'save.gone': /ENOENT|FileNotFound|no such file|n.t exist/i,
+// Our iOS module reports a code. Expo's libraries report only the system's message.
+const ERROR_PATTERNS = {
+    'save.diskFull': /ERR_DISK_FULL|ENOSPC|No space left|out of space|enough space/i,
+    'save.refused': /ERR_ACCESS_DENIED|EACCES|EROFS|SecurityException|permission|read.only/i,
+    'save.gone': /ERR_MISSING_FILE|ENOENT|FileNotFound|no such file|n.t exist/i,
 };
 
-/** Throws a phone's file error again, as the cause that users are told. */
+/** Rethrows a native file error as a KisscutError, if its cause is known. */
 export default function explainWriteFailure(error) {
-    const code = Object.keys(CAUSES).find((cause) => CAUSES[cause].test(error.message));
+    const description = `${error.code} ${error.message}`;
+    const code = findKey(ERROR_PATTERNS, (pattern) => pattern.test(description));
     throw code ? new KisscutError(code) : error;
 }

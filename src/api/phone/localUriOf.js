@@ -1,10 +1,11 @@
 import { Asset } from 'expo-asset';
 
 /**
- * The file of a bundled asset. Asked by its URI, since in Android's release build `fromModule`
- * calls a picture downloaded and gives the name of a resource, which is no file.
+ * The file URI of a bundled asset. In Android's release build `fromModule` marks an image as
+ * downloaded and returns a resource name, so a new Asset is needed to copy it to a file.
  */
-export default async function localUriOf(asset) {
-    const { localUri } = await Asset.fromURI(Asset.fromModule(asset).uri).downloadAsync();
+export default async function localUriOf(assetModule) {
+    const { name, type, hash, uri } = Asset.fromModule(assetModule);
+    const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
     return localUri;
 }

@@ -5,6 +5,13 @@ import encodeOnPhone, { encodeWithSkia } from './phone/encodeOnPhone.js';
 import { read, release } from './phone/skiaImages.js';
 import { loadFont, measureText } from './phone/skiaText.js';
 
+/** Encoding blocks the JavaScript thread, and a photo takes many times longer as PNG. */
+async function present(picture) {
+    const format = picture.opaque ? 'jpeg' : 'png';
+    const bytes = await encodeWithSkia(picture, { format, quality: 100 });
+    return filledScratchFile(`preview.${format}`, (file) => file.write(bytes));
+}
+
 export default {
     decode: decodeOnPhone,
     encode: encodeOnPhone,
@@ -13,9 +20,6 @@ export default {
     release,
     loadFont,
     measureText,
-    present: (picture) =>
-        filledScratchFile('preview.png', async (file) =>
-            file.write(await encodeWithSkia(picture, { format: 'png' })),
-        ),
+    present,
     dismiss: discard,
 };

@@ -5,7 +5,7 @@ import useIsBatch from '../../state/batch/useIsBatch.js';
 import { useCurrentItem, useQueueStore } from '../../state/QueueContext.js';
 import { canBeSaved } from '../../state/queueReducer.js';
 import useQueueActions from '../../state/useQueueActions.js';
-import { BRAND } from '../../styles/theme.js';
+import { BRAND, layout } from '../../styles/theme.js';
 import { hasKeyboard } from '../../utilities/pointerAndKeys';
 import Button from '../Button.js';
 import Header from '../Header.js';
@@ -107,7 +107,13 @@ export default function EditorHeader({ formFactor, queueToggle }) {
         </Header>
     ) : (
         <Header start={<Wordmark />} end={end}>
-            <Label kind="heading" color={BRAND.white} numberOfLines={1} ellipsizeMode="middle">
+            <Label
+                kind="heading"
+                color={BRAND.white}
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                style={layout.shrink}
+            >
                 {name}
             </Label>
             {remove}

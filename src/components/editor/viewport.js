@@ -2,12 +2,13 @@ import { Platform } from 'react-native';
 import { chain, scaledSize, scaleToFit, scaling, translation } from '../../engine/geometry.js';
 import { shownFrame, useWorkbench } from '../../state/WorkbenchContext.js';
 
-// Room around the fitted picture, for the handles of a crop at its very edge. On Android, a drag
-// from nearer the screen's edge is the system's Back gesture.
-const INSET = Platform.OS === 'android' ? 32 : 16;
+// Room around the fitted picture, for the handles of a crop at its very edge.
+const INSET = 16;
+// On Android, a drag from nearer the screen's side is the system's Back gesture.
+const SIDE_INSET = Platform.OS === 'android' ? 32 : INSET;
 
 export const roomIn = (viewer) => ({
-    width: Math.max(1, viewer.width - 2 * INSET),
+    width: Math.max(1, viewer.width - 2 * SIDE_INSET),
     height: Math.max(1, viewer.height - 2 * INSET),
 });
 

@@ -1,9 +1,18 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
+import { isAndroid } from './phone.js';
 
-/** Draws nothing, but reports each source as loaded, as the native view does. */
+/** Draws nothing, but reports each source as loaded. Android's view loads only once it has a size. */
 export function Image({ source, onLoad, style }) {
-    const report = useEffectEvent(() => onLoad?.({ source: { url: source } }));
-    useEffect(() => void report(), [source]);
-    return <View source={source} style={style} />;
+    const [hasSize, setHasSize] = useState(false);
+    const canLoad = hasSize || !isAndroid;
+    const reportLoad = useEffectEvent(() => onLoad?.({ source: { url: source } }));
+    const updateSize = ({ nativeEvent: { layout } }) =>
+        setHasSize(layout.width * layout.height > 0);
+
+    useEffect(() => {
+        if (canLoad) reportLoad();
+    }, [source, canLoad]);
+
+    return <View source={source} style={style} onLayout={onLoad && updateSize} />;
 }

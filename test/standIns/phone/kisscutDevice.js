@@ -35,10 +35,8 @@ export default {
 
     async replaceDocument(token, bytes) {
         const { uri, isReadOnly } = picks.get(token);
-        if (isReadOnly)
-            throw codedError('ERR_UNEXPECTED', 'You don’t have permission to save the file.');
-        if (bytes.length > phone.roomLeft)
-            throw codedError('ERR_UNEXPECTED', 'The volume is out of space.');
+        if (isReadOnly) throw codedError('ERR_ACCESS_DENIED', 'The file cannot be written');
+        if (bytes.length > phone.roomLeft) throw codedError('ERR_DISK_FULL', 'The volume is full');
         storeFile(uri, bytes);
     },
 

@@ -12,6 +12,7 @@ const fresh = () => ({
      */
     chooses: [],
     choosesFolder: true,
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
     isOffline: false,
     /** The size of the largest write that succeeds outside the app's own folders. */
     roomLeft: Infinity,

@@ -5,8 +5,7 @@ import * as services from '../../../src/api/services.js';
 import createMemoryStorage from '../../standIns/memoryStorage.js';
 import { isAndroid, phone } from '../../standIns/phone/phone.js';
 import { decodeWithSharp, pngOf } from '../pictures.js';
-
-export const VIEWER = { width: 390, height: 300 };
+import updateLayout from './updateLayout.js';
 
 configure({ asyncUtilTimeout: 20_000 });
 Dimensions.set({ window: { width: 390, height: 800, scale: 1, fontScale: 1 } });
@@ -22,28 +21,11 @@ async function press(role, name) {
     fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
-const laidOut = new WeakSet();
-
-/** Nothing is laid out under Jest, so every view that asks is told the size of the viewer. */
-function layOut() {
-    for (const view of screen.root.findAll(
-        ({ type, props }) => typeof type === 'string' && props.onLayout,
-    )) {
-        if (laidOut.has(view)) continue;
-        laidOut.add(view);
-        const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...VIEWER } } };
-        act(() => {
-            view.props.onLayout(event);
-            view.props.onContentSizeChange?.(VIEWER.width, VIEWER.height);
-        });
-    }
-}
-
 /** Waits until the preview shows the full-size pass of the present settings. */
 const settled = (name = /^Preview of /) =>
     waitFor(() => {
-        layOut();
-        screen.getByRole('img', { name, busy: false });
+        updateLayout();
+        expect(screen.queryByRole('img', { name, busy: false })).toBeOnTheScreen();
     });
 
 async function choose(place, ...items) {

@@ -20,6 +20,15 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's AbortSignal has neither of these.
+class PhoneAbortController extends AbortController {
+    constructor() {
+        super();
+        Object.defineProperties(this.signal, { reason: {}, throwIfAborted: {} });
+    }
+}
+
+globalThis.AbortController = PhoneAbortController;
 globalThis.requestIdleCallback = (callback) => setImmediate(callback);
 Object.defineProperty(Platform, 'Version', { get: () => phone.version });
 

@@ -29,9 +29,10 @@ export default async function encodeOnPhone(picture, output) {
         const bytes = await manipulate(recipe.bytes, output, (context) =>
             followRecipe(context, recipe, picture),
         );
-        // iOS may redraw in wide color, which cannot be asked about beforehand.
+        // iOS may redraw in wide color, and rounds a rotated size down.
         const header = readHeader(bytes);
-        if (isSrgb(header) && header.bitDepth === 8) return bytes;
+        const hasExactSize = header.width === picture.width && header.height === picture.height;
+        if (hasExactSize && isSrgb(header) && header.bitDepth === 8) return bytes;
     }
     return encodeWithSkia(picture, output);
 }
