@@ -1,10 +1,11 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { NavigationContainer, useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame.js';
+import MenuProvider from './src/components/MenuProvider';
 import ScreenFrame from './src/components/ScreenFrame.js';
 import Batch from './src/screens/Batch.js';
 import Editor from './src/screens/Editor.js';
@@ -40,9 +41,13 @@ function EditorUnlessInBatch() {
 function Screens() {
     const { t } = useTranslation();
     const hasItems = useQueue(({ items }) => items.length > 0);
+    const animation = useReducedMotion() ? 'fade' : 'default';
     return (
         <NavigationContainer documentTitle={{ formatter: () => t('app.name') }}>
-            <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenFrame}>
+            <Stack.Navigator
+                screenOptions={{ ...SCREEN_OPTIONS, animation }}
+                screenLayout={renderScreenFrame}
+            >
                 {hasItems ? (
                     <>
                         <Stack.Screen name="Editor" component={EditorUnlessInBatch} />
@@ -77,7 +82,7 @@ export default function App({ services }) {
                             <PresetsProvider>
                                 <QueueProvider>
                                     <SavingProvider>
-                                        <ActionSheetProvider>
+                                        <MenuProvider>
                                             <AppFrame>
                                                 <WorkbenchProvider>
                                                     <ReviewsProvider>
@@ -85,7 +90,7 @@ export default function App({ services }) {
                                                     </ReviewsProvider>
                                                 </WorkbenchProvider>
                                             </AppFrame>
-                                        </ActionSheetProvider>
+                                        </MenuProvider>
                                     </SavingProvider>
                                 </QueueProvider>
                             </PresetsProvider>

@@ -7,10 +7,10 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { FONT_FAMILIES } from '../styles/fontFamilies.js';
 import { layout } from '../styles/theme.js';
+import useBrowserStyles from '../styles/useBrowserStyles';
 import Downloads from './download/Downloads.js';
 import DropZone from './DropZone.js';
 import { ICON_FONT } from './Icon.js';
-import Toasts from './Toasts.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -23,6 +23,8 @@ export default function AppFrame({ children }) {
     });
     const isReady = areLoaded || failure !== null;
 
+    useBrowserStyles();
+
     useEffect(() => {
         if (isReady) SplashScreen.hide();
     }, [isReady]);
@@ -33,7 +35,6 @@ export default function AppFrame({ children }) {
             <StatusBar style="light" />
             {children}
             <Downloads />
-            <Toasts />
             <DropZone />
         </View>
     );

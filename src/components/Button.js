@@ -1,4 +1,4 @@
-import { BRAND, layout, RADIUS, themedStyles } from '../styles/theme.js';
+import { BRAND, layout, RADIUS, themedStyles, THEMES } from '../styles/theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
 import Touchable from './Touchable.js';
@@ -7,7 +7,7 @@ const TEXT_COLORS = {
     primary: BRAND.white,
     plain: 'text',
     link: 'accent',
-    header: BRAND.raspberry,
+    header: THEMES.light.accent,
     headerOutline: BRAND.white,
 };
 
@@ -36,6 +36,11 @@ const useStyles = themedStyles((theme) => ({
     primary: { backgroundColor: BRAND.raspberry },
     plain: { backgroundColor: theme.well },
     link: { paddingHorizontal: 8 },
-    header: { backgroundColor: BRAND.white },
-    headerOutline: { borderWidth: 1, borderColor: BRAND.white },
+    header: { paddingHorizontal: 14, backgroundColor: BRAND.white },
+    headerOutline: {
+        marginHorizontal: 4,
+        paddingHorizontal: 14,
+        borderWidth: 1,
+        borderColor: BRAND.white,
+    },
 }));

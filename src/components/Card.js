@@ -8,7 +8,7 @@ export default function Card({ title, label = title, style, children }) {
     return (
         <View role="group" aria-label={label} style={[styles.card, style]}>
             {title && (
-                <Label kind="strong" style={styles.title}>
+                <Label kind="strong" role="heading" aria-level={2} style={styles.title}>
                     {title}
                 </Label>
             )}

@@ -2,40 +2,54 @@ import { View } from 'react-native';
 import { BRAND, layout, RADIUS, themedStyles } from '../styles/theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
+import RadioGroup from './RadioGroup.js';
 import Touchable from './Touchable.js';
 
-/** One of `options`: `{ value, label, icon, disabled, labelStyle }`. `label` names the group. */
-export default function ChoiceRow({ label, options, value, onChange, showLabel }) {
+// More options than this are laid out three to a row, so that the rows are even.
+const MAX_OPTIONS_IN_ONE_ROW = 5;
+
+/** A RadioGroup of labeled chips. An option is `{ value, label, icon, disabled, labelStyle }`. */
+export default function ChoiceRow({ label, options, value, onChange, onActivate, showLabel }) {
     const styles = useStyles();
+    const isGrid = options.length > MAX_OPTIONS_IN_ONE_ROW;
+
+    function renderOption(option, radioProps, isChecked) {
+        const color = isChecked ? BRAND.ink : 'text';
+        return (
+            <Touchable
+                {...radioProps}
+                style={[
+                    layout.center,
+                    styles.option,
+                    isGrid && styles.gridCell,
+                    isChecked && styles.checked,
+                ]}
+            >
+                {option.icon && <Icon name={option.icon} size={18} color={color} />}
+                <Label
+                    kind={isChecked ? 'strong' : 'body'}
+                    color={color}
+                    centered
+                    style={[styles.label, option.labelStyle]}
+                >
+                    {option.label}
+                </Label>
+            </Touchable>
+        );
+    }
+
     return (
         <View style={styles.group}>
             {showLabel && <Label>{label}</Label>}
-            <View role="radiogroup" aria-label={label} style={styles.options}>
-                {options.map((option) => {
-                    const chosen = option.value === value;
-                    const color = chosen ? BRAND.ink : 'text';
-                    return (
-                        <Touchable
-                            key={option.value}
-                            role="radio"
-                            aria-checked={chosen}
-                            disabled={option.disabled}
-                            onPress={() => onChange(option.value)}
-                            style={[layout.center, styles.option, chosen && styles.chosen]}
-                        >
-                            {option.icon && <Icon name={option.icon} size={18} color={color} />}
-                            <Label
-                                kind={chosen ? 'strong' : 'body'}
-                                color={color}
-                                centered
-                                style={[styles.label, option.labelStyle]}
-                            >
-                                {option.label}
-                            </Label>
-                        </Touchable>
-                    );
-                })}
-            </View>
+            <RadioGroup
+                label={label}
+                options={options}
+                value={value}
+                onChange={onChange}
+                onActivate={onActivate}
+                renderOption={renderOption}
+                style={styles.options}
+            />
         </View>
     );
 }
@@ -48,12 +62,14 @@ const useStyles = themedStyles((theme) => ({
         flexGrow: 1,
         gap: 4,
         maxWidth: '100%',
-        paddingHorizontal: 7,
+        paddingHorizontal: 5,
+        paddingVertical: 4,
         borderWidth: 2,
         borderColor: 'transparent',
         borderRadius: RADIUS.card,
         backgroundColor: theme.well,
     },
-    chosen: { borderColor: theme.text, backgroundColor: BRAND.mint },
+    gridCell: { minWidth: '30%' },
+    checked: { borderColor: theme.text, backgroundColor: BRAND.mint },
     label: { flexShrink: 1 },
 }));

@@ -2,13 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
-import { normalizeHex, shortHex } from '../engine/color.js';
-import { layout, RADIUS } from '../styles/theme.js';
+import { normalizeHex } from '../engine/color.js';
+import { layout, RADIUS, TOUCH_TARGET } from '../styles/theme.js';
+import RadioGroup from './RadioGroup.js';
 import Swatch from './Swatch.js';
 
-const SWATCHES = 'fff 808080 000 E41366 FF8A2B FFD21F 2E9160 94FEEC 4D85D9 8F6BE8'
-    .split(' ')
-    .map(normalizeHex);
+const SWATCHES = Object.entries({
+    white: '#FFFFFF',
+    gray: '#808080',
+    black: '#000000',
+    raspberry: '#E41366',
+    orange: '#FF8A2B',
+    yellow: '#FFD21F',
+    green: '#2E9160',
+    mint: '#94FEEC',
+    blue: '#4D85D9',
+    purple: '#8F6BE8',
+}).map(([name, hex]) => ({ value: normalizeHex(hex), name, hex }));
 
 export default function ColorChooser({ label, value, onChange, onCommit }) {
     const { t } = useTranslation();
@@ -20,7 +30,7 @@ export default function ColorChooser({ label, value, onChange, onCommit }) {
         onChange(normalizeHex(hex));
     }
 
-    function choose(color) {
+    function commitColor(color) {
         setValueBeforeDrag(null);
         onChange(normalizeHex(color));
         onCommit?.();
@@ -28,38 +38,54 @@ export default function ColorChooser({ label, value, onChange, onCommit }) {
 
     return (
         <View style={layout.stack}>
-            <View role="radiogroup" aria-label={label} style={styles.swatches}>
-                {SWATCHES.map((color) => (
+            <RadioGroup
+                label={label}
+                options={SWATCHES}
+                value={value}
+                onChange={commitColor}
+                style={styles.swatches}
+                renderOption={(swatch, radioProps, isChecked) => (
                     <Swatch
-                        key={color}
-                        role="radio"
-                        aria-checked={color === value}
-                        chosen={color === value}
-                        color={color}
-                        label={shortHex(color)}
-                        onPress={() => choose(color)}
+                        {...radioProps}
+                        chosen={isChecked}
+                        color={swatch.value}
+                        label={t('fields.pickColor', {
+                            label: t(`colors.${swatch.name}`),
+                            hex: swatch.hex,
+                        })}
                     />
-                ))}
+                )}
+            />
+            {/* On phones the picker speaks only English, so screen readers get the hex field. */}
+            <View accessibilityElementsHidden importantForAccessibility="no-hide-descendants">
+                <ColorPicker
+                    value={valueBeforeDrag ?? value}
+                    thumbSize={28}
+                    sliderThickness={TOUCH_TARGET}
+                    boundedThumb
+                    enableColorAnnouncements={false}
+                    onChangeJS={dragColor}
+                    onCompleteJS={({ hex }) => commitColor(hex)}
+                    style={styles.picker}
+                >
+                    <Panel1 accessibilityLabel={t('fields.shade')} style={styles.shades} />
+                    <HueSlider accessibilityLabel={t('fields.hue')} style={styles.hues} />
+                </ColorPicker>
             </View>
-            <ColorPicker
-                value={valueBeforeDrag ?? value}
-                thumbSize={28}
-                sliderThickness={28}
-                boundedThumb
-                onChangeJS={dragColor}
-                onCompleteJS={({ hex }) => choose(hex)}
-                style={styles.picker}
-            >
-                <Panel1 accessibilityLabel={t('fields.shade')} style={styles.shades} />
-                <HueSlider accessibilityLabel={t('fields.hue')} style={styles.hues} />
-            </ColorPicker>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    swatches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, justifyContent: 'center' },
-    picker: { gap: 12, paddingBottom: 8 },
+    swatches: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignSelf: 'center',
+        justifyContent: 'center',
+        columnGap: 10,
+        maxWidth: 6 * TOUCH_TARGET,
+    },
+    picker: { gap: 8, paddingBottom: 8 },
     shades: { height: 120, borderRadius: RADIUS.card },
-    hues: { borderRadius: 14 },
+    hues: { borderRadius: RADIUS.card },
 });

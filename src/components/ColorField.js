@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { normalizeHex, shortHex } from '../engine/color.js';
 import ColorChooser from './ColorChooser.js';
 import FieldRow from './FieldRow.js';
@@ -11,7 +10,6 @@ import useValidatedInput from './useValidatedInput.js';
 /** A `#RRGGBBAA` color: its hex field, and a disc that unfolds swatches and a picker. */
 export default function ColorField({ label, name = label, children, ...control }) {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
     const [isUnfolded, setUnfolded] = useState(false);
     const hex = shortHex(control.value);
     const { inputProps, error } = useValidatedInput({
@@ -35,7 +33,7 @@ export default function ColorField({ label, name = label, children, ...control }
                     {...inputProps}
                     label={t('fields.hexOf', { label: name })}
                     autoCapitalize="characters"
-                    style={{ width: 104 * fontScale, textAlign: 'right' }}
+                    width={hex.length > 7 ? 116 : 104}
                 />
             </FieldRow>
             {isUnfolded && <ColorChooser {...control} label={name} />}

@@ -1,6 +1,8 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { BRAND, layout, RADIUS, themedStyles } from '../styles/theme.js';
+import { BRAND, layout, RADIUS, SCRIM, themedStyles } from '../styles/theme.js';
+import { captureFocus } from '../utilities/focus';
 import Button from './Button.js';
 import DialogWindow from './DialogWindow';
 import FormScrollView from './FormScrollView.js';
@@ -12,6 +14,10 @@ export default function Dialog({ title, text, confirm, closeLabel, onClose, chil
     const { t } = useTranslation();
     const styles = useStyles();
     useBackHandler(onClose);
+    // Captured during render, before an `autoFocus` field takes focus.
+    const [restoreFocus] = useState(captureFocus);
+    useEffect(() => restoreFocus, [restoreFocus]);
+
     return (
         <DialogWindow aria-label={title} onRequestClose={onClose}>
             <KeyboardAvoidingView behavior="padding" style={[layout.center, styles.scrim]}>
@@ -42,7 +48,7 @@ export default function Dialog({ title, text, confirm, closeLabel, onClose, chil
 }
 
 const useStyles = themedStyles((theme) => ({
-    scrim: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+    scrim: { flex: 1, backgroundColor: SCRIM },
     dialog: {
         width: '90%',
         maxWidth: 440,
@@ -57,7 +63,7 @@ const useStyles = themedStyles((theme) => ({
         borderColor: BRAND.mint,
         backgroundColor: BRAND.raspberry,
     },
-    scroller: { outlineOffset: -4 },
-    content: { gap: 12, padding: 20, paddingBottom: 8 },
-    buttons: { padding: 20, paddingTop: 8 },
+    scroller: { borderRadius: 14, outlineOffset: -6 },
+    content: { gap: 12, padding: 20, paddingBottom: 12 },
+    buttons: { padding: 20, paddingTop: 6 },
 }));

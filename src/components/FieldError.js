@@ -2,8 +2,10 @@ import { View } from 'react-native';
 import { layout } from '../styles/theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
+import useAnnouncement from './useAnnouncement.js';
 
 export default function FieldError({ message }) {
+    useAnnouncement(message, { isAlert: true });
     if (!message) return null;
     return (
         <View role="alert" style={layout.row}>

@@ -18,10 +18,12 @@ export default function FieldRow({ label, error, children }) {
 const styles = StyleSheet.create({
     field: { gap: 4 },
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-    label: { minWidth: 72, maxWidth: '100%' },
+    label: { minWidth: 78 },
     controls: {
         flexDirection: 'row',
         flexGrow: 1,
+        flexWrap: 'wrap',
+        maxWidth: '100%',
         alignItems: 'center',
         justifyContent: 'flex-end',
         gap: 8,

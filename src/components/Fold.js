@@ -23,5 +23,5 @@ export default function Fold({ startsOpen = false, children }) {
 }
 
 const styles = StyleSheet.create({
-    button: { alignSelf: 'flex-start' },
+    button: { alignSelf: 'flex-start', marginLeft: -10, gap: 4 },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BRAND, RADIUS, themedStyles, TOUCH_TARGET } from '../styles/theme.js';
 import FieldRow from './FieldRow.js';
 import IconButton from './IconButton.js';
+import RadioGroup from './RadioGroup.js';
 
 const CELLS = Object.entries({
     topLeft: 'arrow-top-left',
@@ -14,7 +14,7 @@ const CELLS = Object.entries({
     bottomLeft: 'arrow-bottom-left',
     bottom: 'arrow-down',
     bottomRight: 'arrow-bottom-right',
-});
+}).map(([name, icon], index) => ({ value: index, name, icon }));
 
 /** One of nine cells, numbered from 0 in reading order. */
 export default function GridField({ label, value, onChange }) {
@@ -22,21 +22,23 @@ export default function GridField({ label, value, onChange }) {
     const styles = useStyles();
     return (
         <FieldRow label={label}>
-            <View role="radiogroup" aria-label={label} style={styles.grid}>
-                {CELLS.map(([name, icon], cell) => (
+            <RadioGroup
+                label={label}
+                options={CELLS}
+                value={value}
+                onChange={onChange}
+                style={styles.grid}
+                renderOption={({ name, icon }, radioProps, isChecked) => (
                     <IconButton
-                        key={name}
-                        role="radio"
-                        aria-checked={cell === value}
+                        {...radioProps}
                         label={t(`grid.${name}`)}
-                        icon={cell === value ? icon : 'circle-medium'}
-                        color={cell === value ? BRAND.ink : 'edge'}
+                        icon={isChecked ? icon : 'circle-medium'}
+                        color={isChecked ? BRAND.ink : 'edge'}
                         size={20}
-                        onPress={() => onChange(cell)}
-                        style={cell === value && styles.chosen}
+                        style={isChecked && styles.checked}
                     />
-                ))}
-            </View>
+                )}
+            />
         </FieldRow>
     );
 }
@@ -50,5 +52,5 @@ const useStyles = themedStyles((theme) => ({
         borderRadius: RADIUS.card,
         backgroundColor: theme.well,
     },
-    chosen: { borderWidth: 2, borderColor: theme.text, backgroundColor: BRAND.mint },
+    checked: { borderWidth: 2, borderColor: theme.text, backgroundColor: BRAND.mint },
 }));

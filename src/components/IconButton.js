@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { layout, RADIUS } from '../styles/theme.js';
-import { tooltipRef } from '../utilities/pointerAndKeys';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
 export default function IconButton({ icon, label, color, size, style, ...props }) {
     return (
         <Touchable
-            ref={tooltipRef(label)}
+            tooltip={label}
             aria-label={label}
             {...props}
             style={[layout.center, styles.button, style]}

@@ -3,6 +3,7 @@ import { layout, RADIUS, themedStyles } from '../styles/theme.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
+import useAnnouncement from './useAnnouncement.js';
 
 const ICONS = { info: 'information-outline', success: 'check-circle', warning: 'alert' };
 
@@ -10,6 +11,7 @@ const ICONS = { info: 'information-outline', success: 'check-circle', warning: '
 export default function Notice({ title, text, tone = 'info', action, style, children }) {
     const styles = useStyles();
     const isWarning = tone === 'warning';
+    useAnnouncement([title, text].filter(Boolean).join('. '), { isAlert: isWarning });
     return (
         <View
             role={isWarning ? 'alert' : 'status'}

@@ -1,5 +1,7 @@
+import clamp from 'lodash/clamp.js';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
+import { formatWithUnit } from '../utilities/measures.js';
 import parseNumber, { snapToStep } from '../utilities/parseNumber.js';
 import FieldRow from './FieldRow.js';
 import Input from './Input.js';
@@ -7,23 +9,34 @@ import useValidatedInput from './useValidatedInput.js';
 
 // The number pads of iOS have no minus sign.
 const SIGNED_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
+const STEPS_BY_KEY = { ArrowUp: 1, ArrowDown: -1 };
 
 /** `unit` names a string under `units`. `children` stand before the field. */
 export default function NumberField(props) {
-    const { label, name = label, value, min, max, step = 1, unit = 'none', children } = props;
+    const { label, name = label, value, min, max, step = 1, unit, children } = props;
     const { t, i18n } = useTranslation();
-    const { fontScale } = useWindowDimensions();
-    const written = (number) => number.toLocaleString(i18n.language, { useGrouping: false });
+    const range = {
+        min: formatWithUnit(min, 'none', i18n),
+        max: formatWithUnit(max, 'none', i18n),
+    };
 
     const { inputProps, error } = useValidatedInput({
         ...props,
-        text: value === null ? '' : t(`units.${unit}`, { value: written(value) }),
-        message: props.message ?? t('fields.numberRange', { min: written(min), max: written(max) }),
+        text: value === null ? '' : formatWithUnit(value, unit, i18n),
+        message: props.message ?? t('fields.numberRange', range),
         parse(typed) {
             const number = parseNumber(typed, { allowsThousands: max >= 1000 });
             return number >= min && number <= max ? snapToStep(number, step) : null;
         },
     });
+
+    function stepByKey(event) {
+        if (!(event.key in STEPS_BY_KEY)) return;
+        event.preventDefault();
+        const offset = STEPS_BY_KEY[event.key] * step * (event.shiftKey ? 10 : 1);
+        props.onChange(snapToStep(clamp(value + offset, min, max), step));
+        props.onCommit?.();
+    }
 
     return (
         <FieldRow label={label} error={error}>
@@ -33,7 +46,8 @@ export default function NumberField(props) {
                 label={name}
                 placeholder={props.placeholder}
                 keyboardType={min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
-                style={{ width: (children ? 76 : 112) * fontScale, textAlign: 'right' }}
+                width={children ? 76 : 112}
+                onKeyPress={stepByKey}
             />
         </FieldRow>
     );

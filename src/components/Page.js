@@ -1,20 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BRAND, layout, themedStyles } from '../styles/theme.js';
+import { useScreenFocus } from '../utilities/focus';
 import FormScrollView from './FormScrollView.js';
 import Header from './Header.js';
 import HeaderIcon from './HeaderIcon.js';
 import Label from './Label.js';
+import Toasts from './Toasts.js';
 
 /** A screen with a Back button, a column that scrolls unless it brings its own list, and a `foot`. */
 export default function Page({ title, actions, foot, scrolls = true, children }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
+    const titleRef = useScreenFocus();
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <KeyboardAvoidingView
+            behavior="padding"
+            onAccessibilityEscape={navigation.goBack}
+            style={styles.page}
+        >
             <Header
                 start={
                     <HeaderIcon
@@ -25,7 +32,13 @@ export default function Page({ title, actions, foot, scrolls = true, children })
                 }
                 end={actions}
             >
-                <Label kind="title" color={BRAND.white} centered>
+                <Label
+                    ref={titleRef}
+                    kind="title"
+                    color={BRAND.white}
+                    centered
+                    style={styles.title}
+                >
                     {title}
                 </Label>
             </Header>
@@ -41,9 +54,16 @@ export default function Page({ title, actions, foot, scrolls = true, children })
                 ) : (
                     children
                 )}
+                <Toasts />
                 {foot && (
                     <SafeAreaView edges={['bottom']} style={styles.foot}>
-                        <View style={[styles.column, layout.stack]}>{foot}</View>
+                        <ScrollView
+                            alwaysBounceVertical={false}
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={[styles.column, layout.stack]}
+                        >
+                            {foot}
+                        </ScrollView>
                     </SafeAreaView>
                 )}
             </SafeAreaView>
@@ -54,5 +74,11 @@ export default function Page({ title, actions, foot, scrolls = true, children })
 const useStyles = themedStyles((theme) => ({
     page: { flex: 1, backgroundColor: theme.page },
     column: { width: '100%', maxWidth: 600, alignSelf: 'center', gap: 12, padding: 14 },
-    foot: { borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+    title: { flexShrink: 1 },
+    foot: {
+        maxHeight: '50%',
+        borderTopWidth: 1,
+        borderColor: theme.line,
+        backgroundColor: theme.card,
+    },
 }));

@@ -1,23 +1,29 @@
 import { View } from 'react-native';
+import { useFontScale } from '../styles/fontScale';
 import { layout, RADIUS, themedStyles } from '../styles/theme.js';
 import Icon from './Icon.js';
 import Label from './Label.js';
 import PictureBox from './PictureBox.js';
 import Touchable from './Touchable.js';
 
-/** A picture to press, two to a row. With `checked` it is a checkbox. */
+const MIN_WIDTH = 112;
+
+/** A picture to press, two to a row at the default text size. With `checked` it is a checkbox. */
 export default function PictureTile({ label, source, checked, onPress }) {
     const styles = useStyles();
+    const minWidth = MIN_WIDTH * useFontScale();
     return (
         <Touchable
             {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
             onPress={onPress}
-            style={[styles.tile, checked && styles.checked]}
+            style={[styles.tile, { minWidth }, checked && styles.checked]}
         >
-            <PictureBox source={source} side={104} contentFit="cover" />
-            <View style={layout.row}>
+            <PictureBox source={source} side={96} contentFit="cover" />
+            <View style={[layout.row, styles.caption]}>
                 {checked && <Icon name="check-circle" size={16} color="accent" />}
-                <Label centered>{label}</Label>
+                <Label centered style={styles.label}>
+                    {label}
+                </Label>
             </View>
         </Touchable>
     );
@@ -36,5 +42,7 @@ const useStyles = themedStyles((theme) => ({
         borderRadius: RADIUS.picture,
         backgroundColor: theme.well,
     },
+    caption: { maxWidth: '100%' },
+    label: { flexShrink: 1 },
     checked: { borderColor: theme.accent },
 }));

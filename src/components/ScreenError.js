@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { layout, themedStyles } from '../styles/theme.js';
 import describeError from '../utilities/describeError.js';
+import { useScreenFocus } from '../utilities/focus';
 import Button from './Button.js';
 import Header from './Header.js';
 import Label from './Label.js';
@@ -14,11 +15,12 @@ export default function ScreenError({ error, resetErrorBoundary }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
+    const titleRef = useScreenFocus();
     return (
         <View style={styles.screen}>
             <Header start={<Wordmark />} />
             <ScrollView role="main" contentContainerStyle={[layout.grow, styles.column]}>
-                <Label kind="heading" centered>
+                <Label ref={titleRef} kind="heading" centered>
                     {t('crash.title')}
                 </Label>
                 <Label centered>{t('crash.text')}</Label>

@@ -1,9 +1,11 @@
 import Slider from '@react-native-community/slider';
 import clamp from 'lodash/clamp.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET, useTheme } from '../styles/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TOUCH_TARGET, useTheme } from '../styles/theme.js';
+import { formatWithUnit } from '../utilities/measures.js';
 import { snapToStep } from '../utilities/parseNumber.js';
+import Adjustable from './Adjustable.js';
 import NumberField from './NumberField.js';
 
 const STEPS_BY_KEY = {
@@ -16,55 +18,69 @@ const STEPS_BY_KEY = {
     Home: -Infinity,
     End: Infinity,
 };
+const SWIPES_PER_RANGE = 20;
 
 /**
  * A slider with its number field. `onChange` follows the finger and `onCommit` ends the gesture.
  * `name` is for screen readers where `label` alone is ambiguous, and must contain it.
  */
 export default function SliderField(props) {
-    const { label, name = label, value, min, max, step = 1, onChange, onCommit } = props;
-    const { t } = useTranslation();
+    const { label, name = label, value, min, max, step = 1, unit, onChange, onCommit } = props;
+    const { t, i18n } = useTranslation();
     const theme = useTheme();
 
-    const stepsTo = (number) => Math.round((number - min) / step);
+    const toStepIndex = (number) => Math.round((number - min) / step);
 
-    function change(wanted) {
-        const snapped = snapToStep(clamp(wanted, min, max), step);
+    function changeValue(requested) {
+        const snapped = snapToStep(clamp(requested, min, max), step);
         if (snapped !== value) onChange(snapped);
     }
 
     function moveByKey(event) {
-        if (!(event.key in STEPS_BY_KEY)) return;
+        if (!(event.key in STEPS_BY_KEY) || event.altKey || event.ctrlKey || event.metaKey) return;
         event.preventDefault();
-        change(value + STEPS_BY_KEY[event.key] * step * (event.shiftKey ? 10 : 1));
+        changeValue(value + STEPS_BY_KEY[event.key] * step * (event.shiftKey ? 10 : 1));
+    }
+
+    function moveBySwipe(direction) {
+        changeValue(value + direction * step * Math.ceil(toStepIndex(max) / SWIPES_PER_RANGE));
+        onCommit?.();
     }
 
     return (
         <NumberField {...props} name={t('fields.valueOf', { label: name })}>
-            <Slider
-                accessibilityLabel={name}
-                aria-valuemin={min}
-                aria-valuemax={max}
-                aria-valuenow={value}
-                tabIndex={0}
-                // Counted in steps from the start, as the slider takes a value of 0 for none at all.
-                value={stepsTo(value)}
-                maximumValue={stepsTo(max)}
-                step={1}
-                tapToSeek
-                onValueChange={(steps) => change(min + steps * step)}
-                onSlidingComplete={() => onCommit?.()}
+            <Adjustable
+                label={name}
+                value={value}
+                valueText={formatWithUnit(value, unit, i18n)}
+                min={min}
+                max={max}
+                onAdjust={moveBySwipe}
                 onKeyDown={moveByKey}
                 onKeyUp={({ key }) => key in STEPS_BY_KEY && onCommit?.()}
-                minimumTrackTintColor={theme.accent}
-                maximumTrackTintColor={theme.line}
-                thumbTintColor={theme.accent}
-                style={styles.slider}
-            />
+                style={styles.control}
+            >
+                <View aria-hidden>
+                    <Slider
+                        // In steps from `min`, because Slider treats a value of 0 as unset.
+                        value={toStepIndex(value)}
+                        maximumValue={toStepIndex(max)}
+                        step={1}
+                        tapToSeek
+                        onValueChange={(stepIndex) => changeValue(min + stepIndex * step)}
+                        onSlidingComplete={() => onCommit?.()}
+                        minimumTrackTintColor={theme.accent}
+                        maximumTrackTintColor={theme.track}
+                        thumbTintColor={theme.accent}
+                        style={styles.slider}
+                    />
+                </View>
+            </Adjustable>
         </NumberField>
     );
 }
 
 const styles = StyleSheet.create({
-    slider: { flexGrow: 1, width: 96, height: TOUCH_TARGET, cursor: 'pointer' },
+    control: { flexGrow: 1, width: 88, borderRadius: RADIUS.field },
+    slider: { height: TOUCH_TARGET, cursor: 'pointer' },
 });

@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 import { layout, themedStyles, TOUCH_TARGET } from '../styles/theme.js';
-import { tooltipRef } from '../utilities/pointerAndKeys';
 import Touchable from './Touchable.js';
 
 export default function Swatch({ color, label, chosen, ...props }) {
     const styles = useStyles();
     return (
         <Touchable
-            ref={tooltipRef(label)}
+            tooltip={label}
             aria-label={label}
             {...props}
             style={[layout.center, styles.ring, chosen && styles.chosen]}
         >
-            <View style={[styles.disc, { backgroundColor: color }]} />
+            <View
+                dataSet={{ keepsColor: true }}
+                style={[styles.disc, { backgroundColor: color }]}
+            />
         </Touchable>
     );
 }

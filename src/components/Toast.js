@@ -1,54 +1,65 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { View } from 'react-native';
 import { useNoticeStore } from '../state/NoticeContext.js';
 import { LIFT, themedStyles } from '../styles/theme.js';
+import { isNavigatingSequentially } from '../utilities/screenReader';
 import IconButton from './IconButton.js';
 import Notice from './Notice.js';
 
-const READING_MS = 4000;
-const DECIDING_MS = 10_000;
+const TIMEOUT_MS = 5000;
+const ACTION_TIMEOUT_MS = 10_000;
 
-/** A notice that floats over the screen. A warning stays until it is dismissed. */
+/**
+ * A notice that dismisses itself. It stays while the pointer is on it, if it is a warning, or if it
+ * has an `action` and the user is on a keyboard or screen reader.
+ */
 export default function Toast({ id, title, text, tone, action }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const { dispatch } = useNoticeStore();
-    const dismiss = () => dispatch({ dismiss: id });
+    const [isHovered, setHovered] = useState(false);
+    const dismissToast = () => dispatch({ dismiss: id });
 
     useEffect(() => {
-        AccessibilityInfo.announceForAccessibility([title, text].filter(Boolean).join('. '));
-        if (tone === 'warning') return;
-        const timer = setTimeout(
-            () => dispatch({ dismiss: id }),
-            action ? DECIDING_MS : READING_MS,
-        );
+        if (tone === 'warning' || isHovered) return;
+        async function handleTimeout() {
+            if (!action || !(await isNavigatingSequentially())) dispatch({ dismiss: id });
+        }
+        const timer = setTimeout(handleTimeout, action ? ACTION_TIMEOUT_MS : TIMEOUT_MS);
         return () => clearTimeout(timer);
-    }, [dispatch, id, title, text, tone, action]);
+    }, [dispatch, id, tone, action, isHovered]);
 
-    function act() {
-        dismiss();
+    function runAction() {
+        dismissToast();
         action.onPress();
     }
 
     return (
-        <Notice
-            title={title}
-            text={text}
-            tone={tone}
-            action={action && { label: action.label, onPress: act }}
-            style={styles.toast}
-        >
-            <IconButton icon="close" size={18} label={t('common.dismiss')} onPress={dismiss} />
-        </Notice>
+        <View onMouseEnter={() => setHovered(true)} onMouseLeave={() => setHovered(false)}>
+            <Notice
+                title={title}
+                text={text}
+                tone={tone}
+                action={action && { label: action.label, onPress: runAction }}
+                style={styles.toast}
+            >
+                <IconButton
+                    icon="close"
+                    size={18}
+                    label={t('common.dismiss')}
+                    onPress={dismissToast}
+                />
+            </Notice>
+        </View>
     );
 }
 
 const useStyles = themedStyles((theme) => ({
     toast: {
-        width: '100%',
-        maxWidth: 440,
         paddingRight: 2,
+        borderWidth: 1,
+        borderColor: theme.line,
         backgroundColor: theme.card,
         boxShadow: LIFT,
     },

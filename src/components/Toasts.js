@@ -1,29 +1,35 @@
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useNotices } from '../state/NoticeContext.js';
 import Toast from './Toast.js';
 
-const BELOW_HEADER = 70;
-
-export default function Toasts() {
+/** The current notices. Each screen renders this where it covers no control. */
+export default function Toasts({ style }) {
     const notices = useNotices((all) => all);
-    const { top } = useSafeAreaInsets();
+    const isScreenShown = useIsFocused();
+    if (!isScreenShown || notices.length === 0) return null;
     return (
-        <View aria-live="polite" style={[styles.toasts, { top: top + BELOW_HEADER }]}>
+        <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.scroller, style]}
+            contentContainerStyle={styles.list}
+        >
             {notices.map((notice) => (
                 <Toast key={notice.id} {...notice} />
             ))}
-        </View>
+        </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
-    toasts: {
-        position: 'absolute',
-        left: 12,
-        right: 12,
-        alignItems: 'center',
-        gap: 8,
-        pointerEvents: 'box-none',
+    scroller: {
+        flexGrow: 0,
+        flexShrink: 0,
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: 468,
+        maxHeight: '35%',
     },
+    list: { gap: 8, paddingHorizontal: 14, paddingTop: 8, paddingBottom: 12 },
 });

@@ -1,25 +1,41 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { TOUCH_TARGET } from '../styles/theme.js';
+import { useImperativeHandle, useRef } from 'react';
+import { Pressable } from 'react-native';
+import { themedStyles, TOUCH_TARGET } from '../styles/theme.js';
+import { recordPress, useFocusRecovery } from '../utilities/focus';
 
 /** The base of every control: large enough for a thumb, and it shows hover and press. */
-export default function Touchable({ role = 'button', style, disabled, onPress, ...props }) {
-    // In a browser, only buttons answer the space bar by themselves.
+export default function Touchable(props) {
+    const { ref, role = 'button', tooltip, style, disabled, onPress, ...pressableProps } = props;
+    const styles = useStyles();
+    const controlRef = useRef(null);
+    useImperativeHandle(ref, () => controlRef.current, []);
+    useFocusRecovery(controlRef, Boolean(disabled));
+
+    function handlePress() {
+        recordPress(controlRef);
+        onPress?.();
+    }
+
+    // In a browser, only buttons respond to the space bar by themselves.
     function pressOnSpace(event) {
         if (event.key !== ' ' || role === 'button' || disabled) return;
         event.preventDefault();
-        onPress();
+        if (!event.repeat) handlePress();
     }
+
     return (
         <Pressable
+            ref={controlRef}
             role={role}
+            dataSet={tooltip ? { tooltip } : undefined}
             disabled={disabled}
-            onPress={onPress && (() => onPress())}
+            onPress={handlePress}
             onKeyDown={pressOnSpace}
-            {...props}
+            {...pressableProps}
             style={({ hovered, pressed }) => [
                 styles.target,
                 style,
-                hovered && styles.hovered,
+                (hovered || pressed) && styles.highlighted,
                 pressed && styles.pressed,
                 disabled && styles.disabled,
             ]}
@@ -27,9 +43,9 @@ export default function Touchable({ role = 'button', style, disabled, onPress, .
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((theme) => ({
     target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, userSelect: 'none' },
-    hovered: { boxShadow: 'inset 0 0 0 200px rgba(96, 80, 104, 0.1)' },
-    pressed: { opacity: 0.7 },
+    highlighted: { boxShadow: `inset 0 0 0 200px ${theme.highlight}` },
+    pressed: { opacity: 0.75 },
     disabled: { opacity: 0.4 },
-});
+}));

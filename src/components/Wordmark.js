@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BRAND, layout } from '../styles/theme.js';
 import Label from './Label.js';
 
-export default function Wordmark() {
+export default function Wordmark({ titleRef }) {
     const { t } = useTranslation();
     return (
         <View style={[layout.row, styles.wordmark]}>
@@ -13,7 +13,7 @@ export default function Wordmark() {
                 source={require('../../assets/icons/logo.png')}
                 style={styles.logo}
             />
-            <Label kind="title" color={BRAND.white}>
+            <Label ref={titleRef} kind="title" color={BRAND.white}>
                 {t('app.name')}
             </Label>
         </View>

@@ -12,11 +12,15 @@ import Filmstrip from '../components/queue/Filmstrip.js';
 import QueuePane from '../components/queue/QueuePane.js';
 import useIsKeyboardOpen from '../components/useIsKeyboardOpen.js';
 import { layout, themedStyles } from '../styles/theme.js';
-import useFormFactor from '../styles/useFormFactor.js';
+import useFormFactor, { usePaneScale } from '../styles/useFormFactor.js';
+
+const QUEUE_WIDTH = 232;
+const PANEL_WIDTH = 332;
 
 export default function Editor() {
     const styles = useStyles();
     const formFactor = useFormFactor();
+    const paneScale = usePaneScale();
     const zoom = useZoomControls();
     const isKeyboardOpen = useIsKeyboardOpen();
     const [wantsQueue, setWantsQueue] = useState(false);
@@ -31,7 +35,10 @@ export default function Editor() {
     };
     const showsQueue = isSmall && wantsQueue;
     useBackButton(showsQueue && hideQueue);
-    const paneStyle = isUpright ? styles.below : styles.beside;
+    const paneStyle = isUpright
+        ? styles.below
+        : [styles.beside, { width: PANEL_WIDTH * paneScale }];
+    const strip = !showsQueue && !isKeyboardOpen && <StageStrip />;
     const pane = showsQueue ? (
         <QueuePane style={paneStyle} onSelected={hideQueue} />
     ) : (
@@ -48,14 +55,17 @@ export default function Editor() {
             >
                 {formFactor === 'tablet' && <Filmstrip />}
                 <View style={styles.columns}>
-                    {formFactor === 'desktop' && <QueuePane style={styles.queue} />}
+                    {formFactor === 'desktop' && (
+                        <QueuePane style={[styles.queue, { width: QUEUE_WIDTH * paneScale }]} />
+                    )}
                     <View style={layout.fill}>
                         <PictureArea zoom={zoom} showsViewBar={!isKeyboardOpen} />
                         {isUpright && pane}
-                        {!showsQueue && !isKeyboardOpen && <StageStrip />}
+                        {formFactor !== 'tablet' && strip}
                     </View>
                     {!isUpright && pane}
                 </View>
+                {formFactor === 'tablet' && strip}
             </SafeAreaView>
         </KeyboardAvoidingView>
     );
@@ -64,7 +74,7 @@ export default function Editor() {
 const useStyles = themedStyles((theme) => ({
     screen: { flex: 1, backgroundColor: theme.card },
     columns: { flex: 1, flexDirection: 'row' },
-    queue: { width: 232, borderRightWidth: 1, borderColor: theme.line },
-    beside: { width: 332, borderLeftWidth: 1, borderColor: theme.line },
-    below: { flex: 0.8 },
+    queue: { borderRightWidth: 1, borderColor: theme.line },
+    beside: { maxWidth: '49%', borderLeftWidth: 1, borderColor: theme.line },
+    below: { flex: 0.85, borderTopWidth: 1, borderColor: theme.line },
 }));

@@ -1,22 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Header from '../components/Header.js';
 import HeaderIcon from '../components/HeaderIcon.js';
 import ColorFields from '../components/start/ColorFields.js';
 import RecentPresets from '../components/start/RecentPresets.js';
 import WelcomeCard from '../components/start/WelcomeCard.js';
+import Toasts from '../components/Toasts.js';
 import Wordmark from '../components/Wordmark.js';
 import { layout } from '../styles/theme.js';
+import { useScreenFocus } from '../utilities/focus';
 
 export default function Start({ navigation }) {
     const { t } = useTranslation();
+    const titleRef = useScreenFocus();
+    const insets = useSafeAreaInsets();
     return (
         <View style={layout.fill}>
             <ColorFields />
             <Header
                 striped={false}
-                start={<Wordmark />}
+                start={<Wordmark titleRef={titleRef} />}
                 end={
                     <>
                         <HeaderIcon
@@ -38,6 +42,7 @@ export default function Start({ navigation }) {
                     <RecentPresets />
                 </SafeAreaView>
             </ScrollView>
+            <Toasts style={{ marginBottom: insets.bottom }} />
         </View>
     );
 }

@@ -21,6 +21,7 @@ const WORKBENCH = {
     findings: {},
     /** Set by an overlay that draws the picture itself. */
     hidesFrames: false,
+    isPreviewFocusRequested: false,
     comparing: false,
     backing: 'checkerboard',
     viewerSize: null,
@@ -57,6 +58,9 @@ export function useToolOptions(tool, defaults) {
         }));
     return [{ ...defaults, ...chosen }, change];
 }
+
+/** The change that moves focus to the preview, for a control that opens a tool. */
+export const FOCUS_PREVIEW = { isPreviewFocusRequested: true };
 
 export const NEXT_BACKING = { checkerboard: 'black', black: 'white', white: 'checkerboard' };
 

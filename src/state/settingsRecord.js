@@ -10,6 +10,7 @@ export const DEFAULT_SETTINGS = {
     theme: 'system',
     defaultFormat: 'png',
     defaultQuality: 90,
+    singleKeyShortcuts: true,
 };
 
 const { min, max } = SETTINGS['output.quality'];
@@ -19,6 +20,7 @@ const IS_VALID = {
     theme: (value) => THEME_CHOICES.includes(value),
     defaultFormat: (value) => PICTURE_FORMATS.includes(value),
     defaultQuality: (value) => Number.isInteger(value) && value >= min && value <= max,
+    singleKeyShortcuts: (value) => typeof value === 'boolean',
 };
 
 export default {

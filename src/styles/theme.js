@@ -11,7 +11,9 @@ export const THEMES = {
         card: '#FFFFFF',
         well: '#F3F2F4',
         line: '#E0DEE2',
+        track: '#CFCCD2',
         edge: '#8A858E',
+        highlight: 'rgba(52, 46, 55, 0.07)',
         text: BRAND.ink,
         quiet: '#66606B',
         accent: '#C90F59',
@@ -26,7 +28,9 @@ export const THEMES = {
         card: '#2A252D',
         well: '#3A343E',
         line: '#48424D',
+        track: '#575160',
         edge: '#8F8995',
+        highlight: 'rgba(150, 135, 160, 0.14)',
         text: '#F6F3F7',
         quiet: '#BDB6C2',
         accent: '#FF7AAC',
@@ -40,6 +44,7 @@ export const THEMES = {
 export { FONTS } from './fontFamilies.js';
 export const RADIUS = { field: 6, card: 10, picture: 20 };
 export const TOUCH_TARGET = 44;
+export const SCRIM = 'rgba(0, 0, 0, 0.55)';
 export const LIFT = '0 2px 8px rgba(0, 0, 0, 0.22)';
 
 export const layout = StyleSheet.create({

@@ -19,3 +19,9 @@ export function fileSize(byteCount, { t, language }) {
         ? t('units.kb', { value: written(kilobytes, 0, language) })
         : t('units.mb', { value: written(kilobytes / KILOBYTE, 1, language) });
 }
+
+/** `number` in the interface language, with the string under `units` that `unit` names. */
+export const formatWithUnit = (number, unit, i18n) =>
+    i18n.t(`units.${unit ?? 'none'}`, {
+        value: number.toLocaleString(i18n.language, { useGrouping: false }),
+    });

@@ -1,11 +1,13 @@
-// Phones and tablets are worked by touch: they have no tooltips, shortcuts or wheel.
+// Phones and tablets have no shortcuts or wheel, and the system handles a keyboard's focus order.
 
 export const hasKeyboard = false;
 
 export const COMMAND_KEY = null;
 
-export function tooltipRef() {}
-
 export function useShortcuts() {}
 
 export function useWheelZoom() {}
+
+export function getRovingTabIndex() {}
+
+export function createArrowKeyHandler() {}

@@ -5,9 +5,6 @@ export const hasKeyboard = true;
 
 export const COMMAND_KEY = /Mac|iP/.test(navigator.platform) ? '⌘' : 'Ctrl';
 
-/** A ref that gives its element a tooltip. */
-export const tooltipRef = (text) => (element) => element?.setAttribute('title', text);
-
 const belongsElsewhere = ({ target }) => Boolean(target.closest?.('input, textarea, [aria-modal]'));
 
 /** Runs `{ '$mod+z': undo }` while enabled, unless the keys go to a field or a dialog. */
@@ -42,4 +39,37 @@ export function useWheelZoom(viewRef, onZoom) {
         element.addEventListener('wheel', listener, { passive: false });
         return () => element.removeEventListener('wheel', listener);
     }, [viewRef]);
+}
+
+/** The `tabIndex` of an item in a group that is a single tab stop. */
+export const getRovingTabIndex = (isTabStop) => (isTabStop ? 0 : -1);
+
+/**
+ * Returns an `onKeyDown` for a group, which moves focus among its enabled items of `role` on the
+ * arrow keys, Home and End. `onMove` gets the index of the newly focused item among all items.
+ */
+export function createArrowKeyHandler({ role, columnCount = 1, wraps = true, onMove }) {
+    return function handleArrowKey(event) {
+        if (event.altKey || event.ctrlKey || event.metaKey || event.shiftKey) return;
+        const items = [...event.currentTarget.querySelectorAll(`[role=${role}]`)];
+        const enabledItems = items.filter((item) => item.ariaDisabled !== 'true');
+        const index = enabledItems.indexOf(event.target);
+        const nextIndex = {
+            ArrowLeft: index - 1,
+            ArrowRight: index + 1,
+            ArrowUp: index - columnCount,
+            ArrowDown: index + columnCount,
+            Home: 0,
+            End: enabledItems.length - 1,
+        }[event.key];
+        if (index < 0 || nextIndex === undefined) return;
+
+        event.preventDefault();
+        const nextItem = wraps
+            ? enabledItems.at(nextIndex % enabledItems.length)
+            : enabledItems[nextIndex];
+        if (!nextItem) return;
+        nextItem.focus();
+        onMove?.(items.indexOf(nextItem));
+    };
 }

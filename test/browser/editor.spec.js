@@ -86,7 +86,7 @@ test('holding Compare shows the original, and the result can lie on black or whi
         ),
     );
     await app.button('Rotate left').click();
-    await app.button('Hold to compare with the original').hover();
+    await app.toggle('Compare with the original').hover();
     await page.mouse.down();
     await expect.poll(app.shownSize).toEqual([40, 20]);
     await page.mouse.up();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
-import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
+import { FOCUS_PREVIEW, useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout } from '../../styles/theme.js';
 import useFormFactor from '../../styles/useFormFactor.js';
 import { hasKeyboard } from '../../utilities/pointerAndKeys';
@@ -35,6 +35,7 @@ export default function BrushCard() {
                 options={KINDS.map((value) => ({ value, label: t(`background.brushes.${value}`) }))}
                 value={isPainting ? kind : null}
                 onChange={(chosen) => takeUp({ kind: chosen })}
+                onActivate={() => changeWorkbench(FOCUS_PREVIEW)}
             />
             <SliderField
                 label={t('background.size')}

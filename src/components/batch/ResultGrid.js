@@ -1,9 +1,11 @@
 import partition from 'lodash/partition.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { isFlagged } from '../../state/batch/batchEntries.js';
+import { useFontScale } from '../../styles/fontScale';
 import { layout } from '../../styles/theme.js';
+import { createArrowKeyHandler } from '../../utilities/pointerAndKeys';
 import Button from '../Button.js';
 import useVisibleItems from '../queue/useVisibleItems.js';
 import FlaggedMenuButton from './FlaggedMenuButton.js';
@@ -20,7 +22,7 @@ const MARGIN = 10;
  */
 export default function ResultGrid({ entries, isLocked, onOpen, onSave }) {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const onViewableItemsChanged = useVisibleItems();
     const list = useRef(null);
     const [room, setRoom] = useState(0);
@@ -80,9 +82,20 @@ export default function ResultGrid({ entries, isLocked, onOpen, onSave }) {
                     onTouchStart={pinOrder}
                     onScroll={pinOrder}
                     onFocus={pinOrder}
+                    onKeyDown={createArrowKeyHandler({
+                        role: 'button',
+                        columnCount: columns,
+                        wraps: false,
+                    })}
                     contentContainerStyle={styles.tiles}
                     renderItem={({ item: entry }) => (
-                        <ResultTile {...entry} width={width} height={height} onOpen={onOpen} />
+                        <ResultTile
+                            {...entry}
+                            width={width}
+                            height={height}
+                            isTabStop={entry === ordered[0]}
+                            onOpen={onOpen}
+                        />
                     )}
                 />
             )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { isFlagged } from '../../state/batch/batchEntries.js';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import describeError from '../../utilities/describeError.js';
+import { getRovingTabIndex } from '../../utilities/pointerAndKeys';
 import FileName from '../FileName.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
@@ -28,7 +29,7 @@ function describeStatus({ item, doubt, error, isChecked }, t) {
 }
 
 export default memo(function ResultTile(props) {
-    const { item, uri, doubt, error, width, height, onOpen } = props;
+    const { item, uri, doubt, error, width, height, isTabStop, onOpen } = props;
     const { t } = useTranslation();
     const styles = useStyles();
     const { icon, lines } = describeStatus(props, t);
@@ -38,6 +39,7 @@ export default memo(function ResultTile(props) {
     return (
         <Touchable
             aria-label={`${item.name} ${status}`}
+            tabIndex={getRovingTabIndex(isTabStop)}
             onPress={() => onOpen(item.id, doubt)}
             style={[styles.tile, { width, height }]}
         >

@@ -1,16 +1,19 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import useIsBatch from '../../state/batch/useIsBatch.js';
 import { useCurrentItem, useQueueStore } from '../../state/QueueContext.js';
 import { canBeSaved } from '../../state/queueReducer.js';
 import useQueueActions from '../../state/useQueueActions.js';
-import { BRAND, layout } from '../../styles/theme.js';
+import { toFontSize } from '../../styles/fontScale';
+import { BRAND, RADIUS } from '../../styles/theme.js';
+import { useScreenFocus } from '../../utilities/focus';
 import { hasKeyboard } from '../../utilities/pointerAndKeys';
 import Button from '../Button.js';
+import FileName from '../FileName.js';
 import Header from '../Header.js';
 import HeaderIcon from '../HeaderIcon.js';
-import Label from '../Label.js';
 import ApplyToAllDialog from '../presets/ApplyToAllDialog.js';
 import SavePresetDialog from '../presets/SavePresetDialog.js';
 import useMenu from '../useMenu.js';
@@ -28,6 +31,7 @@ export default function EditorHeader({ formFactor, queueToggle }) {
     const isTouchUp = useRoute().name === 'TouchUp';
     const { dispatch } = useQueueStore();
     const { removeCurrent } = useQueueActions();
+    const titleRef = useScreenFocus();
     const showMenu = useMenu();
     const [{ Dialog }, show] = useState({});
     const isBatch = useIsBatch();
@@ -63,12 +67,17 @@ export default function EditorHeader({ formFactor, queueToggle }) {
         // Larger screens have buttons for these.
         ...(queueToggle
             ? [
-                  { label: t('presets.saveAs'), onPress: () => show({ Dialog: SavePresetDialog }) },
+                  {
+                      icon: 'bookmark-plus-outline',
+                      label: t('presets.saveAs'),
+                      onPress: () => show({ Dialog: SavePresetDialog }),
+                  },
                   isBatch && {
+                      icon: 'checkbox-multiple-marked-outline',
                       label: t('presets.applyToAll'),
                       onPress: () => show({ Dialog: ApplyToAllDialog }),
                   },
-                  saveAll,
+                  saveAll && { ...saveAll, icon: 'content-save-all-outline' },
               ]
             : []),
         hasKeyboard && {
@@ -103,20 +112,26 @@ export default function EditorHeader({ formFactor, queueToggle }) {
 
     return queueToggle ? (
         <Header centered={false} start={remove} end={end}>
-            <QueueToggle name={name} {...queueToggle} />
+            <QueueToggle ref={titleRef} name={name} {...queueToggle} />
         </Header>
     ) : (
         <Header start={<Wordmark />} end={end}>
-            <Label
-                kind="heading"
-                color={BRAND.white}
-                numberOfLines={1}
-                ellipsizeMode="middle"
-                style={layout.shrink}
+            <View
+                ref={titleRef}
+                accessible
+                role="heading"
+                aria-level={2}
+                aria-label={name}
+                style={styles.title}
             >
-                {name}
-            </Label>
+                <FileName name={name} color={BRAND.white} style={styles.name} />
+            </View>
             {remove}
         </Header>
     );
 }
+
+const styles = StyleSheet.create({
+    title: { flexShrink: 1, paddingHorizontal: 4, borderRadius: RADIUS.field },
+    name: { fontSize: toFontSize(17) },
+});

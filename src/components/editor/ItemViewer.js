@@ -31,7 +31,7 @@ export default function ItemViewer({ id, viewer, zoom }) {
     useWheelZoom(area, zoom.zoomBy);
 
     return (
-        <View ref={area} style={StyleSheet.absoluteFill}>
+        <View ref={area} dataSet={{ overPicture: true }} style={StyleSheet.absoluteFill}>
             <View style={[StyleSheet.absoluteFill, styles.window]}>
                 {backing === 'checkerboard' ? (
                     <Checkerboard {...viewer} />

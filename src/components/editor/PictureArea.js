@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentItem } from '../../state/QueueContext.js';
+import useQueueActions from '../../state/useQueueActions.js';
 import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout, themedStyles } from '../../styles/theme.js';
+import useFormFactor from '../../styles/useFormFactor.js';
 import describeError from '../../utilities/describeError.js';
 import Notice from '../Notice.js';
+import Toasts from '../Toasts.js';
 import FileNotices from './FileNotices.js';
 import ItemViewer from './ItemViewer.js';
 import PreviewStatus from './PreviewStatus.js';
@@ -19,6 +22,8 @@ export default function PictureArea({ zoom, showsViewBar }) {
     const hasSource = useCurrentItem((item) => Boolean(item.source));
     const viewer = useWorkbench(({ viewerSize }) => viewerSize);
     const changeWorkbench = useChangeWorkbench();
+    const { removeCurrent } = useQueueActions();
+    const isLandscape = useFormFactor() === 'landscape';
 
     function measure({ nativeEvent }) {
         const { width, height } = nativeEvent.layout;
@@ -29,19 +34,21 @@ export default function PictureArea({ zoom, showsViewBar }) {
     return (
         <View style={[layout.fill, styles.area]}>
             <FileNotices />
-            <PreviewStatus />
+            <PreviewStatus style={isLandscape ? styles.compactStatus : styles.status} />
             <View style={[layout.fill, layout.center]} onLayout={measure}>
                 {error ? (
                     <Notice
                         tone="warning"
                         title={t('queue.couldNotOpen', { name })}
                         text={describeError(error, t)}
+                        action={{ label: t('editor.removeFailed'), onPress: removeCurrent }}
                         style={styles.failure}
                     />
                 ) : (
                     hasSource &&
                     viewer && <ItemViewer key={id} id={id} viewer={viewer} zoom={zoom} />
                 )}
+                <Toasts style={styles.toasts} />
             </View>
             {showsViewBar && !error && <ViewBar zoom={zoom} />}
         </View>
@@ -50,5 +57,9 @@ export default function PictureArea({ zoom, showsViewBar }) {
 
 const useStyles = themedStyles((theme) => ({
     area: { overflow: 'hidden', backgroundColor: theme.mat },
+    status: { marginTop: 6 },
+    // Overlaps the viewer's inset, which leaves the picture more height.
+    compactStatus: { zIndex: 1, marginTop: 2, marginBottom: -14, pointerEvents: 'none' },
+    toasts: { position: 'absolute', top: 0, maxHeight: '100%' },
     failure: { width: '90%', maxWidth: 420 },
 }));

@@ -6,6 +6,7 @@ import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.j
 import { layout } from '../../styles/theme.js';
 import FrameImage from './FrameImage.js';
 import useCloseUp from './useCloseUp.js';
+import useToolFocus from './useToolFocus.js';
 
 // Layout rounds to whole points, which zooming would magnify; a transform does not.
 function placeCloseUp({ region, width, height }, size) {
@@ -30,6 +31,7 @@ export default function PreviewFrames({ id, size }) {
     const isBehind = useWorkbench(({ progress }) => progress !== null);
     const isHidden = useWorkbench((state) => state.hidesFrames);
     const changeWorkbench = useChangeWorkbench();
+    const previewRef = useToolFocus();
     const closeUp = useCloseUp(id);
     const [loadedCloseUp, setLoadedCloseUp] = useState(null);
     const showsCloseUp = Boolean(closeUp?.isGood) && loadedCloseUp === closeUp.uri;
@@ -42,6 +44,7 @@ export default function PreviewFrames({ id, size }) {
 
     return (
         <View
+            ref={previewRef}
             accessible
             role="img"
             aria-label={t('editor.preview', { name })}

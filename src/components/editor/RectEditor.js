@@ -7,6 +7,7 @@ import { mapPoint, mapRect } from '../../engine/geometry.js';
 import { layout, TOUCH_TARGET } from '../../styles/theme.js';
 import dragRect, { gripPoint, WHOLE } from '../../utilities/dragRect.js';
 import { useShortcuts } from '../../utilities/pointerAndKeys';
+import RectArea from './RectArea.js';
 import RectGrip from './RectGrip.js';
 import ToolSurface from './ToolSurface.js';
 
@@ -102,6 +103,14 @@ export default function RectEditor({ frame, viewer, toViewer, zoom, ...props }) 
                 onEnd={finish}
                 onCancel={finish}
             />
+            <RectArea
+                label={label}
+                rect={rect}
+                frame={frame}
+                toViewer={toViewer}
+                onFocus={() => setActive(WHOLE)}
+                onMove={(x, y) => nudge(WHOLE, x, y)}
+            />
             {GRIPS.map((grip) => {
                 const point = gripPoint(rect, grip);
                 return (
@@ -109,11 +118,12 @@ export default function RectEditor({ frame, viewer, toViewer, zoom, ...props }) 
                         key={`${grip.x} ${grip.y}`}
                         point={mapPoint(toViewer, point)}
                         isActive={grip === active}
+                        isVertical={grip.x === 0}
                         label={grip.edge && t(`editor.edges.${grip.edge}`, { label })}
                         value={grip.x ? point.x : point.y}
                         max={grip.x ? frame.width : frame.height}
                         onFocus={() => setActive(grip)}
-                        onAdjust={(pixels) => nudge(grip, pixels, pixels)}
+                        onMove={(pixels) => nudge(grip, pixels, pixels)}
                     />
                 );
             })}

@@ -1,31 +1,48 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BRAND, layout, TOUCH_TARGET } from '../../styles/theme.js';
+import { formatWithUnit } from '../../utilities/measures.js';
+import Adjustable from '../Adjustable.js';
 
-const ADJUSTING = [{ name: 'increment' }, { name: 'decrement' }];
-const SCREEN_READER_STEP = 10;
+const SWIPES_PER_RANGE = 50;
+const RANGE_FRACTION_BY_KEY = { Home: -1, End: 1, PageUp: -0.1, PageDown: 0.1 };
 
 /**
- * A handle at a point of the viewer. The surface under it takes the pointer; one with a `label` is
- * also a slider for keys and screen readers.
+ * A handle at `point` of the viewer. The surface under it takes the pointer. With a `label` it is
+ * also a slider from 0 to `max` for keys and screen readers, which call `onMove(pixels)`.
  */
-export default function RectGrip({ point, isActive, label, value, max, onFocus, onAdjust }) {
-    const asSlider = label && {
-        accessible: true,
-        role: 'slider',
-        tabIndex: 0,
-        'aria-label': label,
-        'aria-valuemin': 0,
-        'aria-valuemax': max,
-        'aria-valuenow': Math.round(value),
-        accessibilityActions: ADJUSTING,
-        onAccessibilityAction: ({ nativeEvent }) =>
-            onAdjust(SCREEN_READER_STEP * (nativeEvent.actionName === 'increment' ? 1 : -1)),
-        onFocus,
-    };
+export default function RectGrip(props) {
+    const { point, isActive, isVertical, label, value, max, onFocus, onMove } = props;
+    const { t, i18n } = useTranslation();
+    const style = [layout.center, styles.grip, { left: point.x, top: point.y }];
+    const knob = <View style={[styles.knob, isActive && styles.active]} />;
+    if (!label) return <View style={style}>{knob}</View>;
+
+    function moveByKey(event) {
+        if (!(event.key in RANGE_FRACTION_BY_KEY)) return;
+        event.preventDefault();
+        onMove(RANGE_FRACTION_BY_KEY[event.key] * max);
+    }
+
     return (
-        <View {...asSlider} style={[layout.center, styles.grip, { left: point.x, top: point.y }]}>
-            <View style={[styles.knob, isActive && styles.active]} />
-        </View>
+        <Adjustable
+            label={label}
+            value={Math.round(value)}
+            valueText={formatWithUnit(Math.round(value), 'px', i18n)}
+            min={0}
+            max={max}
+            aria-orientation={isVertical ? 'vertical' : 'horizontal'}
+            customActions={[
+                { label: t('editor.increaseByPixel'), onPress: () => onMove(1) },
+                { label: t('editor.decreaseByPixel'), onPress: () => onMove(-1) },
+            ]}
+            onAdjust={(direction) => onMove(direction * Math.ceil(max / SWIPES_PER_RANGE))}
+            onKeyDown={moveByKey}
+            onFocus={onFocus}
+            style={style}
+        >
+            {knob}
+        </Adjustable>
     );
 }
 

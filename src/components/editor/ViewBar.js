@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-    NEXT_BACKING,
-    toggleComparing,
-    useChangeWorkbench,
-    useWorkbench,
-} from '../../state/WorkbenchContext.js';
-import { LIFT, themedStyles } from '../../styles/theme.js';
+import { NEXT_BACKING, useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
+import { LIFT, themedStyles, TOUCH_TARGET } from '../../styles/theme.js';
 import IconButton from '../IconButton.js';
+import CompareButton from './CompareButton.js';
 import ZoomLevel from './ZoomLevel.js';
 
 export default function ViewBar({ zoom }) {
@@ -17,23 +13,31 @@ export default function ViewBar({ zoom }) {
     const backing = useWorkbench((state) => NEXT_BACKING[state.backing]);
     return (
         <View style={styles.bar}>
-            <IconButton icon="minus" label={t('editor.zoomOut')} onPress={zoom.zoomOut} />
-            <ZoomLevel onPress={zoom.showActualPixels} />
-            <IconButton icon="plus" label={t('editor.zoomIn')} onPress={zoom.zoomIn} />
-            <IconButton icon="fit-to-screen-outline" label={t('editor.fit')} onPress={zoom.fit} />
             <IconButton
-                icon="compare"
-                label={t('editor.compare')}
-                onPressIn={() => changeWorkbench({ comparing: true })}
-                onPressOut={() => changeWorkbench({ comparing: false })}
-                // A screen reader cannot hold, so its double tap switches.
-                accessibilityActions={[{ name: 'activate' }]}
-                onAccessibilityAction={() => changeWorkbench(toggleComparing)}
+                icon="minus"
+                label={t('editor.zoomOut')}
+                onPress={zoom.zoomOut}
+                style={styles.button}
             />
+            <ZoomLevel onPress={zoom.showActualPixels} style={styles.button} />
+            <IconButton
+                icon="plus"
+                label={t('editor.zoomIn')}
+                onPress={zoom.zoomIn}
+                style={styles.button}
+            />
+            <IconButton
+                icon="fit-to-screen-outline"
+                label={t('editor.fit')}
+                onPress={zoom.fit}
+                style={styles.button}
+            />
+            <CompareButton style={styles.button} />
             <IconButton
                 icon="checkerboard"
                 label={t(`editor.backing.${backing}`)}
                 onPress={() => changeWorkbench({ backing })}
+                style={styles.button}
             />
         </View>
     );
@@ -44,9 +48,9 @@ const useStyles = themedStyles((theme) => ({
         flexDirection: 'row',
         alignSelf: 'center',
         marginBottom: 8,
-        paddingHorizontal: 8,
-        borderRadius: 22,
+        borderRadius: TOUCH_TARGET / 2,
         backgroundColor: theme.card,
         boxShadow: LIFT,
     },
+    button: { borderRadius: TOUCH_TARGET / 2 },
 }));

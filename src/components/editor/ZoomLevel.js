@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { shownFrame, useWorkbench } from '../../state/WorkbenchContext.js';
-import { layout, RADIUS } from '../../styles/theme.js';
-import { tooltipRef } from '../../utilities/pointerAndKeys';
+import { layout } from '../../styles/theme.js';
 import Label from '../Label.js';
 import Touchable from '../Touchable.js';
 import { frameToViewer } from './viewport.js';
@@ -15,15 +14,15 @@ function percentOf(state) {
     );
 }
 
-export default function ZoomLevel({ onPress }) {
+export default function ZoomLevel({ style, onPress }) {
     const { t } = useTranslation();
     const level = t('units.percent', { value: useWorkbench(percentOf) });
     return (
         <Touchable
-            ref={tooltipRef(t('shortcuts.actualPixels'))}
+            tooltip={t('shortcuts.actualPixels')}
             aria-label={t('editor.zoomLevel', { level })}
             onPress={onPress}
-            style={[layout.center, styles.level]}
+            style={[layout.center, styles.level, style]}
         >
             <Label kind="strong">{level}</Label>
         </Touchable>
@@ -31,5 +30,5 @@ export default function ZoomLevel({ onPress }) {
 }
 
 const styles = StyleSheet.create({
-    level: { minWidth: 56, borderRadius: RADIUS.card },
+    level: { minWidth: 56 },
 });

@@ -74,6 +74,7 @@ export const COMMANDS = [
         run: ({ changeWorkbench }) =>
             changeWorkbench(({ backing }) => ({ backing: NEXT_BACKING[backing] })),
     },
-    // The focused handle hears these itself.
+    // The tools bind these keys themselves.
     { label: 'shortcuts.nudge', shown: '←↑↓→', keys: [] },
+    { label: 'shortcuts.closeTool', shown: 'Esc', keys: [] },
 ];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useCrop, { FIXED_RATIOS } from '../../state/useCrop.js';
-import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
+import { FOCUS_PREVIEW, useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout } from '../../styles/theme.js';
 import { hasKeyboard } from '../../utilities/pointerAndKeys';
 import Button from '../Button.js';
@@ -26,7 +26,13 @@ export default function CropCard() {
                     kind={isCropping ? 'primary' : 'plain'}
                     icon={isCropping ? 'check' : 'crop'}
                     label={t(isCropping ? 'common.done' : 'transform.adjustCrop')}
-                    onPress={() => changeWorkbench({ tool: isCropping ? 'straighten' : 'crop' })}
+                    onPress={() =>
+                        changeWorkbench(
+                            isCropping
+                                ? { tool: 'straighten' }
+                                : { tool: 'crop', ...FOCUS_PREVIEW },
+                        )
+                    }
                     style={layout.grow}
                 />
                 {isCropped && (
@@ -39,6 +45,7 @@ export default function CropCard() {
                     options={ratios}
                     value={ratioName}
                     onChange={chooseRatio}
+                    onActivate={() => changeWorkbench(FOCUS_PREVIEW)}
                 />
             )}
             {isCropped && <Hint>{t('transform.cropArea', rect)}</Hint>}

@@ -10,8 +10,8 @@ export default function AddButton() {
     const { fromPhotos, fromFiles } = useImport();
     const showMenu = useMenu();
     const sources = [
-        { label: t('start.photos'), onPress: fromPhotos },
-        { label: t('start.files'), onPress: fromFiles },
+        { icon: 'image-multiple-outline', label: t('start.photos'), onPress: fromPhotos },
+        { icon: 'folder-outline', label: t('start.files'), onPress: fromFiles },
     ];
     return (
         <IconButton

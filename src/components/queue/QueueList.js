@@ -1,9 +1,11 @@
 import clamp from 'lodash/clamp.js';
 import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useQueue, useQueueStore } from '../../state/QueueContext.js';
 import { currentIndex } from '../../state/queueReducer.js';
 import useSettledItems from '../../state/useSettledItems.js';
+import { useFontScale } from '../../styles/fontScale';
+import { createArrowKeyHandler } from '../../utilities/pointerAndKeys';
 import QueueRow from './QueueRow.js';
 import useVisibleItems from './useVisibleItems.js';
 
@@ -16,7 +18,7 @@ export default function QueueList({ horizontal = false, onSelected }) {
     const currentId = useQueue((queue) => queue.currentId);
     const openIndex = useQueue(currentIndex);
     const onViewableItemsChanged = useVisibleItems();
-    const rowLength = (horizontal ? 200 : 74) * Math.max(1, useWindowDimensions().fontScale);
+    const rowLength = (horizontal ? 200 : 74) * Math.max(1, useFontScale());
     const [axis, dimension] = horizontal ? ['x', 'width'] : ['y', 'height'];
 
     const selectItem = useCallback(
@@ -48,6 +50,7 @@ export default function QueueList({ horizontal = false, onSelected }) {
             horizontal={horizontal}
             data={items}
             extraData={currentId}
+            onKeyDown={createArrowKeyHandler({ role: 'button', wraps: false })}
             windowSize={3}
             onViewableItemsChanged={onViewableItemsChanged}
             onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset[axis])}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../../styles/theme.js';
+import { View } from 'react-native';
+import { layout, themedStyles } from '../../styles/theme.js';
 import ApplyToAllButton from '../presets/ApplyToAllButton.js';
 import AddButton from './AddButton.js';
 import QueueHeading from './QueueHeading.js';
@@ -8,6 +8,7 @@ import QueueList from './QueueList.js';
 
 export default function QueuePane({ style, onSelected }) {
     const { t } = useTranslation();
+    const styles = useStyles();
     return (
         <View role="region" aria-label={t('queue.title')} style={style}>
             <QueueHeading hasReviewButton style={styles.heading} />
@@ -20,7 +21,13 @@ export default function QueuePane({ style, onSelected }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((theme) => ({
     heading: { minHeight: 54, paddingLeft: 14, paddingRight: 4, paddingTop: 8 },
-    foot: { justifyContent: 'flex-end', padding: 12 },
-});
+    foot: {
+        justifyContent: 'flex-end',
+        paddingHorizontal: 12,
+        paddingVertical: 8.5,
+        borderTopWidth: 1,
+        borderColor: theme.line,
+    },
+}));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { isFlagged } from '../../state/batch/batchEntries.js';
 import { useReview } from '../../state/ReviewsContext.js';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
+import { getRovingTabIndex } from '../../utilities/pointerAndKeys';
 import FileName from '../FileName.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
@@ -39,6 +40,7 @@ export default memo(function QueueRow({ item, isCurrent, inFilmstrip, length, on
         <Touchable
             aria-label={`${item.name} ${statusText}`}
             aria-current={isCurrent}
+            tabIndex={getRovingTabIndex(isCurrent)}
             onPress={() => onSelect(item.id)}
             style={[
                 layout.row,

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { FIXED_RATIOS } from '../../state/useCrop.js';
 import parseRatio from '../../utilities/parseRatio.js';
 import ChoiceRow from '../ChoiceRow.js';
@@ -13,7 +12,6 @@ const COMMON = Object.keys(FIXED_RATIOS).map((value) => ({ value, label: value }
 export default function RatioField(control) {
     const { value, onChange, onCommit } = control;
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
     const label = t('resize.ratio');
     const { inputProps, error } = useValidatedInput({
         ...control,
@@ -30,11 +28,7 @@ export default function RatioField(control) {
     return (
         <>
             <FieldRow label={label} error={error}>
-                <Input
-                    {...inputProps}
-                    label={label}
-                    style={{ width: 112 * fontScale, textAlign: 'right' }}
-                />
+                <Input {...inputProps} label={label} width={112} />
             </FieldRow>
             <ChoiceRow label={label} options={COMMON} value={value} onChange={choose} />
         </>

@@ -41,6 +41,7 @@ export default function TypefaceField({ name, value, onChange }) {
 const useStyles = themedStyles((theme) => ({
     chosen: {
         flexGrow: 1,
+        maxWidth: '100%',
         justifyContent: 'space-between',
         paddingHorizontal: 10,
         borderWidth: 1,
@@ -48,5 +49,5 @@ const useStyles = themedStyles((theme) => ({
         borderRadius: RADIUS.field,
         backgroundColor: theme.well,
     },
-    name: { color: theme.text },
+    name: { flexShrink: 1, color: theme.text },
 }));

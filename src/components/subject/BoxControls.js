@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
-import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
+import { FOCUS_PREVIEW, useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout } from '../../styles/theme.js';
 import Button from '../Button.js';
 import Hint from '../Hint.js';
@@ -19,7 +19,11 @@ export default function BoxControls() {
                     kind={isAdjusting ? 'primary' : 'plain'}
                     icon={isAdjusting ? 'check' : 'selection-drag'}
                     label={t(isAdjusting ? 'common.done' : 'subject.adjustBox')}
-                    onPress={() => changeWorkbench({ tool: isAdjusting ? null : 'box' })}
+                    onPress={() =>
+                        changeWorkbench(
+                            isAdjusting ? { tool: null } : { tool: 'box', ...FOCUS_PREVIEW },
+                        )
+                    }
                     style={layout.grow}
                 />
                 <Button

@@ -5,7 +5,7 @@ import { SETTINGS } from '../../engine/settings.js';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import { useServices } from '../../state/ServicesContext.js';
 import { useHasSubject } from '../../state/useSubjectMasks.js';
-import { useChangeWorkbench } from '../../state/WorkbenchContext.js';
+import { FOCUS_PREVIEW, useChangeWorkbench } from '../../state/WorkbenchContext.js';
 import Button from '../Button.js';
 import ChoiceRow from '../ChoiceRow.js';
 import Hint from '../Hint.js';
@@ -40,6 +40,7 @@ export default function ModePicker() {
                 options={options}
                 value={mode}
                 onChange={selectMode}
+                onActivate={(value) => value === 'box' && changeWorkbench(FOCUS_PREVIEW)}
             />
             {mode === 'box' && <BoxControls />}
             {explainsSubject && (

@@ -9,6 +9,7 @@ import Button from '../Button.js';
 import Card from '../Card.js';
 import Hint from '../Hint.js';
 import Label from '../Label.js';
+import useAnnouncement from '../useAnnouncement.js';
 import { inUnit } from './lengthUnits.js';
 import Palette from './Palette.js';
 
@@ -31,6 +32,8 @@ export default function PathsSummary({ result, isFresh }) {
         const count = sumBy(paths, 'nodes');
         return t('vectorize.summary', { count, fileSize: fileSize(fileBytes, i18n) });
     }
+
+    useAnnouncement(isFresh && getHeadline());
 
     return (
         <Card label={t('vectorize.result')}>

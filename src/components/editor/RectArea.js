@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { mapRect } from '../../engine/geometry.js';
+import useAnnouncement from '../useAnnouncement.js';
+
+const DIRECTIONS = { Left: [-1, 0], Right: [1, 0], Up: [0, -1], Down: [0, 1] };
+const MOVES_PER_FRAME = 50;
+
+/**
+ * The inside of `rect` as a focus target, so that keys and screen readers can move the whole
+ * rectangle through `onMove(x, y)`. It announces each new size and position.
+ */
+export default function RectArea({ label, rect, frame, toViewer, onFocus, onMove }) {
+    const { t } = useTranslation();
+    const description = t('editor.rectArea', { label, ...rect });
+    useAnnouncement(description);
+
+    function moveByAction({ nativeEvent }) {
+        const [x, y] = DIRECTIONS[nativeEvent.actionName];
+        const stepSize = Math.ceil(Math.max(frame.width, frame.height) / MOVES_PER_FRAME);
+        onMove(x * stepSize, y * stepSize);
+    }
+
+    const { x: left, y: top, width, height } = mapRect(toViewer, rect);
+    return (
+        <View
+            accessible
+            role="application"
+            tabIndex={0}
+            aria-label={description}
+            accessibilityActions={Object.keys(DIRECTIONS).map((name) => ({
+                name,
+                label: t(`background.move${name}`),
+            }))}
+            onAccessibilityAction={moveByAction}
+            onFocus={onFocus}
+            style={[styles.area, { left, top, width, height }]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    area: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+
+const isRendered = (element) => element?.getClientRects().length > 0;
+
+/** Focuses any rendered element. One that is not a control is focusable until it is blurred. */
+export function moveFocus(element) {
+    if (!isRendered(element)) return;
+    if (element.tabIndex < 0 && !element.hasAttribute('tabindex')) {
+        element.tabIndex = -1;
+        element.addEventListener('blur', () => element.removeAttribute('tabindex'), { once: true });
+    }
+    element.focus({ preventScroll: true });
+}
+
+// A browser focuses the pressed control by itself.
+export function recordPress() {}
+
+/** Returns a function that moves focus back to the current control, unless a dialog holds it. */
+export function captureFocus() {
+    const element = document.activeElement;
+    return function restoreFocus() {
+        if (element === document.body) return;
+        // `element` is a container if useFocusRecovery put the focus there.
+        const control = element.querySelector('[tabindex="0"]') ?? element;
+        // Deferred until a closing Modal has released its focus trap.
+        queueMicrotask(() => {
+            if (!document.activeElement.closest('[aria-modal]')) moveFocus(control);
+        });
+    };
+}
+
+export const measureFocusedControl = () =>
+    document.activeElement.closest('button')?.getBoundingClientRect() ?? null;
+
+/**
+ * Returns a ref for the screen's title, which gets focus when the screen opens. On returning to the
+ * screen, focus goes back to the control that last had it.
+ */
+export function useScreenFocus() {
+    const titleRef = useRef(null);
+    const lastFocusedRef = useRef(null);
+    const isScreenShown = useIsFocused();
+
+    useEffect(() => {
+        if (!isScreenShown) return;
+        moveFocus(lastFocusedRef.current);
+        const isRestored = document.activeElement === lastFocusedRef.current;
+        // On page load, focus stays at the top of the document.
+        if (!isRestored && navigator.userActivation.hasBeenActive) moveFocus(titleRef.current);
+
+        function recordFocus({ target }) {
+            if (isRendered(titleRef.current)) lastFocusedRef.current = target;
+        }
+        document.addEventListener('focusin', recordFocus);
+        return () => document.removeEventListener('focusin', recordFocus);
+    }, [isScreenShown]);
+
+    return titleRef;
+}
+
+// The element that got the last key event, or null if a pointer was used since.
+let keyboardTarget = null;
+for (const type of ['keydown', 'keyup']) {
+    document.addEventListener(type, ({ target }) => (keyboardTarget = target), { capture: true });
+}
+document.addEventListener('pointerdown', () => (keyboardTarget = null), { capture: true });
+
+/** The ancestors of `element` up to its landmark or dialog, nearest first. */
+function listContainers({ parentElement }) {
+    const isInLandmark = parentElement?.closest('header, main, [aria-modal]');
+    return isInLandmark ? [parentElement, ...listContainers(parentElement)] : [];
+}
+
+/**
+ * Keeps keyboard focus nearby when the focused control is removed or disabled. It goes to the
+ * nearest remaining container, where a repeated Enter cannot press another control.
+ */
+export function useFocusRecovery(controlRef, isDisabled) {
+    useLayoutEffect(() => {
+        if (isDisabled) return;
+        const control = controlRef.current;
+        return () => {
+            if (control !== keyboardTarget) return;
+            const containers = listContainers(control);
+            queueMicrotask(() => {
+                const isFocusLost = [control, document.body].includes(document.activeElement);
+                if (isFocusLost) moveFocus(containers.find(isRendered));
+            });
+        };
+    }, [controlRef, isDisabled]);
+}
