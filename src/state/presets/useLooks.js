@@ -5,14 +5,15 @@ import { DEFAULT_PIPELINE, withChanges } from '../../engine/pipeline.js';
 import { useNotify } from '../NoticeContext.js';
 import { usePresets } from '../PresetsContext.js';
 import { useQueueStore } from '../QueueContext.js';
-import { currentItem, itemById } from '../queueReducer.js';
 import { useHasSubject } from '../useSubjectMasks.js';
+import useUndoableEdit from '../useUndoableEdit.js';
 import { asksForSubject, changesOf, withoutSubject } from './look.js';
 
 /** The ways that a preset, a template or a bare look gets onto pictures. */
 export default function useLooks() {
     const { t } = useTranslation();
-    const { dispatch, getState } = useQueueStore();
+    const { getState } = useQueueStore();
+    const applyEdit = useUndoableEdit();
     const { change } = usePresets();
     const hasSubject = useHasSubject();
     const notify = useNotify();
@@ -31,27 +32,17 @@ export default function useLooks() {
             return changesHere(look);
         }
 
-        function applyUndoably(action, text) {
-            const { id, past } = currentItem(getState());
-            const lastStep = () => itemById(getState(), id)?.past.at(-1);
-            dispatch(action);
-            const step = lastStep();
-            const onPress = () => lastStep() === step && dispatch({ type: 'undo', id });
-            const undo = step !== past.at(-1) && { label: t('common.undo'), onPress };
-            notify({ text, topic: 'applied', action: undo });
-        }
-
         return {
             changesHere,
 
             apply: (preset) =>
-                applyUndoably(
+                applyEdit(
                     { type: 'edit', changes: take(preset) },
                     t('presets.applied', { name: preset.name }),
                 ),
 
             applyToAll: (look) =>
-                applyUndoably(
+                applyEdit(
                     { type: 'editAll', changes: take(look), group: uniqueId('all') },
                     t('presets.appliedToAll', { count: getState().items.length }),
                 ),
@@ -63,5 +54,5 @@ export default function useLooks() {
                 return picks.map((pick) => ({ ...pick, pipeline }));
             },
         };
-    }, [t, dispatch, getState, change, hasSubject, notify]);
+    }, [t, applyEdit, getState, change, hasSubject, notify]);
 }
