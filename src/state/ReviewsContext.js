@@ -1,14 +1,5 @@
 import debounce from 'lodash/debounce.js';
-import throttle from 'lodash/throttle.js';
-import {
-    createContext,
-    startTransition,
-    useContext,
-    useEffect,
-    useMemo,
-    useState,
-    useSyncExternalStore,
-} from 'react';
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { PixelRatio } from 'react-native';
 import createReviewer from './batch/createReviewer.js';
 import { useQueueStore } from './QueueContext.js';
@@ -20,7 +11,6 @@ const THUMBNAIL_SIDE = 192;
 const MAX_PIXEL_RATIO = 2;
 // After an edit, the preview of the open item gets the engine first.
 const EDIT_DEBOUNCE_MS = 250;
-const SNAPSHOT_INTERVAL_MS = 200;
 
 const ReviewsContext = createContext(null);
 
@@ -31,17 +21,6 @@ export const useReviewer = () => useContext(ReviewsContext);
 export function useReview(id) {
     const { subscribe, getReviews } = useReviewer();
     return useSyncExternalStore(subscribe, () => getReviews().get(id));
-}
-
-/** A throttled snapshot of all reviews, as a Map by item id. */
-export function useReviews() {
-    const { subscribe, getReviews } = useReviewer();
-    const [snapshot, setSnapshot] = useState(() => new Map(getReviews()));
-    useEffect(() => {
-        const takeSnapshot = () => startTransition(() => setSnapshot(new Map(getReviews())));
-        return subscribe(throttle(takeSnapshot, SNAPSHOT_INTERVAL_MS));
-    }, [subscribe, getReviews]);
-    return snapshot;
 }
 
 export function ReviewsProvider({ children }) {

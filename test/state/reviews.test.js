@@ -109,6 +109,8 @@ test.each([
     [{ keptShare: 0.002, enlargement: 20 }, 'littleLeft'],
     [{ keptShare: 0.6, borderShare: 0.5 }, 'unevenBorder'],
     [{ keptShare: 0.2, borderShare: 1, toleranceSwing: 0.6 }, 'unsteady'],
+    [{ keptBackgroundShare: 0.1, backgroundColor: '#39B54AFF' }, 'filledHoles'],
+    [{ keptBackgroundShare: 0.1, backgroundColor: '#FAFAFAFF' }, undefined],
     [{ enlargement: 3 }, 'enlarged'],
 ])('the facts %j raise the doubt %s', (facts, expected) => {
     expect(doubtOf(facts)).toBe(expected);

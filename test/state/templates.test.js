@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import doubtOf from '../../src/state/batch/doubtOf.js';
 import { changesOf, withoutSubject } from '../../src/state/presets/look.js';
 import { createWatermarkLook, TEMPLATES } from '../../src/state/presets/templates.js';
 import { runJob } from '../support/nodeEngine.js';
@@ -48,6 +49,13 @@ test('a marketplace subject fills 85% despite dust on the background', async () 
 test("a product keeps an enclosed area of the background's color", async () => {
     const pixels = await decodeWithSharp(await exportWithTemplate('transparent', PRODUCT + LABEL));
     expect(pixelAt(pixels, 200, 100)).toEqual([204, 204, 204, 255]);
+});
+
+test('a kept area of a gray background is flagged', async () => {
+    const photo = await drawShapes(900, 600, BACKGROUND + PRODUCT + LABEL);
+    const changes = { 'bg.mode': 'auto', 'bg.keepEnclosed': true };
+    const { facts } = await runJob('exportPicture', photo, changes, { output: { format: 'png' } });
+    expect(doubtOf(facts)).toBe('filledHoles');
 });
 
 test('a WhatsApp sticker has no hole where the artwork matches the background', async () => {

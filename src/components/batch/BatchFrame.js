@@ -8,6 +8,7 @@ import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Page from '../Page.js';
 import Touchable from '../Touchable.js';
+import useBackHandler from '../useBackHandler.js';
 
 /**
  * The grid (`children`) with its `options` and `actions` beside it. On an upright phone the options
@@ -20,6 +21,7 @@ export default function BatchFrame({ options, gist, actions, isLocked, children 
     const [isUnfolded, setUnfolded] = useState(false);
     if (isLocked && isUnfolded) setUnfolded(false);
     const showsOptions = !isLocked && (isUnfolded || !isUpright);
+    useBackHandler(() => setUnfolded(false), isUpright && isUnfolded);
 
     const fields = showsOptions && (
         <FormScrollView contentContainerStyle={styles.padded}>{options}</FormScrollView>

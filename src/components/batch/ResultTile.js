@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isFlagged } from '../../state/batch/batchEntries.js';
+import { toFontSize } from '../../styles/fontScale';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import describeError from '../../utilities/describeError.js';
 import { getRovingTabIndex } from '../../utilities/pointerAndKeys';
@@ -39,6 +40,7 @@ export default memo(function ResultTile(props) {
     return (
         <Touchable
             aria-label={`${item.name} ${status}`}
+            tooltip={item.name}
             tabIndex={getRovingTabIndex(isTabStop)}
             onPress={() => onOpen(item.id, doubt)}
             style={[styles.tile, { width, height }]}
@@ -48,7 +50,7 @@ export default memo(function ResultTile(props) {
                     {error && !uri && <Icon name="image-broken-variant" size={32} color="quiet" />}
                 </PictureBox>
             </View>
-            <FileName name={item.name} />
+            <FileName name={item.name} style={styles.name} />
             <View style={styles.status}>
                 <Icon name={icon} size={16} color={color} />
                 <Label kind="small" color={color} numberOfLines={2} style={layout.fill}>
@@ -63,5 +65,6 @@ const useStyles = themedStyles((theme) => ({
     tile: { gap: 2, padding: PADDING, borderRadius: RADIUS.picture },
     frame: { borderWidth: FRAME, borderColor: theme.line, borderRadius: RADIUS.picture + FRAME },
     flagged: { borderColor: theme.warning },
+    name: { fontSize: toFontSize(13.5) },
     status: { flexDirection: 'row', gap: 4 },
 }));

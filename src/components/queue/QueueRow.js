@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isFlagged } from '../../state/batch/batchEntries.js';
 import { useReview } from '../../state/ReviewsContext.js';
+import { toFontSize } from '../../styles/fontScale';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import { getRovingTabIndex } from '../../utilities/pointerAndKeys';
 import FileName from '../FileName.js';
@@ -51,7 +52,7 @@ export default memo(function QueueRow({ item, isCurrent, inFilmstrip, length, on
         >
             <PictureBox source={review?.uri} side={side} error={item.error ?? review?.error} />
             <View style={layout.fill}>
-                <FileName name={item.name} />
+                <FileName name={item.name} style={styles.name} />
                 <View style={styles.status}>
                     <Icon name={STATUS_ICONS[status]} size={14} color={color} />
                     <Label kind="small" color={color} style={layout.fill}>
@@ -72,5 +73,6 @@ const useStyles = themedStyles((theme) => ({
         borderRadius: RADIUS.card,
     },
     current: { borderColor: theme.accent },
+    name: { fontSize: toFontSize(13.5) },
     status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));

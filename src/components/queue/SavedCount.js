@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getBatchItems } from '../../state/batch/batchEntries.js';
 import { useQueue } from '../../state/QueueContext.js';
 import { savedCount } from '../../state/queueReducer.js';
 import Label from '../Label.js';
@@ -6,7 +7,7 @@ import Label from '../Label.js';
 export default function SavedCount() {
     const { t } = useTranslation();
     const saved = useQueue(savedCount);
-    const total = useQueue(({ items }) => items.filter(({ status }) => status !== 'split').length);
+    const total = useQueue((queue) => getBatchItems(queue).length);
     return (
         <Label kind="small" color="quiet">
             {t('queue.savedCount', { saved, total })}

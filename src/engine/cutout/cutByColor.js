@@ -3,7 +3,7 @@ import { rgbaToHex } from '../color.js';
 import { pixelsTouched } from '../geometry.js';
 import { distanceFor, runsUnlike } from '../masks/findRuns.js';
 import { boundsOfRuns, forEachRun } from '../masks/runs.js';
-import { toleranceSwingOf } from './cutFacts.js';
+import { measureKeptBackground, toleranceSwingOf } from './cutFacts.js';
 import unmixEdges from './edges/unmixEdges.js';
 import keepPockets from './keepPockets.js';
 import readBackground from './readBackground.js';
@@ -51,6 +51,7 @@ export default async function cutByColor(artwork, source, bg, marks, job) {
             backgroundColor: rgbaToHex(color),
             borderShare,
             toleranceSwing: toleranceSwingOf(hardCut),
+            keptBackgroundShare: bg.keepEnclosed ? measureKeptBackground(hardCut) : 0,
         },
     };
 }

@@ -31,3 +31,9 @@ export function toleranceSwingOf({ source, color, distance }) {
     );
     return most && 1 - least / most;
 }
+
+/** The share of the cut's opaque pixels that are within `distance` of the background `color`. */
+export function measureKeptBackground({ cut, color, distance }) {
+    const words = sampleOf(cut).filter((word) => word >>> 24 === 255);
+    return words.length && wordsNear(words, color, distance).length / words.length;
+}

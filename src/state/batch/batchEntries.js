@@ -1,3 +1,6 @@
+// A sheet that was split is saved as its tiles.
+export const getBatchItems = ({ items }) => items.filter(({ status }) => status !== 'split');
+
 /**
  * One `{ id, item, isChecked, uri, size, doubt, error }` per item, from its review and from the
  * `failures` of the last save. Both are valid only for the pipeline that they were made with.

@@ -1,24 +1,37 @@
+import { useFocusEffect } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useQueueStore } from '../QueueContext.js';
 import { useOutputOf, useSaving } from '../SavingContext.js';
 
-function commonestPipeline(items) {
-    const alike = Object.values(groupBy(items, ({ pipeline }) => JSON.stringify(pipeline.output)));
-    return maxBy(alike, 'length')[0].pipeline;
+function findMostCommonOutput({ items }) {
+    const outputs = items.map(({ pipeline }) => pipeline.output);
+    const groups = groupBy(outputs, (output) => JSON.stringify(output));
+    return maxBy(Object.values(groups), 'length')[0];
 }
 
-/** Gives `[output, change]` for the whole batch, starting from what most of its items ask for. */
+/** Returns `[output, changeOutput]` for the whole batch. It starts as that of most of its items. */
 export default function useBatchOutput() {
     const { getState } = useQueueStore();
     const { chooseOutput } = useSaving();
     const outputOf = useOutputOf();
-    const [output, setOutput] = useState(() => outputOf(commonestPipeline(getState().items)));
+    const [itemOutput, setItemOutput] = useState(() => findMostCommonOutput(getState()));
+    const [overrides, setOverrides] = useState({});
 
-    function change(changes) {
-        setOutput((before) => ({ ...before, ...changes }));
-        chooseOutput(changes);
-    }
-    return [output, change];
+    // A touch-up can apply another preset to all items.
+    useFocusEffect(useCallback(() => setItemOutput(findMostCommonOutput(getState())), [getState]));
+
+    const output = useMemo(
+        () => ({ ...outputOf({ output: itemOutput }), ...overrides }),
+        [outputOf, itemOutput, overrides],
+    );
+    const changeOutput = useCallback(
+        (changes) => {
+            setOverrides((before) => ({ ...before, ...changes }));
+            chooseOutput(changes);
+        },
+        [chooseOutput],
+    );
+    return [output, changeOutput];
 }

@@ -1,3 +1,4 @@
+import intersectionBy from 'lodash/intersectionBy.js';
 import throttle from 'lodash/throttle.js';
 import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { useReportError } from '../NoticeContext.js';
@@ -5,9 +6,9 @@ import { useQueueStore } from '../QueueContext.js';
 import { useReviewer } from '../ReviewsContext.js';
 import { useServices } from '../ServicesContext.js';
 import useItemJobs from '../useItemJobs.js';
+import { getBatchItems } from './batchEntries.js';
 import { planNames } from './namePattern.js';
 import startBatch from './startBatch.js';
-import { batchItemsOf } from './useBatchItems.js';
 
 // With a few jobs waiting in the engine, no core idles while a file is being written.
 const SPARE_JOBS = 2;
@@ -90,7 +91,7 @@ export default function useBatchSave() {
         const allowClosing = appWindow.askBeforeClosing();
         runningBatch.current = startBatch({
             ids: [...itemsById.keys()],
-            nameOf: planNames(namePattern, batchItemsOf(getState().items)),
+            nameOf: planNames(namePattern, getBatchItems(getState())),
             atOnce: limits.jobsAtOnce + SPARE_JOBS,
             onSaved: markSaved,
             render,
@@ -132,7 +133,9 @@ export default function useBatchSave() {
             if (!sink || isRunning()) return;
             // At once, so that no review starts ahead of the first exports.
             reviewer.setScope('none');
-            await runBatch(items, output, sink, getLocation(destination, sink));
+            // The screen renders at intervals, so `items` may be older than the queue.
+            const latestItems = intersectionBy(getState().items, items, 'id');
+            await runBatch(latestItems, output, sink, getLocation(destination, sink));
         },
     };
 }

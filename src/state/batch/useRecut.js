@@ -6,7 +6,7 @@ import { isCutOutDoubt } from './doubtOf.js';
 
 const needsAnotherMode = ({ item, doubt, error }) =>
     error?.code === 'subject.unavailable' ||
-    (item.pipeline.bg.mode === 'auto' && isCutOutDoubt(doubt));
+    (item.pipeline.bg.mode === 'auto' && isCutOutDoubt(doubt) && doubt !== 'filledHoles');
 
 /** `apply()` switches the `count` entries whose cut-out failed to the best available `mode`. */
 export default function useRecut(entries) {
