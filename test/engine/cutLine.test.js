@@ -49,6 +49,12 @@ test('the SVG holds the very picture, at the size that its density gives', async
     expect(Buffer.from(embedded.data).equals(Buffer.from(drawn.data))).toBe(true);
 });
 
+test('smoothing does not join pieces whose lines do not meet', async () => {
+    const shapes = '<rect width="120" height="300"/><rect x="180" width="120" height="300"/>';
+    const svg = textOf(await sticker(shapes, { 'vectorize.smoothing': 100 }));
+    expect(commandsOf(svg).match(/M/g)).toHaveLength(2);
+});
+
 test('dust near a piece does not change its line', async () => {
     const withDust = textOf(await sticker(`${DISC}<rect x="270" y="150" width="4" height="4"/>`));
     expect(valuesOf(withDust, 'd')).toEqual(valuesOf(textOf(await sticker(DISC)), 'd'));

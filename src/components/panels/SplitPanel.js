@@ -7,14 +7,17 @@ import Hint from '../Hint.js';
 import Notice from '../Notice.js';
 import useSplitting from '../split/useSplitting.js';
 import useTiles from '../split/useTiles.js';
+import useAnnouncement from '../useAnnouncement.js';
 import Setting from './Setting.js';
 
 export default function SplitPanel() {
     const { t } = useTranslation();
     const { edit } = useEdit();
     const { found, error, isFresh, by, tiles } = useTiles();
-    const split = useSplitting();
+    const splitSheet = useSplitting();
     const kept = tiles.filter(({ isKept }) => isKept).map(({ rect }) => rect);
+    const confirmLabel = t('split.confirm', { count: kept.length });
+    useAnnouncement(isFresh && confirmLabel);
 
     // Also stores `by`, which would otherwise switch mid-drag once the method finds no tiles.
     const changeDistance = (path, pixels) => edit({ 'split.by': by, [path]: pixels }, path);
@@ -25,9 +28,9 @@ export default function SplitPanel() {
             <Button
                 kind="primary"
                 icon="view-grid-outline"
-                label={t('split.confirm', { count: kept.length })}
+                label={confirmLabel}
                 disabled={!isFresh || kept.length === 0}
-                onPress={() => split(found, kept)}
+                onPress={() => splitSheet(found, kept)}
             />
             <Card label={t('split.by')}>
                 <Setting

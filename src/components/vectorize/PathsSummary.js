@@ -13,6 +13,8 @@ import useAnnouncement from '../useAnnouncement.js';
 import { inUnit } from './lengthUnits.js';
 import Palette from './Palette.js';
 
+const WHITE = '#FFFFFFFF';
+
 /** What the export will hold. The last result stays in view while a new one is traced. */
 export default function PathsSummary({ result, isFresh }) {
     const { t, i18n } = useTranslation();
@@ -20,6 +22,8 @@ export default function PathsSummary({ result, isFresh }) {
     const { edit } = useEdit();
     const unit = usePipeline('vectorize.cutLine.unit');
     const { paths, sticker, fileBytes, background, isUncut } = result ?? {};
+    // Printers use no ink for white, so a white background needs no warning.
+    const showsBackground = Boolean(background) && !(sticker && background === WHITE);
 
     const formatLength = (pixels) =>
         t(`units.${unit}`, {
@@ -55,7 +59,7 @@ export default function PathsSummary({ result, isFresh }) {
             )}
             {result && !sticker && <Palette colors={paths.map(({ color }) => color)} />}
             {isUncut && <Hint>{t('vectorize.uncut')}</Hint>}
-            {background && (
+            {showsBackground && (
                 <>
                     <Hint>
                         {t(sticker ? 'vectorize.printed' : 'vectorize.dropped', {

@@ -29,8 +29,8 @@ export default function useVectorExport() {
         const sink = await destinations.open(canShare ? 'share' : 'downloads');
         const saved = await sink.write(file);
         await sink.close();
-        // The share sheet does not tell whether anything was sent.
-        if (!canShare) notify({ text: t('save.saved', { name: saved }), tone: 'success' });
+        if (!sink.isUnconfirmed)
+            notify({ text: t('save.saved', { name: saved }), tone: 'success' });
     }
 
     async function copy() {

@@ -2,19 +2,19 @@ import { chain, scaleWithin, scaling, translation } from '../geometry.js';
 import blurMask from '../masks/blurMask.js';
 import { alphaMask, createMask } from '../masks/byteMask.js';
 import { dilateRuns } from '../masks/dilateRuns.js';
-import { findHoles, findPieces } from '../masks/findPieces.js';
+import { findPieces } from '../masks/findPieces.js';
 import { runsOfMask, runsUnlike } from '../masks/findRuns.js';
 import growMask from '../masks/growMask.js';
 import { fillRuns, filterRuns, forEachRun } from '../masks/runs.js';
 import { shrunk } from '../render/artwork.js';
 import { mapOutlines } from '../tracing/outlines.js';
 import traceMask from '../tracing/traceMask.js';
+import roundInnerCorners, { fillHoles, HALF_COVERAGE } from './roundInnerCorners.js';
 
-const HALF_COVERAGE = 128;
 // The size limit of the working mask, in multiples of `limits.draftPixels`.
 const MAX_PIXELS_RATIO = 4;
 // The radius of concave corners at full smoothing.
-const MAX_FILLET_MM = 5;
+const MAX_FILLET_MM = 10;
 const MAX_DUST_MM = 0.8;
 const MAX_BLUR_RADIUS = 3;
 const CURVE_SMOOTHING = 40;
@@ -40,11 +40,6 @@ async function removeDust(mask, dustSize, job) {
     await fillRuns(dust, mask.data, 0, job);
 }
 
-async function fillHoles(mask, job) {
-    const holes = await findHoles(await runsOfMask(mask, HALF_COVERAGE, job), job);
-    await fillRuns(holes, mask.data, 255, job);
-}
-
 /** One closed outline around each piece of the artwork, at `layout.offset` pixels from it. */
 export default async function traceCutLine(artwork, background, layout, pipeline, job) {
     const { mmPerPixel, offset, page } = layout;
@@ -62,15 +57,9 @@ export default async function traceCutLine(artwork, background, layout, pipeline
     const bitmap = await job.pixelsOf(picture);
     let mask = await createArtworkMask(bitmap, background, pipeline.bg.tolerance, padding, job);
     await removeDust(mask, dustSize * scale, job);
-    // A morphological closing rounds the concave corners at which a blade would tear the vinyl.
-    const dilation = (offset + filletRadius) * scale;
-    if (dilation > 0) mask = await growMask(mask, dilation, job, HALF_COVERAGE);
-    if (filletRadius > 0) {
-        // A cavity that the dilation sealed would reopen as a keyhole with two cusps.
-        await fillHoles(mask, job);
-        mask = await growMask(mask, -filletRadius * scale, job, HALF_COVERAGE);
-    }
-    mask = await blurMask(mask, Math.min(MAX_BLUR_RADIUS, dilation), job);
+    if (offset > 0) mask = await growMask(mask, offset * scale, job, HALF_COVERAGE);
+    if (filletRadius > 0) await roundInnerCorners(mask, filletRadius * scale, job);
+    mask = await blurMask(mask, Math.min(MAX_BLUR_RADIUS, (offset + filletRadius) * scale), job);
     await fillHoles(mask, job);
 
     const [layer] = await traceMask(mask, CURVE_SMOOTHING, job);

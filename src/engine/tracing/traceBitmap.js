@@ -1,5 +1,4 @@
 import clamp from 'lodash/clamp.js';
-import { cropBitmap } from '../bitmap.js';
 import removeArtifactColors from './colors/removeArtifactColors.js';
 import fitOutline from './curves/fitOutline.js';
 import precisionFor from './curves/precisionFor.js';
@@ -7,7 +6,7 @@ import smoothGradualEdges from './curves/smoothGradualEdges.js';
 import createContourFinder from './layers/createContourFinder.js';
 import labelEnclosedAreas from './layers/labelEnclosedAreas.js';
 import labelPixels from './layers/labelPixels.js';
-import { edgePixels, withMargin } from './layers/pixelLists.js';
+import { addMargin, createEdgeTable, edgePixels } from './layers/pixelLists.js';
 import removeSpecks from './layers/removeSpecks.js';
 import settleBlends from './layers/settleBlends.js';
 import stackLayers, { silhouetteLayer } from './layers/stackLayers.js';
@@ -50,7 +49,8 @@ export default async function traceBitmap(source, initialPalette, options, job) 
     const { leastJitter } = isClean ? CLEAN : NOISY;
     const tolerance = MIN_TOLERANCE * (MAX_TOLERANCE / MIN_TOLERANCE) ** (smoothing / 100);
 
-    const bitmap = await cropBitmap(source, withMargin(source), job);
+    const background = initialPalette.filter(({ isGround }) => isGround).at(-1);
+    const bitmap = await addMargin(source, background.word, job);
     const segmentation = isClean
         ? await segmentBitmap(bitmap, initialPalette, CLEAN, tolerance, job)
         : await segmentNoisyBitmap(bitmap, initialPalette, tolerance, job);
@@ -64,7 +64,8 @@ export default async function traceBitmap(source, initialPalette, options, job) 
 
     // Small pictures are enlarged the most, so their curves get a tighter tolerance.
     const sizeFactor = clamp(Math.max(source.width, source.height) / REFERENCE_SIDE, 0.65, 1);
-    const findContours = createContourFinder(bitmap, labels, edges, palette, job);
+    const edgeTable = await createEdgeTable(labels, edges, job);
+    const findContours = createContourFinder(bitmap, labels, edgeTable, palette, job);
     const layers = [];
     for (const [index, { word, roles }] of stack.entries()) {
         job.report(

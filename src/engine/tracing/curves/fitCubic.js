@@ -1,6 +1,6 @@
 import { distance, minus, moved, reversed, unit } from './plane.js';
 
-const MOST_SAMPLES = 20;
+const MOST_SAMPLES = 14;
 const ROUNDS = 5;
 const DAMPING = 0.0005;
 const FIXED = 1e9;
@@ -68,11 +68,16 @@ function correction(cubic, samples, times, first, second, isFixed) {
 function strainOf(cubic, points, from, to, tolerance) {
     const foot = { t: 0, x: 0.5, y: 0.5, across: 0.5, along: 0.5 };
     let strain = 0;
+    let tStep = 0;
     for (let at = from + 1; at < to && strain <= 1; at++) {
+        // The points are evenly spaced, so the previous step predicts the next parameter.
+        const previousT = foot.t;
+        foot.t = Math.min(1, previousT + tStep);
         for (let tries = 0; tries < 5; tries++) {
             approach(foot, cubic, points[at]);
             if (Math.abs(foot.along) < tolerance / 4) break;
         }
+        tStep = Math.max(0, foot.t - previousT);
         const away = Math.sqrt(foot.across ** 2 + foot.along ** 2);
         strain = Math.max(strain, away / (points[at].slack || tolerance));
     }

@@ -32,7 +32,7 @@ function withoutJunctions(contour) {
  * around holes. A point is `{ x, y, slack, sharpness, isSoft }`: one with slack is hidden and may
  * move so far, and a soft one lies off the grid of pixels.
  */
-export default function createContourFinder(bitmap, labels, edges, palette, job) {
+export default function createContourFinder(bitmap, labels, edgeTable, palette, job) {
     const { width, data } = labels;
     const words = wordsOf(bitmap);
     const sides = sidesOf(labels);
@@ -120,11 +120,13 @@ export default function createContourFinder(bitmap, labels, edges, palette, job)
         roles = layerRoles;
         depths.fill(0);
         isWalked.fill(0);
-        const rim = await tuckUnder(labels, edges, roles, depths, job);
+        const pixelLists = await tuckUnder(labels, edgeTable, roles, depths, job);
         const contours = [];
-        await forEachPixel(rim, job, (at) => {
-            if (!isWalked[at] && isIn(at) && !isIn(at - 1)) contours.push(walk(at));
-        });
+        for (const pixels of pixelLists) {
+            await forEachPixel(pixels, job, (index) => {
+                if (!isIn(index - 1) && !isWalked[index]) contours.push(walk(index));
+            });
+        }
         return contours;
     };
 }

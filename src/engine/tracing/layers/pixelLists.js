@@ -1,16 +1,28 @@
-// Tracing works on lists of pixel indexes along edges. Its bitmap has a clear margin this wide,
+import { createBitmap, wordsOf } from '../../bitmap.js';
+
+// Tracing works on lists of pixel indexes along edges. Its bitmap has a margin this wide,
 // so that looking at a pixel's neighbors needs no check of bounds.
 export const MARGIN = 8;
 
-const PIXELS_A_STRETCH = 2048;
+const CHUNK_SIZE = 2048;
 
-/** Rows come out a multiple of four long, so that their labels can be compared four at a time. */
-export const withMargin = ({ width, height }) => ({
-    x: -MARGIN,
-    y: -MARGIN,
-    width: Math.ceil(width / 4) * 4 + 2 * MARGIN,
-    height: height + 2 * MARGIN,
-});
+/**
+ * A copy of `source` inside a margin of `marginWord`. Its width is a multiple of four, so that
+ * labels can be compared four at a time.
+ */
+export async function addMargin(source, marginWord, job) {
+    const width = Math.ceil(source.width / 4) * 4 + 2 * MARGIN;
+    const bitmap = createBitmap(width, source.height + 2 * MARGIN);
+    const sourceWords = wordsOf(source);
+    const words = wordsOf(bitmap).fill(marginWord);
+    await job.inBands(source, (top, bottom) => {
+        for (let y = top; y < bottom; y++) {
+            const row = sourceWords.subarray(y * source.width, (y + 1) * source.width);
+            words.set(row, (y + MARGIN) * width + MARGIN);
+        }
+    });
+    return bitmap;
+}
 
 /** The steps to the neighbors above, right, below and left. */
 export const sidesOf = ({ width }) => [-width, 1, width, -1];
@@ -20,14 +32,19 @@ export const ringOf = ({ width }) => [
     ...[-width, width].flatMap((row) => [row - 1, row + 1]),
 ];
 
-/** Visits a list, and whatever is added to it on the way. */
-export async function forEachPixel(list, job, visit) {
-    for (let index = 0; index < list.length;) {
-        const end = Math.min(list.length, index + PIXELS_A_STRETCH);
-        while (index < end) visit(list[index++]);
+/** Calls `visit(start, end)` for consecutive ranges of `list`, which may grow meanwhile. */
+export async function forEachChunk(list, job, visit) {
+    for (let start = 0, end; start < list.length; start = end) {
+        end = Math.min(list.length, start + CHUNK_SIZE);
+        visit(start, end);
         await job.breathe();
     }
 }
+
+export const forEachPixel = (list, job, visit) =>
+    forEachChunk(list, job, (start, end) => {
+        for (let position = start; position < end; position++) visit(list[position]);
+    });
 
 const isOnEdge = (data, width, at) =>
     data[at - 1] !== data[at] ||
@@ -58,4 +75,22 @@ export async function edgePixels(labels, job) {
         collectEdges(labels, top + 1, bottom + 1, edges),
     );
     return edges;
+}
+
+/** For each of the edge pixel `indexes`, its label and a bit set of its four neighbors' labels. */
+export async function createEdgeTable({ width, data }, indexes, job) {
+    const ownLabels = new Uint8Array(indexes.length);
+    const neighborLabelBits = new Int32Array(indexes.length);
+    await forEachChunk(indexes, job, (start, end) => {
+        for (let edge = start; edge < end; edge++) {
+            const index = indexes[edge];
+            ownLabels[edge] = data[index];
+            neighborLabelBits[edge] =
+                (1 << data[index - 1]) |
+                (1 << data[index + 1]) |
+                (1 << data[index - width]) |
+                (1 << data[index + width]);
+        }
+    });
+    return { indexes, ownLabels, neighborLabelBits };
 }

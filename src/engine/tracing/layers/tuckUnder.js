@@ -1,70 +1,89 @@
 import { findPieces } from '../../masks/findPieces.js';
 import { collectRuns, fillRuns, filterRuns } from '../../masks/runs.js';
-import { forEachPixel, sidesOf } from './pixelLists.js';
+import { forEachChunk, sidesOf } from './pixelLists.js';
 import { ABOVE, BELOW, OWN } from './stackLayers.js';
 
-const DEEPEST_TUCK = 8;
-const HEAD_START = 2;
+const MAX_DEPTH = 8;
+// The overlap always reaches this depth, so that it also covers points where three colors meet.
+const MIN_DEPTH = 2;
+const BLOCKED = -1;
 
 /** The runs of a layer's holes that the layers above fill completely, and so need not be cut. */
-async function hiddenHoles(labels, edges, roles, job) {
-    const { width, data } = labels;
-    const showing = [];
-    let next = 0;
-    const others = await collectRuns(labels, job, (y, ends, count) => {
+async function findHiddenHoles(size, { indexes, ownLabels }, roles, job) {
+    const visibleRuns = [];
+    let edge = 0;
+    const otherRuns = await collectRuns(size, job, (y, ends, count) => {
+        const rowStart = y * size.width;
         // Each row starts in the margin.
-        showing.push(count >> 1);
+        visibleRuns.push(count >> 1);
         ends[count++] = 0;
-        for (; edges[next] < (y + 1) * width; next++) {
-            const role = roles[data[edges[next]]];
-            if ((role === OWN) === (count % 2 === 1)) ends[count++] = edges[next] - y * width;
-            if (role === BELOW) showing.push(count >> 1);
+        for (; edge < indexes.length && indexes[edge] < rowStart + size.width; edge++) {
+            const role = roles[ownLabels[edge]];
+            if ((role === OWN) === (count % 2 === 1)) ends[count++] = indexes[edge] - rowStart;
+            if (role === BELOW) visibleRuns.push(count >> 1);
         }
         return count;
     });
-    const { pieceOf } = await findPieces(others, job);
-    const open = new Set(showing.map((run) => pieceOf[run]));
-    return filterRuns(others, (run) => !open.has(pieceOf[run]), job);
+    const { pieces, pieceOf } = await findPieces(otherRuns, job);
+    const isVisible = new Uint8Array(pieces.length);
+    for (const run of visibleRuns) isVisible[pieceOf[run]] = 1;
+    return filterRuns(otherRuns, (run) => !isVisible[pieceOf[run]], job);
+}
+
+/** The layer's `own` edge pixels. The two fronts hold only pixels adjacent to a layer above. */
+async function classifyEdges({ indexes, ownLabels, neighborLabelBits }, roles, job) {
+    const aboveBits = roles.reduce(
+        (bits, role, label) => (role === ABOVE ? bits | (1 << label) : bits),
+        0,
+    );
+    const own = [];
+    const ownFront = [];
+    const belowFront = [];
+    await forEachChunk(indexes, job, (start, end) => {
+        for (let edge = start; edge < end; edge++) {
+            const role = roles[ownLabels[edge]];
+            if (role === OWN) own.push(indexes[edge]);
+            if (role === ABOVE || (neighborLabelBits[edge] & aboveBits) === 0) continue;
+            (role === OWN ? ownFront : belowFront).push(indexes[edge]);
+        }
+    });
+    return { own, ownFront, belowFront };
 }
 
 /**
- * Two shapes that only meet leave a hairline, so a layer goes on under those above it: half way to
- * where it would show again, at most. Sets `depths` above 0 for the pixels that it takes, and
- * returns a list that holds all those on its rim.
+ * Two shapes that only abut leave a hairline, so a layer extends under those above it, at most half
+ * way to where it would be visible again. Sets `depths` above 0 for the added pixels, and returns
+ * lists of pixel indexes that together include the boundary of the extended layer.
  */
-export default async function tuckUnder(labels, edges, roles, depths, job) {
-    if (!roles.includes(ABOVE)) return edges;
-    const { width, data } = labels;
+export default async function tuckUnder(labels, edgeTable, roles, depths, job) {
+    const { data } = labels;
     const sides = sidesOf(labels);
-    await fillRuns(await hiddenHoles(labels, edges, roles, job), depths, DEEPEST_TUCK, job);
 
-    async function spread(front, depth) {
-        const reached = [];
-        await forEachPixel(front, job, (at) => {
-            for (let side = 0; side < 4; side++) {
-                const next = at + sides[side];
-                if (depths[next] !== 0 || roles[data[next]] !== ABOVE) continue;
-                depths[next] = depth;
-                reached.push(next);
+    async function advanceFront(front, depth) {
+        const nextFront = [];
+        await forEachChunk(front, job, (start, end) => {
+            for (let position = start; position < end; position++) {
+                for (let side = 0; side < 4; side++) {
+                    const neighbor = front[position] + sides[side];
+                    if (depths[neighbor] !== 0 || roles[data[neighbor]] !== ABOVE) continue;
+                    depths[neighbor] = depth;
+                    nextFront.push(neighbor);
+                }
             }
         });
-        return reached;
+        return nextFront;
     }
 
-    const isAbove = (at) => roles[data[at]] === ABOVE;
-    const touchesAbove = (at) =>
-        isAbove(at - 1) || isAbove(at + 1) || isAbove(at - width) || isAbove(at + width);
-    const taken = [[]];
-    let barred = [];
-    await forEachPixel(edges, job, (at) => {
-        const role = roles[data[at]];
-        if (role === OWN) taken[0].push(at);
-        else if (role === BELOW && touchesAbove(at)) barred.push(at);
-    });
-    for (let depth = 1; depth <= DEEPEST_TUCK && taken.at(-1).length > 0; depth++) {
-        // The layer has a head start, so that the overlap reaches to where three colors meet.
-        if (depth > HEAD_START) barred = await spread(barred, -1);
-        taken.push(await spread(taken.at(-1), depth));
+    const edges = await classifyEdges(edgeTable, roles, job);
+    let { ownFront, belowFront } = edges;
+    const pixelLists = [edges.own];
+    if (ownFront.length === 0) return pixelLists;
+
+    await fillRuns(await findHiddenHoles(labels, edgeTable, roles, job), depths, MAX_DEPTH, job);
+    for (let depth = 1; depth <= MAX_DEPTH && ownFront.length > 0; depth++) {
+        if (depth > MIN_DEPTH) belowFront = await advanceFront(belowFront, BLOCKED);
+        ownFront = await advanceFront(ownFront, depth);
+        pixelLists.push(ownFront);
     }
-    return [].concat(...taken);
+    return pixelLists;
 }
