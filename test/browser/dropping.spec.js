@@ -41,11 +41,35 @@ for (const hasHandles of [true, false]) {
     });
 }
 
+test('a dropped folder includes the files that Chromium gives no handle for', async ({
+    app,
+    page,
+}) => {
+    await writeFiles(['chat/\u200eWhatsApp Image.png', 'chat/~draft.png', 'chat/~old/a.png']);
+    await app.drop(pathOf('chat'));
+    await expect(page.getByText('0 of 3 saved')).toBeVisible();
+    expect(await app.shownSize()).toEqual([64, 48]);
+});
+
 test('a drop of hundreds of files opens the first and queues them all', async ({ app, page }) => {
     const names = Array.from({ length: 300 }, (_, index) => `item${300 - index}.png`);
     await app.drop(...(await writeFiles(names)));
     await expect(app.preview).toHaveAccessibleName('Preview of item1.png');
     await expect(page.getByText('0 of 300 saved')).toBeVisible();
+});
+
+test('files beyond the 5,000th are left out and counted', async ({ app, page }) => {
+    await page.evaluate(
+        (bytes) => {
+            const clipboardData = new DataTransfer();
+            const file = new File([new Uint8Array(bytes)], 'a.png');
+            for (let count = 0; count < 5002; count++) clipboardData.items.add(file);
+            window.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+        },
+        [...(await pngOf(PHOTO))],
+    );
+    await expect(page.getByRole('alert')).toContainText('2 were left out');
+    expect(await app.shownSize()).toEqual([64, 48]);
 });
 
 test('a file over 1 GB is refused unread', async ({ app, page }) => {

@@ -16,6 +16,8 @@ test.each([
     ['猫 Кот 🐈.heic', 'webp', '猫 Кот 🐈.webp'],
     ['../a/b:c?.png', 'tiff', '_a_b_c_.tiff'],
     ['con.png', 'png', 'con_.png'],
+    ['\u200eWhatsApp Image.jpeg', 'png', 'WhatsApp Image.png'],
+    ['~draft~.png', 'png', 'draft~.png'],
     ['.png', 'png', 'image.png'],
 ])('%s saved as %s is %s', (name, format, expected) => {
     expect(savedName(name, format)).toBe(expected);

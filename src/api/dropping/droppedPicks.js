@@ -1,71 +1,88 @@
 import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
+import { formatOfName } from '../../engine/formats/fileNames.js';
 import recognizeFormat, { SIGNATURE_BYTES } from '../../engine/formats/recognizeFormat.js';
 import inNaturalOrder from '../../utilities/inNaturalOrder.js';
 import { pickOfFile } from '../files.web.js';
 import readBytes from '../readBytes';
-import handleOfItem from './handleOfItem.js';
 
-const PICTURE_NAME = /\.(png|jpe?g|tiff?|hei[cf]|hif|webp|gif|bmp|avif|svg)$/i;
 const PRESET_NAME = /\.json$/i;
-const FIRST_TO_ARRIVE = 100;
+const FIRST_BATCH_SIZE = 100;
 
-// A find is `{ name, take() }`. Names come quickly, while taking one, which gives its pick or null
-// where it is skipped, is a trip to the disk.
-const skippedFind = ({ name }) => ({ name, take: async () => null });
+// A candidate is `{ name, load() }`. Listing names is fast, while `load` accesses the disk. It
+// resolves to a pick, or to null for a file that is skipped.
+const createSkippedCandidate = ({ name }) => ({ name, load: async () => null });
 
-const takeAll = async (finds) =>
-    (await Promise.all(finds.map(({ take }) => take().catch(() => null)))).flat();
+const hasImageExtension = (name) => ![undefined, 'pdf'].includes(formatOfName(name));
 
-const pickOf = (file, handle) => ({
-    ...pickOfFile(file),
-    handle: handle?.isReadOnly ? null : handle,
-});
+// Only Chromium has handles, and it refuses one for a name that it considers unsafe.
+const tryGetHandle = (request) => request?.catch(() => undefined);
 
-/** A file that is named like a picture joins the queue even if it is none, and says why there. */
-async function pickIfPicture(handle) {
-    const file = await handle.getFile();
-    const isPicture =
-        PICTURE_NAME.test(file.name) || recognizeFormat(await readBytes(file, SIGNATURE_BYTES));
-    return isPicture ? pickOf(file, handle) : null;
-}
-
-async function findsIn(folder) {
-    const finds = [];
-    for await (const handle of folder.values()) {
-        const { name, kind } = handle;
-        if (name.startsWith('.')) finds.push(skippedFind(handle));
-        else if (kind === 'file') finds.push({ name, take: () => pickIfPicture(handle) });
-        else finds.push(findsIn(handle).catch(() => skippedFind(handle)));
+/** Lists entries, not handles: a directory handle silently omits the names that it refuses. */
+async function listEntries(directoryEntry) {
+    const reader = directoryEntry.createReader();
+    const readBatch = () => new Promise((resolve, reject) => reader.readEntries(resolve, reject));
+    const entries = [];
+    for (let batch = await readBatch(); batch.length > 0; batch = await readBatch()) {
+        entries.push(...batch);
     }
-    return (await Promise.all(finds)).flat();
+    return entries;
 }
 
-async function findsOfItem(item) {
-    const [file, promisedHandle] = [item.getAsFile(), handleOfItem(item)];
-    const isFolder = async () => (await promisedHandle)?.kind === 'directory';
-    const contents = async () => findsIn(await promisedHandle);
-    if (!PICTURE_NAME.test(file.name) && (await isFolder())) return contents();
-
-    const take = async () =>
-        (await isFolder()) ? takeAll(await contents()) : pickOf(file, await promisedHandle);
-    return { name: file.name, take };
+/** A file with an image extension is queued whatever its content, so that its error is shown. */
+async function loadIfImage(entry, parentHandle) {
+    const handle = await tryGetHandle(parentHandle?.getFileHandle(entry.name));
+    const file = handle
+        ? await handle.getFile()
+        : await new Promise((resolve, reject) => entry.file(resolve, reject));
+    const isImage =
+        hasImageExtension(file.name) || recognizeFormat(await readBytes(file, SIGNATURE_BYTES));
+    return isImage ? { ...pickOfFile(file), handle, isOnDisk: true } : null;
 }
 
-async function arrivalOf(finds) {
-    const taken = await takeAll(finds);
-    const picks = compact(taken);
-    return { picks, skipped: taken.length - picks.length };
+async function listDirectoryCandidates(directoryEntry, directoryHandle) {
+    const listCandidates = async (entry) => {
+        const { name } = entry;
+        if (name.startsWith('.')) return createSkippedCandidate(entry);
+        if (entry.isFile) return { name, load: () => loadIfImage(entry, directoryHandle) };
+        const handle = await tryGetHandle(directoryHandle?.getDirectoryHandle(name));
+        return listDirectoryCandidates(entry, handle).catch(() => createSkippedCandidate(entry));
+    };
+    const entries = await listEntries(directoryEntry);
+    return (await Promise.all(entries.map(listCandidates))).flat();
+}
+
+async function listItemCandidates(item, index) {
+    // A DataTransferItem is readable only until the drop handler returns.
+    const file = item.getAsFile();
+    // webkitGetAsEntry blocks on the disk, so a large drop is judged by its extensions.
+    const mayBeDirectory = index < FIRST_BATCH_SIZE || !hasImageExtension(file.name);
+    const entry = mayBeDirectory ? item.webkitGetAsEntry() : null;
+    const handlePromise = tryGetHandle(item.getAsFileSystemHandle?.());
+    if (entry?.isDirectory) return listDirectoryCandidates(entry, await handlePromise);
+    return {
+        name: file.name,
+        load: async () => ({ ...pickOfFile(file), handle: await handlePromise }),
+    };
+}
+
+async function loadCandidates(candidates) {
+    const picks = compact(
+        await Promise.all(candidates.map(({ load }) => load().catch(() => null))),
+    );
+    return { picks, skipped: candidates.length - picks.length };
 }
 
 /**
- * The files of a drop, with the pictures in its folders, as `{ picks, skipped }`. So that the first
- * picture need not wait for thousands, `rest` promises the same for those that come later by name.
+ * The files of a drop, with the images in its directories, as `{ picks, skipped }`. So that the
+ * first image need not wait for thousands, `rest` promises the same for those that sort later.
  */
 export default async function droppedPicks({ items }) {
-    const files = [...items].filter(({ kind }) => kind === 'file');
-    const finds = inNaturalOrder((await Promise.all(files.map(findsOfItem))).flat());
-    const [presets, others] = partition(finds, ({ name }) => PRESET_NAME.test(name));
-    const first = await arrivalOf([...presets, ...others.slice(0, FIRST_TO_ARRIVE)]);
-    return { ...first, rest: arrivalOf(others.slice(FIRST_TO_ARRIVE)) };
+    const fileItems = [...items].filter(({ kind }) => kind === 'file');
+    const candidates = inNaturalOrder(
+        (await Promise.all(fileItems.map(listItemCandidates))).flat(),
+    );
+    const [presets, others] = partition(candidates, ({ name }) => PRESET_NAME.test(name));
+    const firstBatch = await loadCandidates([...presets, ...others.slice(0, FIRST_BATCH_SIZE)]);
+    return { ...firstBatch, rest: loadCandidates(others.slice(FIRST_BATCH_SIZE)) };
 }

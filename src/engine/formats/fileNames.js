@@ -1,3 +1,5 @@
+import { textBytes } from './writers/fields.js';
+
 const FILE_TYPES = {
     png: { type: 'image/png', extensions: ['png'] },
     jpeg: { type: 'image/jpeg', extensions: ['jpg', 'jpeg', 'jpe', 'jfif'] },
@@ -12,10 +14,12 @@ const FILE_TYPES = {
 };
 
 // File systems allow 255 bytes. This leaves room for a number and an extension.
-const MOST_BYTES = 230;
-// Path and wildcard signs, control characters, and the marks that turn text around.
-const UNSAFE = /[<>:"/\\|?*\u202a-\u202e\u2066-\u2069]|[^ -~\u00a0-\uffff]/g;
-const DEVICE_ON_WINDOWS = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+const MAX_BASE_NAME_BYTES = 230;
+// Joiners and direction marks, which Chromium rejects in a name.
+const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
+const RESERVED_CHARACTERS = /[<>:"/\\|?*\p{Cc}\p{Noncharacter_Code_Point}]/gu;
+const RESERVED_AT_ENDS = /^[\s.~]+|[\s.]+$/g;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d|(?:clock|conin|conout)\$)(?=\.|$)/i;
 
 const splitName = (name) => name.match(/^([^]*?)(\.[^.]*)?$/).slice(1);
 
@@ -33,10 +37,11 @@ export const baseName = (name) => (formatOfName(name) ? splitName(name)[0] : nam
 
 /** A base name that every file system takes, in the script that it was written in. */
 export function safeName(base) {
-    const letters = [...base.normalize('NFC').replace(UNSAFE, '_')].slice(0, MOST_BYTES);
-    while (new TextEncoder().encode(letters.join('')).length > MOST_BYTES) letters.pop();
-    const trimmed = letters.join('').replace(/^[\s.]+|[\s.]+$/g, '');
-    return trimmed.replace(DEVICE_ON_WINDOWS, '$1_') || 'image';
+    const visible = base.replace(INVISIBLE_CHARACTERS, '').normalize('NFC');
+    const characters = [...visible.replace(RESERVED_CHARACTERS, '_')].slice(0, MAX_BASE_NAME_BYTES);
+    while (textBytes(characters.join('')).length > MAX_BASE_NAME_BYTES) characters.pop();
+    const trimmed = characters.join('').replace(RESERVED_AT_ENDS, '');
+    return trimmed.replace(WINDOWS_DEVICE_NAME, '$1_') || 'image';
 }
 
 /** What a destination's `write` takes, for a base name and the result of an export. */
