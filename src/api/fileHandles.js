@@ -6,6 +6,9 @@ const CAUSES = {
     NoModificationAllowedError: 'save.refused',
     QuotaExceededError: 'save.diskFull',
     NotFoundError: 'save.gone',
+    // Chromium reports a locked file, a name that is too long and an I/O error alike.
+    InvalidStateError: 'save.writeFailed',
+    InvalidModificationError: 'save.writeFailed',
 };
 
 /** Throws a browser's file error again, as the cause that users are told. */

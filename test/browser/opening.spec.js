@@ -101,12 +101,32 @@ test('an SVG is drawn without its scripts and links', async ({ app, page, baseUR
         <foreignObject width="1" height="1"><p xmlns="http://www.w3.org/1999/xhtml" /></foreignObject>
         <script>left.setAttribute('fill', 'blue'); fetch('${baseURL}/linked');</script>`;
     await app.open(fileOf('a.svg', svgOf('width="80" viewBox="0 0 40 30"', shapes)));
+    await expect(page.getByRole('alert')).toContainText('links to pictures outside the file');
 
     const saved = await app.savedPixels();
     expect(sizeOf(saved)).toEqual([80, 60]);
     expect(pixelAt(saved, 39, 39)).toEqual([255, 0, 0, 255]);
     expect(pixelAt(saved, 39, 40)).toEqual([0, 0, 0, 0]);
     expect(requests.filter((url) => url.startsWith(`${baseURL}/linked`))).toEqual([]);
+});
+
+test('an SVG opens whole without a size, in UTF-16, and after leading whitespace', async ({
+    app,
+}) => {
+    const content = '<rect x="100" width="400" height="320" fill="red"/>';
+    const declare = (encoding) =>
+        `<?xml version="1.0" encoding="${encoding}"?>${svgOf('viewBox="0 0 500 320"', content)}`;
+    const files = [
+        await fileOf('a.svg', svgOf('', content)),
+        await fileOf('b.svg', Buffer.from(`\ufeff${declare('UTF-16')}`, 'utf16le')),
+        await fileOf('c.svg', `\n${declare('UTF-8')}`),
+    ];
+    await app.open(...files);
+    for (const { name } of files) {
+        const saved = await app.savedPixels();
+        expect(sizeOf(saved), name).toEqual([500, 320]);
+        expect(pixelAt(saved, 499, 319), name).toEqual([255, 0, 0, 255]);
+    }
 });
 
 test('of an animation the first picture opens, and the Editor says so', async ({ app, page }) => {
@@ -137,13 +157,15 @@ test('bad files fail with their cause, and the queue goes on', async ({ app, pag
         ['d.png', await pngClaiming(60000, 60000), 'The picture is 60000 × 60000 px.'],
         ['e.png', Buffer.from(png).fill(7, 200, 600), 'The file is damaged.'],
         ['f.svg', svgOf('', '<g>'), 'The file is damaged.'],
+        ['f2.svg', svgOf('', '<rect width="100%" height="9"/>'), "doesn't say how large it is"],
     ];
     await app.open(...bad.map(([name, content]) => fileOf(name, content)), fileOf('g.png', png));
     await expect(app.preview).toHaveAccessibleName('Preview of g.png');
 
     for (const [name, , cause] of bad) {
         await page.getByText(name, { exact: true }).click();
-        const notice = page.getByRole('main').getByRole('alert');
+        // The item's own notice precedes the toasts.
+        const notice = page.getByRole('main').getByRole('alert').first();
         await expect(notice).toContainText(`Couldn't open ${name}`);
         await expect(notice).toContainText(cause);
     }

@@ -4,7 +4,7 @@ import { cameraFile, grain, tagsOf } from '../support/cameraFiles.js';
 import { test } from '../support/diskTest.js';
 import { fileOf } from '../support/driveApp.js';
 import inWorkers from '../support/inWorkers.js';
-import { decodeWithSharp, pngOf, sizeOf } from '../support/pictures.js';
+import { decodeWithSharp, pngOf, sharpOf, sizeOf } from '../support/pictures.js';
 
 const TURNED = [20, 30];
 const original = () => pngOf(grain(30, 20));
@@ -56,6 +56,19 @@ test('an original is replaced in its own format, never edited twice, and can be 
     await app.button('Undo').click();
     expect(await sizeIn(overwriteAgain())).toEqual([32, 48]);
     expect(await disk.list()).toEqual(['a.jpg', 'b.png']);
+});
+
+test('a lossless WebP stays lossless when it is overwritten', async ({ app, page, disk }) => {
+    const webp = await sharpOf(grain(30, 20)).webp({ lossless: true }).toBuffer();
+    await disk.write('a.webp', webp);
+    await app.drop(disk.pathOf('a.webp'));
+    await turnAndGoToSave(app);
+    await app.button('Save Over Original').click();
+    await page.getByText('All done').waitFor();
+    const expected = await sharpOf(grain(30, 20)).rotate(90).png().toBuffer();
+    expect(await decodeWithSharp(await disk.read('a.webp'))).toEqual(
+        await decodeWithSharp(expected),
+    );
 });
 
 test('the private copy lasts as long as its item can come back', async ({ app, page, disk }) => {
@@ -209,21 +222,25 @@ test('a folder is chosen once, and no file in it is replaced or left half writte
         await app.button('Save As PNG').click();
         await page.getByText(text).waitFor();
     }
-    await disk.write('A.PNG', 'Not to be touched');
-    await app.open(...['a.jpg', 'a.png', 'b.png'].map((name) => fileOf(name, grain(30, 20))));
+    await disk.write('B.PNG', 'Not to be touched');
+    await app.open(
+        ...['a.jpg', 'a.png', 'b.png', 'c.png'].map((name) => fileOf(name, grain(30, 20))),
+    );
     await disk.answerPickersWith(disk.folder);
     await app.button('Save').click();
     await app.radio('Folder').click();
-    await saveAndWaitFor('Saved a-2.png');
+    await saveAndWaitFor('Saved a.png');
 
     await page.evaluate(() => (window.showDirectoryPicker = null));
     await app.button('Save').click();
-    await saveAndWaitFor('Saved a-3.png');
+    await saveAndWaitFor('Saved a-2.png');
+    await app.button('Save').click();
+    await saveAndWaitFor('Saved b-2.png');
 
     await page.evaluate(fillDisk);
     await app.button('Save').click();
     await saveAndWaitFor('enough free space');
-    expect(await disk.list()).toEqual(['A.PNG', 'a-2.png', 'a-3.png']);
-    expect(String(await disk.read('A.PNG'))).toBe('Not to be touched');
-    expect(await decodeWithSharp(await disk.read('a-3.png'))).toEqual(grain(30, 20));
+    expect(await disk.list()).toEqual(['B.PNG', 'a-2.png', 'a.png', 'b-2.png']);
+    expect(String(await disk.read('B.PNG'))).toBe('Not to be touched');
+    expect(await decodeWithSharp(await disk.read('b-2.png'))).toEqual(grain(30, 20));
 });

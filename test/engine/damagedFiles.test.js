@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { isSrgb } from '../../src/engine/formats/colors/convertToSrgb.js';
+import { metadataOfOriginal } from '../../src/engine/formats/metadata/metadataRules.js';
+import readCredits from '../../src/engine/formats/metadata/readCredits.js';
 import readHeader, { factsOf } from '../../src/engine/formats/readHeader.js';
 import english from '../../src/locales/en.json';
 import { SEEDED } from '../support/arbitraries.js';
+import { xmpOf } from '../support/cameraFiles.js';
 import openInNode from '../support/openInNode.js';
 import {
     bmpOf,
@@ -20,6 +23,7 @@ const described = (format, options) =>
         .resize(8, 6)
         .withMetadata({ orientation: 6, density: 300 })
         .withIccProfile('p3')
+        .withXmp(xmpOf('tiff:Orientation="6"', '<dc:rights>Shop</dc:rights>'))
         .toFormat(format, options)
         .toBuffer();
 
@@ -54,11 +58,12 @@ test.each([
     ['GIF', () => threePicturesIn('gif', { colors: 2 })],
     ['BMP', () => bmpOf(PHOTO)],
     ['SVG', () => svgOf('width="10mm" height="4e1" viewBox="0 0 10 10"', '<!-- -->')],
-])('a damaged %s header is read, or refused with a cause', async (format, make) => {
+])('damaged %s headers and metadata are read, or refused with a cause', async (format, make) => {
     const isHandled = (bytes) => {
         try {
             const header = readHeader(bytes);
             const { width, height } = factsOf(header);
+            metadataOfOriginal(bytes, { credits: readCredits(bytes, header) }, { width, height });
             return width > 0 && height > 0 && typeof isSrgb(header) === 'boolean';
         } catch (error) {
             return expectWordedRefusal(error);

@@ -33,6 +33,9 @@ const FILES = {
     bmp: () => bmpOf(PHOTO),
 };
 
+const createAnimatedPng = async (frameCount) =>
+    withPngChunk(await FILES.png(), 'acTL', numbersIn(4, 'BE', [frameCount, 0]));
+
 describe.each(Object.keys(FILES))('a plain %s', (format) => {
     test('is known by its content', async () => {
         expect(await inspect(FILES[format]())).toEqual({
@@ -44,6 +47,7 @@ describe.each(Object.keys(FILES))('a plain %s', (format) => {
             bitDepth: 8,
             isCmyk: false,
             hasExtraMaps: false,
+            ...(format === 'webp' && { isLosslessWebp: false }),
         });
     });
 
@@ -80,6 +84,13 @@ test.each([
             withJpegSegment(await FILES.jpeg(), 0xe0, 'JFIF\0', [1, 1, 1, 1, 44, 1, 44, 0, 0]),
     ],
     [
+        'EXIF, where JFIF has the default of 72',
+        async () => {
+            const jpeg = await photoIn('jpeg').withMetadata({ density: 300 }).toBuffer();
+            return withJpegSegment(jpeg, 0xe0, 'JFIF\0', [1, 1, 1, 0, 72, 0, 72, 0, 0]);
+        },
+    ],
+    [
         'TIFF, by the centimeter',
         () => photoIn('tiff', { xres: 11.811, resolutionUnit: 'cm' }).toBuffer(),
     ],
@@ -91,7 +102,8 @@ test.each([
     ['GIF', () => threePicturesIn('gif')],
     ['WebP', () => threePicturesIn('webp')],
     ['TIFF', () => threePicturesIn('tiff')],
-    ['PNG', async () => withPngChunk(await FILES.png(), 'acTL', numbersIn(4, 'BE', [3, 0]))],
+    ['PNG', async () => withPngChunk(await createAnimatedPng(3), 'fcTL', Buffer.alloc(26))],
+    ['PNG whose still image is not a frame', () => createAnimatedPng(2)],
 ])('the pictures in a %s are counted', async (format, make) => {
     expect(await inspect(make())).toMatchObject({ pictureCount: 3, width: 64, height: 48 });
 });
@@ -140,11 +152,30 @@ test.each([
     ['width="100%" height="100%" viewBox="0 0 40 30"', 40, 30, null],
     ["aria-label='a > b' height='60px' viewBox='0 0 2 1'", 120, 60, null],
     ['width="25.4mm" height="2in"', 96, 192, 96],
-    ['', 300, 150, null],
 ])('an SVG with %j is %i × %i', async (attributes, width, height, dpi) => {
     const prolog = '\ufeff<?xml version="1.0"?>\n<!-- <g> -->\n<!DOCTYPE svg>\n';
     const file = Buffer.concat([Buffer.from(prolog), svgOf(attributes)]);
     expect(await inspect(file)).toMatchObject({ format: 'svg', width, height, dpi });
+});
+
+test.each([
+    ['<image href="photo.jpg"/>', true],
+    ['<image width="9"\n xlink:href="file:///photo.jpg"/>', true],
+    ['<image href="data:image/png;base64,AAAA"/>', false],
+    ['<a href="page.html"><use href="#star"/></a>', false],
+])('an SVG with %j has linked images: %s', async (content, expected) => {
+    const { hasLinkedImages } = await inspect(svgOf('viewBox="0 0 9 9"', content));
+    expect(hasLinkedImages).toBe(expected);
+});
+
+test.each(['jpeg', 'avif'])('a video appended to a %s counts as extra data', async (format) => {
+    const file = Buffer.concat([await FILES[format](), Buffer.alloc(300_000, 'ftypmp42')]);
+    expect(readHeader(file).hasExtraMaps).toBe(true);
+});
+
+test('padding after a JPEG does not count as extra data', async () => {
+    const file = Buffer.concat([await FILES.jpeg(), Buffer.alloc(30_000)]);
+    expect(readHeader(file).hasExtraMaps).toBe(false);
 });
 
 test('a JPEG opens with broken EXIF, and with a video after its end', async () => {

@@ -18,6 +18,7 @@ import {
     xmpOf,
 } from '../support/cameraFiles.js';
 import { runJob } from '../support/nodeEngine.js';
+import { withJpegSegment, withPngChunk } from '../support/pictureFiles.js';
 import { decodeWithSharp, pixelAt, pngOf, sharpOf, sizeOf } from '../support/pictures.js';
 
 async function saved(source, format, { dpi, overOriginal } = {}) {
@@ -53,6 +54,14 @@ const CAMERA_EXIF = bytesOf(
     hex('0200 0102 0400 01000000 66000000 0202 0400 01000000 0c000000 00000000'),
     'OLDTHUMBNAIL',
 );
+
+/** A PNG with EXIF in a text chunk, as GIMP writes it. */
+async function createPngWithRawExif() {
+    const { exif } = await sharp(await cameraFile('jpeg')).metadata();
+    const text = `\nexif\n${exif.length}\n${exif.toString('hex').replace(/.{72}/g, '$&\n')}\n`;
+    const data = bytesOf('Raw profile type exif\0\0', deflateSync(text));
+    return withPngChunk(await pngOf(grain(8, 8)), 'zTXt', data);
+}
 
 describe('a new file', () => {
     test.each(['png', 'jpeg', 'tiff', 'webp'])(
@@ -112,6 +121,15 @@ describe('a new file', () => {
             async () => CARRIERS.png.write(await pngOf(grain(8, 8)), { texts: [packedText] }),
             { copyright: '© Shop' },
         ],
+        [
+            'EXIF inside PNG text',
+            createPngWithRawExif,
+            {
+                author: 'The Studio',
+                copyright: '2024 The Studio',
+                capturedAt: '2024:05:06 07:08:09',
+            },
+        ],
     ])('also carries credits that were only in %s', async (where, makeSource, expected) => {
         const bytes = await saved(await makeSource(), 'webp');
         expect(readCredits(bytes, readHeader(bytes))).toEqual(expected);
@@ -143,6 +161,26 @@ describe('an overwritten original', () => {
         const bytes = await saved(await cameraFile('tiff'), 'tiff', { overOriginal });
         expect(textsIn(bytes, ['Lisbon', 'OLDTHUMBNAIL'])).toEqual(['Lisbon']);
         await expectUprightSrgb(bytes);
+    });
+
+    test('PNG keeps the EXIF that it had in a text chunk', async () => {
+        const bytes = await saved(await createPngWithRawExif(), 'png', { overOriginal });
+        expect(tagsOf(bytes).exif.Make.description).toBe('Pinhole');
+    });
+
+    test('JPEG keeps its extended XMP', async () => {
+        const segment = 'http://ns.adobe.com/xmp/extension/\0A long description';
+        const source = withJpegSegment(Buffer.from(await jpegWith({})), 0xe1, segment);
+        expect(textsIn(await saved(source, 'jpeg', { overOriginal }), [segment])).toEqual([
+            segment,
+        ]);
+    });
+
+    test('is refused if a video is appended to it', async () => {
+        const source = bytesOf(await jpegWith({}), Buffer.alloc(300_000, 'ftypmp42'));
+        await expect(saved(source, 'jpeg', { overOriginal })).rejects.toMatchObject({
+            code: 'save.extraData',
+        });
     });
 
     test('loses every thumbnail, and keeps its maker note at the same offset', async () => {

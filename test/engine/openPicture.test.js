@@ -1,7 +1,7 @@
 import { deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { TAG } from '../../src/engine/formats/tiff/tiffTags.js';
-import writeTiff, { ascii, shorts } from '../../src/engine/formats/writers/writeTiff.js';
+import writeTiff, { ascii, longs, shorts } from '../../src/engine/formats/writers/writeTiff.js';
 import { savedWith } from '../support/nodeEngine.js';
 import openInNode from '../support/openInNode.js';
 import {
@@ -63,6 +63,12 @@ describe.each(Object.keys(LOSSLESS))('a %s', (format) => {
         const stored = await sharp(bytes, { ignoreIcc: true }).raw().toBuffer();
         expect(stored.equals(Buffer.from((await pictureIn(bytes)).data))).toBe(true);
     });
+});
+
+test('a JPEG with its orientation stored as a LONG is rotated exactly once', async () => {
+    const exif = writeTiff({ fields: [longs(TAG.orientation, 6)] });
+    const file = withJpegSegment(await photoIn('jpeg').toBuffer(), 0xe1, 'Exif\0\0', exif);
+    expect(sizeOf(await savedWith(file))).toEqual([48, 64]);
 });
 
 test('Display P3 that is named by numbers is converted like its profile', async () => {

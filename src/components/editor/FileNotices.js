@@ -24,6 +24,11 @@ export default function FileNotices() {
             key: `${id} several`,
             text: t('opening.firstOfSeveral', { total: file.pictureCount }),
         },
+        file.hasLinkedImages && {
+            key: `${id} linked`,
+            tone: 'warning',
+            text: t('opening.linkedImages'),
+        },
     ];
     return notices
         .filter((notice) => notice && !dismissed.includes(notice.key))

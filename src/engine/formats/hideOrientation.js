@@ -1,20 +1,28 @@
-import { joinBytes } from './containers/binary.js';
+import { hasText, joinBytes } from './containers/binary.js';
+import jpegSegments from './containers/jpegSegments.js';
 import pngChunks from './containers/pngChunks.js';
+import { EXIF_PREFIX } from './headers/exifFacts.js';
 
-const [WEBP_FLAGS_AT, WEBP_HAS_EXIF] = [20, 0x08];
+const [WEBP_FLAGS_OFFSET, WEBP_HAS_EXIF] = [20, 0x08];
+
+function removeFirst(bytes, blocks, isMatch) {
+    const { start, end } = [...blocks].find(isMatch);
+    return joinBytes([bytes.subarray(0, start), bytes.subarray(end)]);
+}
 
 /**
- * By format, a copy of a file in which no decoder finds an orientation. Some decoders turn a PNG
- * or WebP upright and some do not, and none says which.
+ * Returns a copy of `bytes` in which no decoder finds an orientation, or null if all decoders agree
+ * on it. They differ on PNG, on WebP, and on a JPEG whose orientation tag has a nonstandard type.
  */
-export const HIDE_ORIENTATION = {
-    png(bytes) {
-        const { start, end } = [...pngChunks(bytes)].find(({ type }) => type === 'eXIf');
-        return joinBytes([bytes.subarray(0, start), bytes.subarray(end)]);
-    },
-    webp(bytes) {
-        const copy = new Uint8Array(bytes);
-        copy[WEBP_FLAGS_AT] &= ~WEBP_HAS_EXIF;
-        return copy;
-    },
-};
+export default function hideOrientation(bytes, { format, orientation, hasNonstandardOrientation }) {
+    if (orientation === 1) return null;
+    if (format === 'png')
+        return removeFirst(bytes, pngChunks(bytes), ({ type }) => type === 'eXIf');
+    if (format === 'jpeg' && hasNonstandardOrientation) {
+        return removeFirst(bytes, jpegSegments(bytes), ({ data }) => hasText(data, EXIF_PREFIX));
+    }
+    if (format !== 'webp') return null;
+    const copy = new Uint8Array(bytes);
+    copy[WEBP_FLAGS_OFFSET] &= ~WEBP_HAS_EXIF;
+    return copy;
+}

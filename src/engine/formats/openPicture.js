@@ -3,7 +3,8 @@ import KisscutError from '../KisscutError.js';
 import { hasClearPixel } from '../render/transparency.js';
 import orientBitmap from '../transform/orientBitmap.js';
 import convertToSrgb, { isSrgb } from './colors/convertToSrgb.js';
-import { HIDE_ORIENTATION } from './hideOrientation.js';
+import cropUnsizedSvg, { isSizeUnknown } from './cropUnsizedSvg.js';
+import hideOrientation from './hideOrientation.js';
 import readCredits from './metadata/readCredits.js';
 import { checkPictureSize } from './openingLimits.js';
 import { TURNS } from './orientations.js';
@@ -13,9 +14,12 @@ import decodeTiff from './tiff/decodeTiff.js';
 /** A picture that may say what is left to do: `needsConverting` to sRGB, `needsTurning` upright. */
 async function decode(bytes, header, job) {
     if (header.format === 'tiff') return decodeTiff(bytes, header, job);
-    const hide = header.orientation !== 1 && HIDE_ORIENTATION[header.format];
-    if (!hide) return job.raster.decode(bytes, header);
-    const stored = await job.raster.decode(hide(bytes), { ...header, orientation: 1 });
+    if (isSizeUnknown(header)) {
+        return cropUnsizedSvg(await job.raster.decode(bytes, header), header, job);
+    }
+    const unorientedBytes = hideOrientation(bytes, header);
+    if (!unorientedBytes) return job.raster.decode(bytes, header);
+    const stored = await job.raster.decode(unorientedBytes, { ...header, orientation: 1 });
     return { ...stored, needsTurning: true };
 }
 

@@ -1,4 +1,5 @@
 import defaults from 'lodash/defaults.js';
+import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
 import KisscutError from '../KisscutError.js';
 import bmpHeader from './headers/bmpHeader.js';
@@ -58,8 +59,16 @@ export default function readHeader(bytes, { isStartOnly = false } = {}) {
     return defaults({ format, dpi: knownDpi(found.dpi) }, found, PLAIN);
 }
 
+const ITEM_FIELDS = [
+    'format',
+    'dpi',
+    'pictureCount',
+    'bitDepth',
+    'isCmyk',
+    'isLosslessWebp',
+    'hasExtraMaps',
+    'hasLinkedImages',
+];
+
 /** The part of a header that stays with a queue item. */
-export function factsOf(header) {
-    const { format, dpi, pictureCount, bitDepth, isCmyk, hasExtraMaps } = header;
-    return { format, ...uprightSize(header), dpi, pictureCount, bitDepth, isCmyk, hasExtraMaps };
-}
+export const factsOf = (header) => ({ ...pick(header, ITEM_FIELDS), ...uprightSize(header) });

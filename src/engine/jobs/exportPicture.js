@@ -29,6 +29,8 @@ export default async function exportPicture({ source, pipeline, output, overOrig
     const scene = await renderScene(pipeline, job);
     const { width, height, facts } = scene;
     if (facts.keptShare === 0) throw new KisscutError('save.empty');
+    // `inspect` reads only the start of a JPEG, so it misses media appended to the end.
+    if (overOriginal && facts.file.hasExtraMaps) throw new KisscutError('save.extraData');
 
     const flattened = !keepsTransparency(output.format) && (await hasTransparency(scene, job));
     const picture = await paint(flattened ? onWhite(scene) : scene, job);

@@ -1,4 +1,6 @@
+import { isSizeUnknown } from '../formats/cropUnsizedSvg.js';
 import { checkPictureSize } from '../formats/openingLimits.js';
+import openPicture from '../formats/openPicture.js';
 import readHeader, { factsOf } from '../formats/readHeader.js';
 import recognizeFormat from '../formats/recognizeFormat.js';
 
@@ -22,9 +24,12 @@ async function headerOf(source, { readBytes }) {
 /**
  * What a file holds, from its header alone: `{ format, width, height }` as it is seen, `dpi` or
  * null, `pictureCount`, `bitDepth`, `isCmyk`, and `hasExtraMaps` for depth, gain maps or layers.
+ * Only an SVG that states no size is decoded.
  */
 export default async function inspect({ source }, job) {
-    const facts = factsOf(await headerOf(source, job));
+    const header = await headerOf(source, job);
+    if (isSizeUnknown(header)) return (await openPicture(source, job)).file;
+    const facts = factsOf(header);
     checkPictureSize(facts, job.limits);
     return facts;
 }

@@ -5,8 +5,10 @@ import { useNotify, useReportError } from '../NoticeContext.js';
 import { useQueueStore } from '../QueueContext.js';
 import { useSaving } from '../SavingContext.js';
 import { useServices } from '../ServicesContext.js';
+import { useSettings } from '../SettingsContext.js';
 import useItemJobs from '../useItemJobs.js';
 import useQueueActions from '../useQueueActions.js';
+import getOverwriteOutput from './getOverwriteOutput.js';
 import useExportAhead from './useExportAhead.js';
 import useOverwrite from './useOverwrite.js';
 import useSaveAttempt from './useSaveAttempt.js';
@@ -16,7 +18,8 @@ const isDirectorySink = (sink) => 'folderName' in sink;
 
 /** The ways to save one item as `output` under the base name `nameOf(size)`, and their state. */
 export default function useSaveActions(item, { output, nameOf, onSaved }) {
-    const { clipboard, destinations } = useServices();
+    const { clipboard, destinations, limits } = useServices();
+    const { defaultQuality } = useSettings().settings;
     const { destination, chooseDestination } = useSaving();
     const { dispatch } = useQueueStore();
     const { finishIfDone } = useQueueActions();
@@ -61,7 +64,10 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
             setOverwriteProgress(0);
             const replace = await prepareOverwrite(item);
             if (!replace) return;
-            const request = { output: { ...output, format: item.file.format }, overOriginal: true };
+            const request = {
+                output: getOverwriteOutput(item.file, output, { limits, defaultQuality }),
+                overOriginal: true,
+            };
             const onProgress = (progress) => signal.aborted || setOverwriteProgress(progress);
             const exporting = runJob('exportPicture', item.id, request, { signal, onProgress });
             await replace((await approved(exporting)).bytes);
@@ -70,7 +76,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
 
     function copy() {
         const exporting =
-            output.format === 'png'
+            output.format === 'png' && output.maxKb === null
                 ? ahead.exported()
                 : runJob('exportPicture', item.id, { output: { format: 'png' } });
         return clipboard
@@ -84,6 +90,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
         result: ahead.result,
         size: ahead.size,
         failure: failure ?? ahead.error,
+        isOverwriting: overwriteProgress !== null,
         progress: overwriteProgress ?? ahead.progress,
         saveAs: () => saveNewFile(() => destination.folder ?? openDestination(destination.kind)),
         saveAsNewPhoto: () => saveNewFile(() => destinations.open('photos')),

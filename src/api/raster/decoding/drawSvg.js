@@ -1,13 +1,14 @@
 import { transfer } from 'comlink';
+import { decodeUnicode } from '../../../engine/formats/containers/svgRoot.js';
 
 const SVG_TYPE = 'image/svg+xml';
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
+const LEGACY_ENCODING = /<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i;
 
-function textOf(bytes) {
-    const declaration = new TextDecoder().decode(bytes.subarray(0, 100));
-    return new TextDecoder(
-        /^<\?xml[^>]*encoding=["']((?:iso|windows)[\w-]+)/i.exec(declaration)?.[1],
-    ).decode(bytes);
+/** Whitespace before the XML declaration is common, and the parser rejects it. */
+function decodeXml(bytes) {
+    const [, encoding] = LEGACY_ENCODING.exec(decodeUnicode(bytes.subarray(0, 100))) ?? [];
+    return (encoding ? new TextDecoder(encoding).decode(bytes) : decodeUnicode(bytes)).trimStart();
 }
 
 /** A drawing with embedded HTML can be read back only from a data address, by way of a canvas. */
@@ -22,7 +23,7 @@ function onCanvas(image) {
  * is never shown, and drawn as an image: in neither does a script run or an address get fetched.
  */
 export default async function drawSvg(bytes, { width, height }) {
-    const drawing = new DOMParser().parseFromString(textOf(bytes), SVG_TYPE);
+    const drawing = new DOMParser().parseFromString(decodeXml(bytes), SVG_TYPE);
     if (drawing.querySelector('parsererror')) throw new SyntaxError('The SVG is not well-formed.');
     const root = drawing.documentElement;
     root.setAttribute('width', width);

@@ -3,8 +3,12 @@ import { ADOBE_RGB } from '../colors/codedColorSpace.js';
 import { hasText } from '../containers/binary.js';
 import { TURNS } from '../orientations.js';
 import { TAG } from '../tiff/tiffTags.js';
+import { SHORT } from '../writers/writeTiff.js';
 
 export const EXIF_PREFIX = 'Exif\0\0';
+
+export const stripExifPrefix = (block) =>
+    block.subarray(hasText(block, EXIF_PREFIX) ? EXIF_PREFIX.length : 0);
 
 const UNITS_AN_INCH = { 2: 1, 3: 2.54 };
 const UNCALIBRATED = 0xffff;
@@ -35,6 +39,8 @@ export default function exifFacts(exif) {
     try {
         const [first] = tiffDirectories(exif);
         Object.assign(facts, placementOf(first));
+        const orientationEntry = first.entries.get(TAG.orientation);
+        if (orientationEntry) facts.hasNonstandardOrientation = orientationEntry.type !== SHORT;
         if (isAdobeRgb(exif, first)) facts.codedColors = ADOBE_RGB;
     } catch {
         // Broken metadata is common, and the picture beside it is fine.

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js';
 import KisscutError from '../../KisscutError.js';
 import { fieldReader, hasText, joinBytes, textAt } from '../containers/binary.js';
 import heifItems from '../containers/heifItems.js';
@@ -5,6 +6,7 @@ import { findBox } from '../containers/isoBoxes.js';
 import { orientationOf } from '../orientations.js';
 import { hasBrand } from '../recognizeFormat.js';
 import exifFacts from './exifFacts.js';
+import hasAppendedMedia from './hasAppendedMedia.js';
 
 const PICTURE_TYPES = ['hvc1', 'av01', 'grid', 'iden', 'iovl', 'jpeg'];
 const ALPHA_KINDS = /auxid:1\b|auxiliary:alpha/;
@@ -85,6 +87,7 @@ export default function heifHeader(bytes) {
         .map((item) => propertyOf(item, 'auxC'))
         .filter(Boolean)
         .map((data) => textAt(data, 4, 128));
+    const extents = items.flatMap((item) => item.extents);
     return {
         ...sizeOf(primary),
         ...samplesOf(primary, items),
@@ -95,6 +98,7 @@ export default function heifHeader(bytes) {
         hasAlpha: auxiliaryKinds.some((kind) => ALPHA_KINDS.test(kind)),
         hasExtraMaps:
             auxiliaryKinds.some((kind) => !ALPHA_KINDS.test(kind)) ||
-            items.some(({ type }) => type === GAIN_MAPPED),
+            items.some(({ type }) => type === GAIN_MAPPED) ||
+            hasAppendedMedia(bytes, sumBy(extents, 'length')),
     };
 }

@@ -1,6 +1,6 @@
-import { hasText, littleEndianAt } from '../containers/binary.js';
+import { littleEndianAt } from '../containers/binary.js';
 import riffChunks from '../containers/riffChunks.js';
-import exifFacts, { EXIF_PREFIX } from './exifFacts.js';
+import exifFacts, { stripExifPrefix } from './exifFacts.js';
 
 const FOURTEEN_BITS = 0x3fff;
 
@@ -26,8 +26,9 @@ export default function webpHeader(bytes) {
     const exif = dataOf('EXIF');
     return {
         ...SIZES[first?.type]?.(first.data),
-        ...exifFacts(exif?.subarray(hasText(exif, EXIF_PREFIX) ? EXIF_PREFIX.length : 0)),
+        ...exifFacts(exif && stripExifPrefix(exif)),
         hasAlpha: !dataOf('VP8 ') || Boolean(dataOf('ALPH')),
+        isLosslessWebp: Boolean(dataOf('VP8L')),
         profile: dataOf('ICCP'),
         pictureCount: Math.max(1, chunks.filter(({ type }) => type === 'ANMF').length),
     };

@@ -7,7 +7,7 @@ import tiff from './inTiff.js';
 import webp from './inWebp.js';
 
 /**
- * Where each format keeps metadata. `read(bytes)` gives what there is besides EXIF, and
+ * Where each format keeps metadata. `read(bytes)` gives what its header does not, and
  * `write(bytes, metadata)` gives the file with that in place of all that it had.
  */
 export const CARRIERS = { png, jpeg, tiff, webp, heic, avif: heic };

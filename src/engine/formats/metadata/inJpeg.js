@@ -7,6 +7,7 @@ import { bigEndian, textBytes } from '../writers/fields.js';
 const JFIF = { marker: 0xe0, label: 'JFIF\0' };
 const EXIF = { marker: 0xe1, label: EXIF_PREFIX };
 const XMP = { marker: 0xe1, label: 'http://ns.adobe.com/xap/1.0/\0' };
+const EXTENDED_XMP = { marker: 0xe1, label: 'http://ns.adobe.com/xmp/extension/\0' };
 const RESOURCES = { marker: 0xed, label: 'Photoshop 3.0\0' };
 const COMMENT = { marker: 0xfe, label: '' };
 
@@ -44,20 +45,28 @@ export default {
             head
                 .filter((segment) => isKind(segment, kind))
                 .map(({ data }) => data.subarray(kind.label.length));
-        return { xmp: all(XMP)[0], resources: joinBytes(all(RESOURCES)), comments: all(COMMENT) };
+        return {
+            xmp: all(XMP)[0],
+            extendedXmp: all(EXTENDED_XMP),
+            resources: joinBytes(all(RESOURCES)),
+            comments: all(COMMENT),
+        };
     },
 
-    write(bytes, { dpi, exif, xmp, resources, comments = [] }) {
+    write(bytes, { dpi, exif, xmp, extendedXmp = [], resources, comments = [] }) {
         const head = headOf(bytes);
         const ofThePixels = head.filter(
             (segment) =>
-                ![JFIF, EXIF, XMP, RESOURCES, COMMENT].some((kind) => isKind(segment, kind)),
+                ![JFIF, EXIF, XMP, EXTENDED_XMP, RESOURCES, COMMENT].some((kind) =>
+                    isKind(segment, kind),
+                ),
         );
         const parts = [
             bytes.subarray(0, 2),
             segmentOf(JFIF, jfifOf(dpi)),
             exif && segmentOf(EXIF, exif),
             xmp && segmentOf(XMP, xmp),
+            ...extendedXmp.map((part) => segmentOf(EXTENDED_XMP, part)),
             ...chunk(resources, MOST_RESOURCE_BYTES).map((part) => segmentOf(RESOURCES, part)),
             ...comments.map((comment) => segmentOf(COMMENT, comment)),
             ...ofThePixels.map(({ start, end }) => bytes.subarray(start, end)),

@@ -1,6 +1,7 @@
-import { unzlibSync } from 'fflate';
 import { joinBytes, textAt } from '../containers/binary.js';
+import { inflateMetadata } from '../containers/inflatedParts.js';
 import pngChunks from '../containers/pngChunks.js';
+import { stripExifPrefix } from '../headers/exifFacts.js';
 import { METERS_AN_INCH } from '../headers/pngHeader.js';
 import { bigEndian, textBytes } from '../writers/fields.js';
 import pngChunk from '../writers/pngChunk.js';
@@ -10,8 +11,6 @@ const TEXT_TYPES = ['tEXt', 'zTXt', 'iTXt'];
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
 // ImageMagick's copies, as text, of the old profile, orientation and thumbnail.
 const OF_THE_OLD_PIXELS = /^(Raw profile type (?!iptc)|icc:|exif:(Orientation|thumbnail))/;
-// Deflate packs up to a thousandfold, so this bounds what a text can unpack to.
-const MOST_PACKED_BYTES = 32768;
 
 const keywordOf = ({ data }) => textAt(data, 0, 80).split('\0')[0];
 
@@ -21,7 +20,16 @@ function contentOf({ type, data }) {
     if (type === 'tEXt') return data.subarray(start);
     const content = data.subarray(type === 'zTXt' ? start + 1 : after(after(start + 2)));
     const isPacked = type === 'zTXt' || data[start] === 1;
-    return isPacked ? unzlibSync(content.subarray(0, MOST_PACKED_BYTES)) : content;
+    return isPacked ? (inflateMetadata(content) ?? new Uint8Array(0)) : content;
+}
+
+/** GIMP and ImageMagick store EXIF and XMP as text: the name, the length, and lines of hex digits. */
+function readRawProfile(texts, ...names) {
+    const keywords = names.map((name) => `Raw profile type ${name}`);
+    const chunk = texts.find((text) => keywords.includes(keywordOf(text)));
+    if (!chunk) return undefined;
+    const hex = readText(contentOf(chunk)).split('\n').slice(3).join('');
+    return Uint8Array.from(hex.match(/../g) ?? [], (digits) => parseInt(digits, 16));
 }
 
 export function pngTextCredits(texts) {
@@ -40,8 +48,10 @@ export default {
     read(bytes) {
         const texts = [...pngChunks(bytes)].filter(({ type }) => TEXT_TYPES.includes(type));
         const xmp = texts.find((text) => keywordOf(text) === XMP_KEYWORD);
+        const exif = readRawProfile(texts, 'exif', 'APP1');
         return {
-            xmp: xmp && contentOf(xmp),
+            exif: exif && stripExifPrefix(exif),
+            xmp: xmp ? contentOf(xmp) : readRawProfile(texts, 'xmp'),
             texts: texts.filter((text) => text !== xmp && !OF_THE_OLD_PIXELS.test(keywordOf(text))),
         };
     },

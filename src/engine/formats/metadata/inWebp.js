@@ -2,7 +2,9 @@ import { joinBytes } from '../containers/binary.js';
 import riffChunks from '../containers/riffChunks.js';
 import { littleEndian, textBytes } from '../writers/fields.js';
 
-const [HAS_XMP, HAS_EXIF, HAS_ALPHA, HAS_PROFILE] = [0x04, 0x08, 0x10, 0x20];
+const [HAS_XMP, HAS_EXIF, HAS_ALPHA] = [0x04, 0x08, 0x10];
+// A WebP is sRGB by default. The encoder's profile only makes readers round its colors again.
+const REPLACED_CHUNKS = ['VP8X', 'ICCP', 'EXIF', 'XMP '];
 
 const chunkOf = ({ type, data }) =>
     joinBytes([textBytes(type), littleEndian(4, data.length), data, data.length % 2 ? [0] : []]);
@@ -12,9 +14,7 @@ export default {
 
     write(bytes, { exif, xmp, width, height }) {
         const chunks = [
-            ...[...riffChunks(bytes)].filter(
-                ({ type }) => !['VP8X', 'EXIF', 'XMP '].includes(type),
-            ),
+            ...[...riffChunks(bytes)].filter(({ type }) => !REPLACED_CHUNKS.includes(type)),
             { type: 'EXIF', data: exif },
             { type: 'XMP ', data: xmp },
         ].filter(({ data }) => data);
@@ -22,7 +22,6 @@ export default {
         // A lossless picture says in its own fifth byte whether it has alpha.
         const flagOf = ({ type, data }) =>
             ({
-                ICCP: HAS_PROFILE,
                 ALPH: HAS_ALPHA,
                 VP8L: data[4] & HAS_ALPHA,
                 EXIF: HAS_EXIF,

@@ -20,8 +20,9 @@ export const metadataOfNewFile = ({ credits = {} }, { dpi, width, height }) => (
 
 /** An overwritten original keeps its own metadata, except what was only true of the old pixels. */
 export function metadataOfOriginal(bytes, { credits = {} }, result) {
-    const { format, exif } = readHeader(bytes);
-    const { xmp, resources, ...others } = blocksIn(bytes, format);
+    const header = readHeader(bytes);
+    const { xmp, resources, exif: exifInText, ...others } = blocksIn(bytes, header.format);
+    const exif = header.exif ?? exifInText;
     const own = exif && unlessDamaged(() => renewedExif(exif, result));
     return {
         ...result,

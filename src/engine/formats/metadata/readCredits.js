@@ -19,8 +19,9 @@ function asExifMoment([, year, month, day, hour = '00', minute = '00', second = 
 }
 
 /** All that a new file takes from the old: `{ author, copyright, capturedAt, timeZone }`. */
-export default function readCredits(bytes, { format, exif }) {
-    const { xmp, resources, iptc, texts } = blocksIn(bytes, format);
+export default function readCredits(bytes, header) {
+    const { xmp, resources, iptc, texts, exif: exifInText } = blocksIn(bytes, header.format);
+    const exif = header.exif ?? exifInText;
     const sources = [
         () => exif && exifCredits(exif),
         () => xmp && xmpCredits(xmp),

@@ -5,8 +5,6 @@ import readText from './readText.js';
 // The old picture's previews, orientation, size and colors.
 const OF_THE_OLD_PIXELS = [
     'x[am]p:Thumbnails',
-    'xmpNote:HasExtendedXMP',
-    'GImage:\\w+',
     'tiff:(?:Orientation|ImageWidth|ImageLength|[XY]Resolution|ResolutionUnit)',
     'exif:(?:Pixel[XY]Dimension|ColorSpace)',
     'photoshop:(?:ICCProfile|ColorMode)',
