@@ -11,7 +11,7 @@ import Label from './Label.js';
 import Toasts from './Toasts.js';
 
 /** A screen with a Back button, a column that scrolls unless it brings its own list, and a `foot`. */
-export default function Page({ title, actions, foot, scrolls = true, children }) {
+export default function Page({ title, actions, foot, scrolls = true, hasToasts = true, children }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
@@ -54,7 +54,7 @@ export default function Page({ title, actions, foot, scrolls = true, children })
                 ) : (
                     children
                 )}
-                <Toasts />
+                {hasToasts && <Toasts />}
                 {foot && (
                     <SafeAreaView edges={['bottom']} style={styles.foot}>
                         <ScrollView

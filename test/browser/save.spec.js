@@ -2,6 +2,7 @@ import libheif from 'libheif-js/wasm-bundle.js';
 import sharp from 'sharp';
 import { expect, test } from '../support/browserTest.js';
 import { cameraFile, grain, PRIVATE_TEXTS, tagsOf, textsIn } from '../support/cameraFiles.js';
+import { SCREENS } from '../support/chromium.js';
 import { fileOf, samplePath } from '../support/driveApp.js';
 import inWorkers from '../support/inWorkers.js';
 import {
@@ -154,6 +155,14 @@ test("a drawing's PNG is about as small as sharp makes it", async ({ app }) => {
     const { bytes } = await app.save();
     expect(difference(await decodeWithSharp(bytes), drawing).overall).toBe(0);
     expect(bytes.length).toBeLessThan(1.15 * (await sharpOf(drawing).png().toBuffer()).length);
+});
+
+test('on a phone, the Save screen of a batch leads to Save all', async ({ app, page }) => {
+    await page.setViewportSize(SCREENS.phone.viewport);
+    await app.open(fileOf('a.png', grain(20, 10)), fileOf('b.png', grain(20, 10)));
+    await app.button('Save').click();
+    await app.button('Save all').click();
+    await expect(app.button('Save 2 files')).toBeVisible();
 });
 
 test('the result can be copied', async ({ app, page, context }) => {

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { layout, RADIUS } from '../../styles/theme.js';
 import useFormFactor from '../../styles/useFormFactor.js';
 import FormScrollView from '../FormScrollView.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Page from '../Page.js';
+import SidePanePage from '../SidePanePage.js';
 import Touchable from '../Touchable.js';
 import useBackHandler from '../useBackHandler.js';
 
@@ -16,16 +17,12 @@ import useBackHandler from '../useBackHandler.js';
  */
 export default function BatchFrame({ options, gist, actions, isLocked, children }) {
     const { t } = useTranslation();
-    const styles = useStyles();
     const isUpright = useFormFactor() === 'phone';
     const [isUnfolded, setUnfolded] = useState(false);
     if (isLocked && isUnfolded) setUnfolded(false);
     const showsOptions = !isLocked && (isUnfolded || !isUpright);
     useBackHandler(() => setUnfolded(false), isUpright && isUnfolded);
 
-    const fields = showsOptions && (
-        <FormScrollView contentContainerStyle={styles.padded}>{options}</FormScrollView>
-    );
     const words = (
         <View style={isUpright && layout.fill}>
             <Label kind="strong">{t('batch.options')}</Label>
@@ -37,15 +34,13 @@ export default function BatchFrame({ options, gist, actions, isLocked, children 
 
     if (!isUpright) {
         return (
-            <Page title={t('batch.title')} scrolls={false}>
-                <View style={styles.columns}>
-                    {children}
-                    <View style={styles.side}>
-                        {fields || <View style={[layout.fill, styles.padded]}>{words}</View>}
-                        <View style={[styles.padded, styles.actions]}>{actions}</View>
-                    </View>
-                </View>
-            </Page>
+            <SidePanePage
+                title={t('batch.title')}
+                fields={showsOptions ? options : words}
+                actions={actions}
+            >
+                {children}
+            </SidePanePage>
         );
     }
 
@@ -67,22 +62,15 @@ export default function BatchFrame({ options, gist, actions, isLocked, children 
     return (
         <Page title={t('batch.title')} scrolls={false} foot={foot}>
             <View style={[layout.fill, showsOptions && styles.hidden]}>{children}</View>
-            {fields}
+            {showsOptions && (
+                <FormScrollView contentContainerStyle={styles.padded}>{options}</FormScrollView>
+            )}
         </Page>
     );
 }
 
-const useStyles = themedStyles((theme) => ({
-    columns: { flex: 1, flexDirection: 'row' },
-    side: {
-        width: 400,
-        maxWidth: '50%',
-        borderLeftWidth: 1,
-        borderColor: theme.line,
-        backgroundColor: theme.card,
-    },
+const styles = StyleSheet.create({
     padded: { gap: 10, padding: 14 },
-    actions: { borderTopWidth: 1, borderColor: theme.line },
     fold: { marginTop: -6, paddingHorizontal: 4, borderRadius: RADIUS.field },
     hidden: { display: 'none' },
-}));
+});

@@ -44,6 +44,7 @@ export default function OutputFields(props) {
                 {...bind('format')}
                 options={offered.map((value) => ({ value, label: t(`formats.${value}`) }))}
             />
+            <Hint>{t(`save.formatHints.${format}`)}</Hint>
             {hasQuality(format, limits) && <SliderField {...bind('quality')} />}
             {format === 'heic' && limits.heic === 'fixed' && <Hint>{t('save.fixedQuality')}</Hint>}
             {format !== 'svg' && (

@@ -57,7 +57,11 @@ export default function SaveButtons({ item, format, actions }) {
                 />
             </View>
             {continueFlattened && (
-                <FlattenWarning onCancel={cancel} onContinue={continueFlattened} />
+                <FlattenWarning
+                    isOverwrite={actions.isOverwriting}
+                    onCancel={cancel}
+                    onContinue={continueFlattened}
+                />
             )}
         </>
     );

@@ -2,22 +2,29 @@ import mapKeys from 'lodash/mapKeys.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { baseName, fileToWrite } from '../../engine/formats/fileNames.js';
+import { keepsTransparency } from '../../engine/formats/outputFormats.js';
 import { planNames } from '../../state/batch/namePattern.js';
 import { useQueueStore } from '../../state/QueueContext.js';
 import useSaveActions from '../../state/saving/useSaveActions.js';
 import { useOutputOf, useSaving } from '../../state/SavingContext.js';
+import useFormFactor from '../../styles/useFormFactor.js';
 import Button from '../Button.js';
 import FieldRow from '../FieldRow.js';
 import Notice from '../Notice.js';
 import Page from '../Page.js';
+import SidePanePage from '../SidePanePage.js';
 import TextField from '../TextField.js';
 import DestinationField from './DestinationField.js';
 import OutputFields from './OutputFields.js';
+import ResultPreview from './ResultPreview.js';
+import ResultThumbnail from './ResultThumbnail.js';
+import SaveAllLink from './SaveAllLink.js';
 import SaveButtons from './SaveButtons.js';
 import SaveSummary from './SaveSummary.js';
 
 export default function SaveSheet({ item, onSaved }) {
     const { t } = useTranslation();
+    const formFactor = useFormFactor();
     const { dispatch, getState } = useQueueStore();
     const { chooseOutput, destination, chooseDestination } = useSaving();
     const output = useOutputOf()(item.pipeline);
@@ -42,18 +49,19 @@ export default function SaveSheet({ item, onSaved }) {
         chooseOutput(chosen);
     }
 
-    return (
-        <Page
-            title={t('common.save')}
-            foot={<SaveButtons item={item} format={output.format} actions={actions} />}
-        >
-            <SaveSummary
-                item={item}
-                fileName={fileToWrite(name, result ?? output).name}
-                result={result}
-                isFailed={Boolean(actions.failure)}
-                onCopy={actions.copy}
-            />
+    const isWide = formFactor === 'tablet' || formFactor === 'desktop';
+    const summary = (
+        <SaveSummary
+            fileName={fileToWrite(name, result ?? output).name}
+            result={result}
+            isFailed={Boolean(actions.failure)}
+            isCentered={isWide}
+            onCopy={actions.copy}
+        />
+    );
+    const buttons = <SaveButtons item={item} format={output.format} actions={actions} />;
+    const fields = (
+        <>
             <OutputFields
                 output={output}
                 size={size}
@@ -87,6 +95,20 @@ export default function SaveSheet({ item, onSaved }) {
                     onChange={changing(setTypedName)}
                 />
             </DestinationField>
+        </>
+    );
+
+    return isWide ? (
+        <SidePanePage title={t('common.save')} fields={fields} actions={buttons}>
+            <ResultPreview itemId={item.id} isFlattened={!keepsTransparency(output.format)}>
+                {summary}
+            </ResultPreview>
+        </SidePanePage>
+    ) : (
+        <Page title={t('common.save')} foot={buttons}>
+            <ResultThumbnail itemId={item.id}>{summary}</ResultThumbnail>
+            {fields}
+            <SaveAllLink />
         </Page>
     );
 }
