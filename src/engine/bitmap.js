@@ -14,7 +14,7 @@ export const wordsOf = ({ data }) => new Int32Array(data.buffer, data.byteOffset
 
 /** A copy of a rectangle, bit for bit. What lies outside the bitmap comes out clear. */
 export async function cropBitmap(bitmap, rect, job) {
-    const result = createBitmap(rect.width, rect.height);
+    const result = job.createBitmap(rect.width, rect.height);
     const left = Math.max(0, rect.x);
     const right = Math.min(bitmap.width, rect.x + rect.width);
     if (left >= right) return result;

@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
-import { isBitmap } from './bitmap.js';
+import { createBitmap, isBitmap } from './bitmap.js';
+import createBitmapPool from './createBitmapPool.js';
 import createPacer from './createPacer.js';
 import createStageCache from './createStageCache.js';
 import * as JOBS from './jobs/index.js';
@@ -9,8 +10,9 @@ import * as JOBS from './jobs/index.js';
  * Between `open(id)` and `close(id)`, an item's stage results are kept for its next job.
  */
 export default function createImageEngine({ raster, readBytes, pause, limits }) {
-    const turns = new PQueue({ concurrency: 1 });
-    const cache = createStageCache(limits.cacheBytes);
+    const queue = new PQueue({ concurrency: 1 });
+    const sharedCache = createStageCache(limits.cacheBytes);
+    const pool = createBitmapPool();
     const openIds = new Set();
     const heldByRaster = new Set();
 
@@ -24,18 +26,30 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
         };
     const trackedRaster = { ...raster, decode: tracked(raster.decode), draw: tracked(raster.draw) };
 
-    function sweep() {
-        cache.prune(openIds);
-        const kept = new Set([...cache.pictures()].map((picture) => picture?.handle));
+    function releaseUncached(keptPicture) {
+        const keptHandles = new Set(
+            [keptPicture, ...sharedCache.pictures()].map((one) => one?.handle),
+        );
         for (const picture of heldByRaster) {
-            if (kept.has(picture.handle)) continue;
+            if (keptHandles.has(picture.handle)) continue;
             heldByRaster.delete(picture);
             raster.release(picture);
         }
+        pool.releaseAll(keptPicture);
     }
 
-    function createJob(request, { signal, onProgress }) {
+    function sweep() {
+        sharedCache.prune(openIds);
+        releaseUncached();
+    }
+
+    function createJob(request, { signal, onProgress }, isPooled) {
+        // Pooled bitmaps are overwritten later, so they must never reach the shared cache.
+        let cache = isPooled ? createStageCache() : sharedCache;
+        const allocate = isPooled ? pool.createBitmap : createBitmap;
         const recall = (step, inputs) => cache.find(request.id, step, JSON.stringify(inputs));
+        const pixelsOf = async (picture) =>
+            isBitmap(picture) ? picture : raster.read(picture, allocate);
         return {
             ...createPacer(pause, signal),
             request,
@@ -44,6 +58,7 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
             readBytes,
             raster: trackedRaster,
             report: (fraction) => onProgress?.(fraction),
+            createBitmap: allocate,
             recall,
 
             async remember(step, inputs, compute) {
@@ -54,37 +69,50 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
                 return value;
             },
 
+            /** Declares that the job holds no picture but this one, so the others may be freed. */
+            retainOnly(picture) {
+                if (!isPooled) return;
+                cache = createStageCache();
+                releaseUncached(picture);
+            },
+
             /** A picture's bytes, for reading only. */
-            pixelsOf: async (picture) => (isBitmap(picture) ? picture : raster.read(picture)),
+            pixelsOf,
 
             /** A picture's bytes, which the caller may change. */
             async copyOf(picture) {
-                const { width, height } = picture;
-                const data = picture.data?.slice() ?? (await raster.read(picture)).data;
-                return { width, height, data };
+                const { width, height, data } = await pixelsOf(picture);
+                if (!isBitmap(picture)) return { width, height, data };
+                const copy = allocate(width, height);
+                copy.data.set(data);
+                return copy;
             },
         };
     }
 
+    async function runJob(name, request, options) {
+        // Nothing of such a job, which is what a batch consists of, outlives it but the file.
+        const isPooled = name === 'exportPicture' && !openIds.has(request.id);
+        if (isPooled) pool.cancelDrop();
+        try {
+            const job = createJob(request, options, isPooled);
+            await job.breathe();
+            return await JOBS[name](request, job);
+        } finally {
+            sweep();
+            if (isPooled) pool.scheduleDrop();
+        }
+    }
+
     return {
-        run(name, request, options = {}) {
-            const work = async () => {
-                try {
-                    const job = createJob(request, options);
-                    await job.breathe();
-                    return await JOBS[name](request, job);
-                } finally {
-                    sweep();
-                }
-            };
-            return turns.add(work, { priority: request.canWait ? 0 : 1 });
-        },
+        run: (name, request, options = {}) =>
+            queue.add(() => runJob(name, request, options), { priority: request.canWait ? 0 : 1 }),
         open(id) {
             openIds.add(id);
         },
         close(id) {
             openIds.delete(id);
-            return turns.add(sweep, { priority: 1 });
+            return queue.add(sweep, { priority: 1 });
         },
         dismiss: raster.dismiss,
     };

@@ -1,5 +1,6 @@
 import { isBitmap } from '../../engine/bitmap.js';
 import drawOnCanvas from './drawOnCanvas.js';
+import readFrame from './readFrame.js';
 
 export const imageDataOf = ({ data, width, height }) => new ImageData(data, width, height);
 
@@ -32,8 +33,14 @@ export async function draw(drawing) {
     return { width, height, opaque, handle: (await canvasOf(drawing)).transferToImageBitmap() };
 }
 
-export async function read({ width, height, opaque, handle }) {
-    const context = createContext({ width, height, opaque });
+/** A handle's pixels. `allocate(width, height)` may supply the bitmap. */
+export async function read({ width, height, opaque, handle }, allocate) {
+    if (opaque) {
+        const frame = new VideoFrame(handle, { timestamp: 0 });
+        return { ...(await readFrame(frame, allocate).finally(() => frame.close())), opaque };
+    }
+    // Translucent colors are premultiplied, which getImageData undoes.
+    const context = createContext({ width, height });
     context.drawImage(handle, 0, 0);
     const { data } = context.getImageData(0, 0, width, height);
     // Frees the canvas now, not at the next garbage collection.

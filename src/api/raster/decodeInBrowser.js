@@ -1,6 +1,7 @@
 import jpegSamples from '../../engine/formats/jpegSamples.js';
 import { IDENTITY } from '../../engine/geometry.js';
 import { draw } from './canvasPictures.js';
+import decodeScaledJpeg, { canDecodeScaled } from './decodeScaledJpeg.js';
 import decodeHeic from './decoding/decodeHeic.js';
 import decodeSvg from './decoding/decodeSvg.js';
 import decodeUntouched from './decoding/decodeUntouched.js';
@@ -27,6 +28,7 @@ export default async function decodeInBrowser(bytes, header) {
         const inks = jpegSamples(bytes, { inksAreInverted: true });
         return { ...inks, opaque: true, needsConverting: true, needsTurning: true };
     }
+    if (canDecodeScaled(header)) return decodeScaledJpeg(bytes, header);
     const browserKnowsColors = isSrgb || profile || format === 'avif';
     return !hasAlpha && browserKnowsColors ? decodeOpaque(bytes, header) : decodeUntouched(bytes);
 }

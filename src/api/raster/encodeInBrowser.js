@@ -9,14 +9,19 @@ const [SAMPLE_STRIPS, STRIP_ROWS] = [8, 8];
 const WORTH_THE_TIME = 0.92;
 
 /** Through a bitmap renderer, which keeps the colors of half-clear pixels; a 2D canvas does not. */
-export async function blobOf(picture, options) {
+async function blobOf(picture, options) {
     const canvas = new OffscreenCanvas(picture.width, picture.height);
     const renderer = canvas.getContext('bitmaprenderer');
     const image = picture.handle
         ? await createImageBitmap(picture.handle)
         : await createImageBitmap(imageDataOf(picture), { premultiplyAlpha: 'none' });
     renderer.transferFromImageBitmap(image);
-    return canvas.convertToBlob(options).finally(() => renderer.transferFromImageBitmap(null));
+    try {
+        return await canvas.convertToBlob(options);
+    } finally {
+        // Releases `image`. Passing null would allocate and clear a bitmap of the full size.
+        renderer.transferFromImageBitmap(await createImageBitmap(new ImageData(1, 1)));
+    }
 }
 
 async function encodeOnCanvas(picture, { format, quality = 100 }) {

@@ -12,9 +12,10 @@ export default async function unfilteredPng({ width, height, data }) {
     const packed = new Response(readable).arrayBuffer();
     const writer = writable.getWriter();
     const rowLength = width * 4;
+    // The zero before each row says that it has no filter.
+    const buffer = new Uint8Array(BAND_ROWS * (1 + rowLength));
     for (let top = 0; top < height; top += BAND_ROWS) {
-        // The zero before each row says that it has no filter.
-        const band = new Uint8Array(Math.min(BAND_ROWS, height - top) * (1 + rowLength));
+        const band = buffer.subarray(0, Math.min(BAND_ROWS, height - top) * (1 + rowLength));
         for (let at = 1, y = top; at < band.length; at += 1 + rowLength, y++) {
             band.set(data.subarray(y * rowLength, (y + 1) * rowLength), at);
         }

@@ -1,4 +1,4 @@
-import { createBitmap, wordsOf } from '../bitmap.js';
+import { wordsOf } from '../bitmap.js';
 import { rgbaToHex } from '../color.js';
 import { pixelsTouched } from '../geometry.js';
 import { distanceFor, runsUnlike } from '../masks/findRuns.js';
@@ -17,7 +17,7 @@ const WIDEST_EDGE = 80;
 
 async function copyRuns(source, runs, job) {
     const { width, height } = source;
-    const copy = createBitmap(width, height);
+    const copy = job.createBitmap(width, height);
     const [from, to] = [wordsOf(source), wordsOf(copy)];
     await forEachRun(runs, job, (y, left, right) =>
         to.set(from.subarray(y * width + left, y * width + right), y * width + left),

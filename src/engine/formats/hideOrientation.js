@@ -10,6 +10,9 @@ function removeFirst(bytes, blocks, isMatch) {
     return joinBytes([bytes.subarray(0, start), bytes.subarray(end)]);
 }
 
+export const removeJpegExif = (bytes) =>
+    removeFirst(bytes, jpegSegments(bytes), ({ data }) => hasText(data, EXIF_PREFIX));
+
 /**
  * Returns a copy of `bytes` in which no decoder finds an orientation, or null if all decoders agree
  * on it. They differ on PNG, on WebP, and on a JPEG whose orientation tag has a nonstandard type.
@@ -18,9 +21,7 @@ export default function hideOrientation(bytes, { format, orientation, hasNonstan
     if (orientation === 1) return null;
     if (format === 'png')
         return removeFirst(bytes, pngChunks(bytes), ({ type }) => type === 'eXIf');
-    if (format === 'jpeg' && hasNonstandardOrientation) {
-        return removeFirst(bytes, jpegSegments(bytes), ({ data }) => hasText(data, EXIF_PREFIX));
-    }
+    if (format === 'jpeg' && hasNonstandardOrientation) return removeJpegExif(bytes);
     if (format !== 'webp') return null;
     const copy = new Uint8Array(bytes);
     copy[WEBP_FLAGS_OFFSET] &= ~WEBP_HAS_EXIF;

@@ -34,16 +34,21 @@ function asOpenFailure(error) {
 const withOpacityKnown = async (picture, job) =>
     isBitmap(picture) ? { ...picture, opaque: !(await hasClearPixel(picture, job)) } : picture;
 
-/** A file's first picture, upright and in sRGB, with the facts of the file. */
-export default async function openPicture(source, job) {
+/**
+ * A file's first picture, upright and in sRGB, with the facts of the file. The decoder may reduce
+ * the picture to `minPixels` where that is faster; the facts keep the full size.
+ */
+export default async function openPicture(source, job, { minPixels = Infinity } = {}) {
     const bytes = await job.readBytes(source);
     const stated = readHeader(bytes);
     checkPictureSize(stated, job.limits);
-    const header = { ...stated, isSrgb: isSrgb(stated) };
+    const header = { ...stated, isSrgb: isSrgb(stated), minPixels };
 
-    const { needsConverting, needsTurning, ...decoded } = await decode(bytes, header, job).catch(
-        asOpenFailure,
-    );
+    const { needsConverting, needsTurning, isReduced, ...decoded } = await decode(
+        bytes,
+        header,
+        job,
+    ).catch(asOpenFailure);
     let picture = await withOpacityKnown(decoded, job);
     if (needsConverting && !header.isSrgb) {
         picture = await job.pixelsOf(picture);
@@ -52,7 +57,7 @@ export default async function openPicture(source, job) {
     if (needsTurning && header.orientation !== 1) {
         picture = await orientBitmap(await job.pixelsOf(picture), TURNS[header.orientation], job);
     }
-    const { width, height } = picture;
+    const { width, height } = isReduced ? factsOf(header) : picture;
     const credits = readCredits(bytes, header);
     return { picture, file: { ...factsOf(header), width, height, credits } };
 }

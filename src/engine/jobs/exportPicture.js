@@ -34,6 +34,7 @@ export default async function exportPicture({ source, pipeline, output, overOrig
 
     const flattened = !keepsTransparency(output.format) && (await hasTransparency(scene, job));
     const picture = await paint(flattened ? onWhite(scene) : scene, job);
+    job.retainOnly(picture);
     const report = (fraction) => job.report(PAINTED_SHARE + (1 - PAINTED_SHARE) * fraction);
     report(0);
 

@@ -1,24 +1,21 @@
 import findLastIndex from 'lodash/findLastIndex.js';
-import openPicture from '../formats/openPicture.js';
 import { isInUse } from '../pipeline.js';
 import { PIXEL_STAGES } from '../stages/index.js';
-import { artworkOf, shrunk } from './artwork.js';
+import { shrunk } from './artwork.js';
+import openArtwork from './openArtwork.js';
 
 // The rest of a job's progress is left for what it does with the artwork.
 const PROGRESS_SHARE = 0.7;
 
-const opening = {
-    name: 'open',
-    async apply(nothing, pipeline, job) {
-        const { picture, file } = await openPicture(job.request.source, job);
-        return artworkOf(picture, { file });
-    },
+const OPEN_STEP = {
+    stage: { name: 'open', apply: (artwork, pipeline, job) => openArtwork(job) },
+    inputs: [],
 };
 
 /** The stages in use, each with everything that its result depends on. */
-function stepsFor(pipeline, upTo, job) {
+function listSteps(pipeline, upTo, job) {
     const end = upTo ? PIXEL_STAGES.findIndex(({ name }) => name === upTo) + 1 : Infinity;
-    const steps = [{ stage: opening, inputs: [] }];
+    const steps = [OPEN_STEP];
     for (const stage of PIXEL_STAGES.slice(0, end)) {
         if (!isInUse(pipeline, stage.name)) continue;
         const own = stage.inputs?.(pipeline, job.request) ?? pipeline[stage.name];
@@ -27,15 +24,24 @@ function stepsFor(pipeline, upTo, job) {
     return steps;
 }
 
+async function openForDraft(draftPixels, job) {
+    const artwork = await openArtwork(job, draftPixels);
+    if (artwork.scale < 1) return artwork;
+    // The decoder could not reduce it, so the full-size pass can reuse it.
+    return job.remember(OPEN_STEP.stage.name, OPEN_STEP.inputs, () => artwork);
+}
+
 /**
  * Runs the pixel stages, all or `upTo` a named one ('open' for none), from the last full-size
  * result that is still good. Given `draftPixels`, that result is shrunk first, so the time does
  * not depend on the picture's size. `exact` tells whether size and facts are the full-size ones.
+ * A caller that holds no picture may pass `discardsEarlierResults` to save memory.
  */
-export default async function renderArtwork(pipeline, job, { upTo, draftPixels = Infinity } = {}) {
-    const steps = stepsFor(pipeline, upTo, job);
-    const known = steps.map(({ stage, inputs }) => job.recall(stage.name, inputs));
-    const start = Math.max(0, findLastIndex(known));
+export default async function renderArtwork(pipeline, job, options = {}) {
+    const { upTo, draftPixels = Infinity, discardsEarlierResults } = options;
+    const steps = listSteps(pipeline, upTo, job);
+    const cached = steps.map(({ stage, inputs }) => job.recall(stage.name, inputs));
+    const start = Math.max(0, findLastIndex(cached));
 
     const run = (index, artwork, step, inputs) =>
         job.remember(step, inputs, async () => {
@@ -45,20 +51,21 @@ export default async function renderArtwork(pipeline, job, { upTo, draftPixels =
             return result;
         });
 
+    const createDraftBase = async () =>
+        shrunk(cached[start] ?? (await openForDraft(draftPixels, job)), draftPixels, job);
+
     const base = steps[start];
-    const fullSize = await run(start, null, base.stage.name, base.inputs);
     const isDraft = draftPixels < Infinity;
     let artwork = isDraft
-        ? await job.remember(`${base.stage.name} at ${draftPixels}`, base.inputs, () =>
-              shrunk(fullSize, draftPixels, job),
-          )
-        : fullSize;
+        ? await job.remember(`${base.stage.name} at ${draftPixels}`, base.inputs, createDraftBase)
+        : await run(start, null, base.stage.name, base.inputs);
 
     for (let index = start + 1; index < steps.length; index++) {
         const { stage, inputs } = steps[index];
         artwork = isDraft
             ? await run(index, artwork, `${stage.name} draft`, [start, draftPixels, inputs])
             : await run(index, artwork, stage.name, inputs);
+        if (discardsEarlierResults) job.retainOnly(artwork.picture);
     }
     return { ...artwork, exact: !isDraft || start === steps.length - 1 };
 }

@@ -4,7 +4,11 @@ import { sceneOf } from './scene.js';
 
 /** The whole pipeline as a scene. Preview, thumbnail, save and batch all paint this. */
 export default async function renderScene(pipeline, job, { draftPixels = Infinity } = {}) {
-    let scene = sceneOf(await renderArtwork(pipeline, job, { draftPixels }));
+    // Backdrop blur reads the results of earlier stages again.
+    const discardsEarlierResults = !pipeline.backdrop.blur.on;
+    let scene = sceneOf(
+        await renderArtwork(pipeline, job, { draftPixels, discardsEarlierResults }),
+    );
     for (const layOut of LAYOUT_STAGES) scene = await layOut(scene, pipeline, job, draftPixels);
     const quick = draftPixels < Infinity;
     return { ...scene, layers: scene.layers.map((layer) => ({ ...layer, quick })) };

@@ -1,4 +1,4 @@
-import { createBitmap, wordsOf } from '../bitmap.js';
+import { wordsOf } from '../bitmap.js';
 import { invert, mapPoint } from '../geometry.js';
 import { orientation } from './transformGeometry.js';
 
@@ -11,7 +11,7 @@ export default async function orientBitmap(bitmap, transform, job) {
     const perColumn = (back[1] * bitmap.width + back[0]) | 0;
     const perRow = (back[3] * bitmap.width + back[2]) | 0;
 
-    const result = { ...createBitmap(width, height), opaque: bitmap.opaque };
+    const result = { ...job.createBitmap(width, height), opaque: bitmap.opaque };
     const from = wordsOf(bitmap);
     const to = wordsOf(result);
     await job.inBands(result, (top, bottom) => {
