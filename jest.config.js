@@ -17,6 +17,8 @@ const babelOptions = {
 const phone = (platform) => ({
     ...shared,
     displayName: platform,
+    // React's development build looks these up for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'String'],
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.js'],
     testEnvironment: '<rootDir>/test/support/phone/environment.js',

@@ -59,7 +59,7 @@ export default function Editor() {
                         <QueuePane style={[styles.queue, { width: QUEUE_WIDTH * paneScale }]} />
                     )}
                     <View style={layout.fill}>
-                        <PictureArea zoom={zoom} showsViewBar={!isKeyboardOpen} />
+                        <PictureArea zoom={zoom} isKeyboardOpen={isKeyboardOpen} />
                         {isUpright && pane}
                         {formFactor !== 'tablet' && strip}
                     </View>

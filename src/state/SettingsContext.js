@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import i18n from '../locales/i18n.js';
+import applyColorScheme from '../styles/applyColorScheme';
 import { ThemeContext, THEMES } from '../styles/theme.js';
 import { useNotify } from './NoticeContext.js';
 import { useServices } from './ServicesContext.js';
@@ -34,6 +35,9 @@ export function SettingsProvider({ children }) {
             notify({ text: i18n.t('settings.readFailed'), tone: 'warning' });
         }
     }, [hasReadFailed, isLanguageLoaded, notify]);
+
+    const themeChoice = settings?.theme ?? 'system';
+    useEffect(() => applyColorScheme(themeChoice), [themeChoice]);
 
     const value = useMemo(() => {
         function changeSettings(changes) {

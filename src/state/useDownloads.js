@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { asKisscutError } from '../engine/KisscutError.js';
+import inNaturalOrder from '../utilities/inNaturalOrder.js';
 import { useReportError } from './NoticeContext.js';
 import { useQueue, useQueueStore } from './QueueContext.js';
 import { currentItem } from './queueReducer.js';
@@ -23,15 +24,15 @@ export default function useDownloads() {
     const item = useQueue(nextToDownload);
 
     const fetchItem = useEffectEvent(async (signal) => {
-        const { id, name, download } = item;
+        const { id, name, download, pipeline } = item;
         const update = (fields) => dispatch({ type: 'update', id, fields });
         try {
             const onProgress = (progress) => update({ progress });
-            const [first, ...others] = await download({ signal, onProgress });
+            const [first, ...others] = inNaturalOrder(await download({ signal, onProgress }));
             if (signal.aborted) return;
             if (first) update({ ...first, status: 'pending', progress: 1 });
             else dispatch({ type: 'remove', id });
-            addPicks(others);
+            addPicks(others.map((pick) => ({ ...pick, pipeline })));
         } catch (error) {
             if (signal.aborted) return;
             dispatch({ type: 'failed', id, error: asKisscutError(error) });

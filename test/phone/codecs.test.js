@@ -51,6 +51,13 @@ describe('expo-image-manipulator', () => {
     });
 });
 
+it('refuses a JPEG whose pixels cannot be decoded', async () => {
+    const jpeg = await sharpOf(colorful).jpeg().toBuffer();
+    // The scan's first component now refers to Huffman tables that do not exist.
+    jpeg[jpeg.indexOf(Buffer.of(0xff, 0xda)) + 6] = 0x33;
+    await expect(save(jpeg)).rejects.toMatchObject({ code: 'open.damaged' });
+});
+
 describe('HEIC', () => {
     // Any file that the system reads will do, since only the header's word leads to its decoder.
     const openAsHeic = async () =>

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { cachedFiles, fileAt, filesUnder } from '../standIns/phone/fileSystem.js';
 import { isAndroid, phone } from '../standIns/phone/phone.js';
@@ -24,6 +24,17 @@ describe('downloads', () => {
         await app.settled('Preview of a.png');
         expect(screen.getByText('1 of 2 · 0 saved')).toBeOnTheScreen();
         expect(sheet()).not.toBeOnTheScreen();
+    });
+
+    it('put the preset chosen on Start on every photo', async () => {
+        await app.button('Presets');
+        fireEvent.press(within(await screen.findByLabelText('Die-cut sticker')).getByText('Apply'));
+        await app.choose('Photos', picture('a.png', { inCloud: true }), picture('b.png'));
+        await waitFor(() => expect(sheet()).toBeOnTheScreen());
+        phone.downloads[0].finish();
+        await app.button('Close a.png');
+        await app.settled('Preview of b.png');
+        expect(screen.getByRole('tab', { name: 'Stylize, in use' })).toBeOnTheScreen();
     });
 
     it('can go on behind a picture that is ready', async () => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useCurrentItem } from '../../state/QueueContext.js';
 import useQueueActions from '../../state/useQueueActions.js';
 import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
@@ -13,7 +13,7 @@ import ItemViewer from './ItemViewer.js';
 import PreviewStatus from './PreviewStatus.js';
 import ViewBar from './ViewBar.js';
 
-export default function PictureArea({ zoom, showsViewBar }) {
+export default function PictureArea({ zoom, isKeyboardOpen }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const id = useCurrentItem((item) => item.id);
@@ -32,7 +32,10 @@ export default function PictureArea({ zoom, showsViewBar }) {
     }
 
     return (
-        <View style={[layout.fill, styles.area]}>
+        <View
+            onTouchStart={() => isKeyboardOpen && Keyboard.dismiss()}
+            style={[layout.fill, styles.area]}
+        >
             <FileNotices />
             <PreviewStatus style={isLandscape ? styles.compactStatus : styles.status} />
             <View style={[layout.fill, layout.center]} onLayout={measure}>
@@ -50,7 +53,7 @@ export default function PictureArea({ zoom, showsViewBar }) {
                 )}
                 <Toasts style={styles.toasts} />
             </View>
-            {showsViewBar && !error && <ViewBar zoom={zoom} />}
+            {!isKeyboardOpen && !error && <ViewBar zoom={zoom} />}
         </View>
     );
 }

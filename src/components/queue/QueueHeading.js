@@ -40,5 +40,6 @@ export default function QueueHeading({ hasReviewButton, style }) {
 
 const styles = StyleSheet.create({
     heading: { flexDirection: 'row', alignItems: 'center' },
-    title: { flexGrow: 1, flexShrink: 1 },
+    // With `flexGrow`, Yoga would stretch the heading over the whole filmstrip.
+    title: { flexShrink: 1, marginRight: 'auto' },
 });

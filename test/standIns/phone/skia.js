@@ -39,7 +39,13 @@ CanvasKit.MakeImageFromEncoded = function decodeUnconverted(bytes) {
     const layout = layoutOf(image.width(), image.height());
     const pixels = image.readPixels(0, 0, { ...layout, colorSpace: image.getColorSpace() });
     image.delete();
-    return pixels && CanvasKit.MakeImage(layout, pixels, layout.width * 4);
+    // A file with a valid header and undecodable pixels gives an image that draws nothing.
+    const rowBytes = layout.width * 4;
+    return CanvasKit.MakeImage(
+        layout,
+        pixels ?? new Uint8Array(rowBytes * layout.height),
+        rowBytes,
+    );
 };
 
 const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);

@@ -34,4 +34,7 @@ Object.defineProperty(Platform, 'Version', { get: () => phone.version });
 
 AppState.addEventListener = (type, listener) => phone.events.addListener(type, listener);
 
+// React's development build captures a stack for every element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 15;
+
 beforeEach(resetPhone);

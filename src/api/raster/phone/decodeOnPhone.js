@@ -10,7 +10,7 @@ import gamutFilter from './gamutFilter.js';
 import manipulate from './manipulate.js';
 import { recipeOfFile } from './recipes.js';
 import restoreHalfClearColors from './restoreHalfClearColors.js';
-import { dataOf, disposing, paintedImage, read, release } from './skiaImages.js';
+import { dataOf, disposing, paintedImage, read, readFirstAlpha, release } from './skiaImages.js';
 
 const SKIA_READS = ['png', 'jpeg', 'webp', 'gif', 'bmp'];
 const systemReadsHeic = () => Platform.OS === 'ios' || Platform.Version >= 28;
@@ -28,6 +28,11 @@ const decodeWithSkia = (bytes, header) =>
 
         // Left encoded, a large image would be decoded again every time that it is drawn.
         const image = await paintedImage(size, (canvas) => canvas.drawImage(encoded, 0, 0, paint));
+        // Skia decodes lazily, and draws nothing where that fails.
+        if (!header.hasAlpha && readFirstAlpha(image) === 0) {
+            image.dispose();
+            throw new KisscutError('open.damaged');
+        }
         const recipe = header.format === 'jpeg' && header.isSrgb ? recipeOfFile(bytes) : undefined;
         const picture = { ...size, opaque: !header.hasAlpha, handle: { image, recipe } };
         return { picture, needsConverting: isUnconverted && !filter };

@@ -56,6 +56,9 @@ export function bitmapOfImage(image) {
     return { ...size, data: new Uint8ClampedArray(buffer) };
 }
 
+export const readFirstAlpha = (image) =>
+    allocated(image.readPixels(0, 0, layoutOf({ width: 1, height: 1 })))[3];
+
 export const read = async ({ opaque, handle }) => ({ ...bitmapOfImage(handle.image), opaque });
 
 export const release = ({ handle }) => handle.image.dispose();

@@ -14,39 +14,44 @@ const NEVER_WRAPS = 1e8;
 const INK_PROBE_PIXELS = 400_000;
 
 const typefaces = Skia.TypefaceFontProvider.Make();
+const blackPaint = Skia.Paint();
 
 export const loadFont = memoize(async (name) => {
     const bytes = await new File(await localUriOf(fontFiles[name])).bytes();
     typefaces.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(dataOf(bytes)), name);
 });
 
-/** A paragraph, since only that falls back by glyph. */
-function withLine({ text, fonts }, paint, work) {
-    const style = { fontFamilies: fonts, fontSize: SET_SIZE };
+// The tiles of a watermark repeat one paragraph hundreds of times.
+let cached = null;
+
+/** A paragraph, since only that falls back by glyph. It is valid until the next call. */
+function getParagraph({ text, fonts, color, opacity, atop }, paint) {
+    const key = JSON.stringify([text, fonts, color, opacity, atop]);
+    if (cached?.key === key) return cached.paragraph;
+
     const builder = Skia.ParagraphBuilder.Make({}, typefaces);
-    builder.pushStyle(style, paint);
+    builder.pushStyle({ fontFamilies: fonts, fontSize: SET_SIZE }, paint);
     builder.addText(text);
-    const line = builder.build();
-    line.layout(NEVER_WRAPS);
-    const result = work(line);
-    line.dispose();
-    return result;
+    const paragraph = builder.build();
+    paragraph.layout(NEVER_WRAPS);
+    cached?.paragraph.dispose();
+    cached = { key, paragraph };
+    return paragraph;
 }
 
 export function drawText(canvas, layer, paint) {
     // Skia snaps level text to whole pixels, so a preview would differ from the file.
     canvas.skew(0, UNSEEN_SLOPE);
     canvas.scale(layer.size / SET_SIZE, layer.size / SET_SIZE);
-    withLine(layer, paint, (line) =>
-        line.paint(canvas, 0, -(line.getLineMetrics()[0]?.baseline ?? 0)),
-    );
+    const paragraph = getParagraph(layer, paint);
+    paragraph.paint(canvas, 0, -(paragraph.getLineMetrics()[0]?.baseline ?? 0));
 }
 
 function boundsOfInk(bitmap) {
     const { width } = bitmap;
     const words = wordsOf(bitmap);
     let [left, right, first, last] = [width, 0, -1, 0];
-    for (let at = 0; at < words.length; at++) {
+    for (let at = 0, pixelCount = words.length; at < pixelCount; at++) {
         if (words[at] === 0) continue;
         const x = at % width;
         if (x < left) left = x;
@@ -68,7 +73,7 @@ const inkOf = memoize(
         const surface = allocated(Skia.Surface.Make(width, height));
         const canvas = surface.getCanvas();
         canvas.translate(origin.x, origin.y);
-        drawText(canvas, { ...line, size }, Skia.Paint());
+        drawText(canvas, { ...line, size }, blackPaint);
         const image = surface.makeImageSnapshot();
         const ink = boundsOfInk(bitmapOfImage(image)) ?? {
             ...origin,
@@ -84,7 +89,7 @@ const inkOf = memoize(
 
 export function measureText({ text, fonts, size }) {
     const line = { text, fonts };
-    const advance = withLine(line, undefined, (set) => set.getMaxIntrinsicWidth()) / SET_SIZE;
+    const advance = getParagraph(line, blackPaint).getMaxIntrinsicWidth() / SET_SIZE;
     return {
         advance: advance * size,
         get ink() {

@@ -5,7 +5,9 @@ import applyStyle from './applyStyle.js';
 import measureText from './measureText.js';
 
 const { Yoga } = globalThis;
+// Read once: every access to an export of react-native calls Jest's slow `require`.
 const { flatten } = StyleSheet;
+const getWindow = Dimensions.get.bind(Dimensions, 'window');
 
 // As React Native configures Yoga.
 const config = Yoga.Config.create();
@@ -36,7 +38,7 @@ function getSafeAreaPadding(edges, style) {
 /** Adds what the native components, or their JavaScript that the preset mocks, add to a style. */
 function resolveStyle(type, props, parent) {
     if (!parent || isWindow({ type })) {
-        const { width, height } = Dimensions.get('window');
+        const { width, height } = getWindow();
         return { position: 'absolute', width, height };
     }
     const style = flatten(props.style) ?? {};
@@ -54,7 +56,8 @@ function resolveStyle(type, props, parent) {
 }
 
 function setTextMeasure(view, text, maxLineCount) {
-    const scale = view.props.allowFontScaling === false ? 1 : Dimensions.get('window').fontScale;
+    const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = view.props;
+    const scale = allowFontScaling ? Math.min(getWindow().fontScale, maxFontSizeMultiplier) : 1;
     const font = { ...view.style, fontSize: (view.style.fontSize ?? 14) * scale };
     view.node.setMeasureFunc((maxWidth) => measureText(text, font, maxWidth, maxLineCount));
 }

@@ -1,0 +1,2 @@
+// In a browser, useBrowserStyles sets the color scheme.
+export default function applyColorScheme() {}
