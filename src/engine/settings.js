@@ -97,6 +97,7 @@ export const SETTINGS = {
     'text.watermark.opacity': number(60, 0, 100),
     'text.watermark.font': choice(TYPEFACES),
     'text.watermark.color': color('#808080FF'),
+    'text.watermark.outlined': toggle(),
     'text.watermark.tiled': toggle(),
 
     'resize.on': toggle(),

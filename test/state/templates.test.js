@@ -69,3 +69,10 @@ test('the corner watermark has about the same type size for a short and a long t
     const ratio = (await measureText('Hat Hub')) / (await measureText('Hanna Holm Handmade Hats'));
     expect(Math.abs(ratio - 1)).toBeLessThan(0.25);
 });
+
+test.each(['black', 'gray', 'white'])('the corner watermark stands out on %s', async (fill) => {
+    const backdrop = `<rect width="900" height="600" fill="${fill}"/>`;
+    const bytes = await exportWithLook(createWatermarkLook('© Handmade Hats'), backdrop);
+    const [{ min, max }] = (await sharp(bytes).stats()).channels;
+    expect(max - min).toBeGreaterThan(100);
+});

@@ -19,10 +19,7 @@ export default function FlaggedMenuButton({ entries, onMenuOpen, onOpen, onSave 
             .filter(awaitsSave);
         const commands = [
             recut.count > 0 && {
-                label: t('batch.recut', {
-                    count: recut.count,
-                    mode: t(`subject.modes.${recut.mode}`),
-                }),
+                label: t('batch.recut', { count: recut.count, mode: recut.modeName }),
                 onPress: recut.apply,
             },
             {

@@ -14,6 +14,7 @@ import Touchable from '../Touchable.js';
 
 const PADDING = 6;
 const FRAME = 2;
+const MAX_UNSHORTENED_LENGTH = 18;
 
 /** Every tile is as high as one with three lines of words, so a flag that comes moves nothing. */
 export const tileHeight = (width, fontScale) => width + Math.ceil(58 * fontScale);
@@ -40,7 +41,7 @@ export default memo(function ResultTile(props) {
     return (
         <Touchable
             aria-label={`${item.name} ${status}`}
-            tooltip={item.name}
+            tooltip={item.name.length > MAX_UNSHORTENED_LENGTH && item.name}
             tabIndex={getRovingTabIndex(isTabStop)}
             onPress={() => onOpen(item.id, doubt)}
             style={[styles.tile, { width, height }]}

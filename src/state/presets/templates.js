@@ -12,7 +12,14 @@ const WIDTH_PERCENT_PER_CHARACTER = 2;
 /** `sizePct` is the width of the whole text, so it grows with `text` to keep the type size. */
 export function createWatermarkLook(text) {
     const sizePct = clamp(text.length * WIDTH_PERCENT_PER_CHARACTER, 6, 60);
-    const watermark = { text, sizePct, position: 8, margin: 48, opacity: 90 };
+    const watermark = {
+        text,
+        sizePct,
+        margin: 48,
+        opacity: 90,
+        color: '#FFFFFFFF',
+        outlined: true,
+    };
     return lookOf({ text: { watermark } }, ['text']);
 }
 
