@@ -1,5 +1,7 @@
+import mapValues from 'lodash/mapValues.js';
 import { expect, test } from '../support/browserTest.js';
 import { fileOf } from '../support/driveApp.js';
+import { zipFrom } from '../support/driveBatch.js';
 import inWorkers from '../support/inWorkers.js';
 import { bitmapOf, decodeWithSharp, pixelAt } from '../support/pictures.js';
 
@@ -98,4 +100,24 @@ test("a canceled save does not become the next item's file", async ({ app, page 
 
     expect(await readColor((await download).bytes)).toEqual(COLORS['b.png']);
     expect(downloadNames).toEqual(['b.png']);
+});
+
+test('a batch that follows a canceled one gives each file its own pixels', async ({
+    app,
+    page,
+}) => {
+    await app.button('Save all').click();
+    // A first batch starts every worker that the next one uses.
+    await zipFrom(app, app.button('Save 3 files'));
+    await app.button('Close').click();
+    await inWorkers(page, suspendJobs);
+    await app.button('Save all again').click();
+    await waitForSuspendedJob(page);
+    await app.button('Cancel').click();
+    await resumeJobs(page);
+
+    const files = await zipFrom(app, app.button('Save all again'));
+    const colors = mapValues(files, readColor);
+    expect(Object.keys(colors).sort()).toEqual(Object.keys(COLORS));
+    for (const name in COLORS) expect(await colors[name]).toEqual(COLORS[name]);
 });
