@@ -5,25 +5,23 @@ import Label from './Label.js';
 import RadioGroup from './RadioGroup.js';
 import Touchable from './Touchable.js';
 
-// More options than this are laid out three to a row, so that the rows are even.
-const MAX_OPTIONS_IN_ONE_ROW = 5;
+/** Options that cannot share one row form an even grid: six in three columns, more in two. */
+function getCellStyle(optionCount) {
+    if (optionCount < 6) return null;
+    return { minWidth: optionCount === 6 ? '30%' : '48%' };
+}
 
 /** A RadioGroup of labeled chips. An option is `{ value, label, icon, disabled, labelStyle }`. */
 export default function ChoiceRow({ label, options, value, onChange, onActivate, showLabel }) {
     const styles = useStyles();
-    const isGrid = options.length > MAX_OPTIONS_IN_ONE_ROW;
+    const cellStyle = getCellStyle(options.length);
 
     function renderOption(option, radioProps, isChecked) {
         const color = isChecked ? BRAND.ink : 'text';
         return (
             <Touchable
                 {...radioProps}
-                style={[
-                    layout.center,
-                    styles.option,
-                    isGrid && styles.gridCell,
-                    isChecked && styles.checked,
-                ]}
+                style={[layout.center, styles.option, cellStyle, isChecked && styles.checked]}
             >
                 {option.icon && <Icon name={option.icon} size={18} color={color} />}
                 <Label
@@ -62,14 +60,13 @@ const useStyles = themedStyles((theme) => ({
         flexGrow: 1,
         gap: 4,
         maxWidth: '100%',
-        paddingHorizontal: 5,
+        paddingHorizontal: 3,
         paddingVertical: 4,
         borderWidth: 2,
         borderColor: 'transparent',
         borderRadius: RADIUS.card,
         backgroundColor: theme.well,
     },
-    gridCell: { minWidth: '30%' },
     checked: { borderColor: theme.text, backgroundColor: BRAND.mint },
     label: { flexShrink: 1 },
 }));

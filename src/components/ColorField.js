@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { normalizeHex, shortHex } from '../engine/color.js';
 import ColorChooser from './ColorChooser.js';
+import ExpandedContent from './ExpandedContent.js';
 import FieldRow from './FieldRow.js';
 import Input from './Input.js';
 import Swatch from './Swatch.js';
@@ -36,7 +37,11 @@ export default function ColorField({ label, name = label, children, ...control }
                     width={hex.length > 7 ? 116 : 104}
                 />
             </FieldRow>
-            {isUnfolded && <ColorChooser {...control} label={name} />}
+            {isUnfolded && (
+                <ExpandedContent>
+                    <ColorChooser {...control} label={name} />
+                </ExpandedContent>
+            )}
         </>
     );
 }

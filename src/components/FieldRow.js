@@ -6,7 +6,7 @@ import Label from './Label.js';
 export default function FieldRow({ label, error, children }) {
     return (
         <View style={styles.field}>
-            <View style={styles.row}>
+            <View testID="field-row" style={styles.row}>
                 <Label style={styles.label}>{label}</Label>
                 <View style={styles.controls}>{children}</View>
             </View>

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from './Button.js';
+import ExpandedContent from './ExpandedContent.js';
 
 /** Rarely needed controls, under "More". */
 export default function Fold({ startsOpen = false, children }) {
     const { t } = useTranslation();
-    const [isOpen, setOpen] = useState(startsOpen);
+    const [{ isOpen, isToggled }, setState] = useState({ isOpen: startsOpen, isToggled: false });
     return (
         <>
             <Button
@@ -14,10 +15,10 @@ export default function Fold({ startsOpen = false, children }) {
                 icon={isOpen ? 'chevron-up' : 'chevron-down'}
                 label={t('common.more')}
                 aria-expanded={isOpen}
-                onPress={() => setOpen(!isOpen)}
+                onPress={() => setState({ isOpen: !isOpen, isToggled: true })}
                 style={styles.button}
             />
-            {isOpen && children}
+            {isOpen && <ExpandedContent autoScroll={isToggled}>{children}</ExpandedContent>}
         </>
     );
 }

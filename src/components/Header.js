@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         gap: 4,
         ...Platform.select({
-            web: { flexBasis: 0, minWidth: 'auto' },
+            web: { flexBasis: 0, minWidth: 'max-content' },
             // Yoga has no automatic minimum width, so a basis of 0 would let the title cover the buttons.
             default: { minWidth: TOUCH_TARGET },
         }),

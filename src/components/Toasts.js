@@ -31,5 +31,12 @@ const styles = StyleSheet.create({
         maxWidth: 468,
         maxHeight: '35%',
     },
-    list: { gap: 8, paddingHorizontal: 14, paddingTop: 8, paddingBottom: 12 },
+    // Newest first, so that it is visible when the list scrolls.
+    list: {
+        flexDirection: 'column-reverse',
+        gap: 8,
+        paddingHorizontal: 14,
+        paddingTop: 8,
+        paddingBottom: 12,
+    },
 });

@@ -38,9 +38,10 @@ export default function Editor() {
     const paneStyle = isUpright
         ? styles.below
         : [styles.beside, { width: PANEL_WIDTH * paneScale }];
-    const strip = !showsQueue && !isKeyboardOpen && <StageStrip />;
+    const showsBars = !showsQueue && !isKeyboardOpen;
+    const strip = showsBars && <StageStrip />;
     const pane = showsQueue ? (
-        <QueuePane style={paneStyle} onSelected={hideQueue} />
+        <QueuePane style={[paneStyle, isUpright && styles.tallQueue]} onSelected={hideQueue} />
     ) : (
         <PanelPane style={paneStyle} />
     );
@@ -59,7 +60,11 @@ export default function Editor() {
                         <QueuePane style={[styles.queue, { width: QUEUE_WIDTH * paneScale }]} />
                     )}
                     <View style={layout.fill}>
-                        <PictureArea zoom={zoom} isKeyboardOpen={isKeyboardOpen} />
+                        <PictureArea
+                            zoom={zoom}
+                            showsViewBar={showsBars}
+                            isKeyboardOpen={isKeyboardOpen}
+                        />
                         {isUpright && pane}
                         {formFactor !== 'tablet' && strip}
                     </View>
@@ -76,5 +81,6 @@ const useStyles = themedStyles((theme) => ({
     columns: { flex: 1, flexDirection: 'row' },
     queue: { borderRightWidth: 1, borderColor: theme.line },
     beside: { maxWidth: '49%', borderLeftWidth: 1, borderColor: theme.line },
+    tallQueue: { flex: 2 },
     below: { flex: 0.85, borderTopWidth: 1, borderColor: theme.line },
 }));

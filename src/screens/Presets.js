@@ -31,14 +31,16 @@ export default function Presets() {
                     <Label kind="heading" style={layout.grow}>
                         {t('presets.yours')}
                     </Label>
-                    <Button kind="link" label={t('presets.import')} onPress={pickAndImport} />
-                    {presets.length > 0 && (
-                        <Button
-                            kind="link"
-                            label={t('presets.exportAll')}
-                            onPress={() => exportFile(presets)}
-                        />
-                    )}
+                    <View style={[layout.wrap, layout.shrink, styles.fileActions]}>
+                        <Button kind="link" label={t('presets.import')} onPress={pickAndImport} />
+                        {presets.length > 0 && (
+                            <Button
+                                kind="link"
+                                label={t('presets.exportAll')}
+                                onPress={() => exportFile(presets)}
+                            />
+                        )}
+                    </View>
                 </View>
                 {presets.length > 0 ? (
                     <PresetCards presets={presets} />
@@ -67,6 +69,7 @@ export default function Presets() {
 
 const styles = StyleSheet.create({
     content: { width: '100%', maxWidth: 1000, alignSelf: 'center', gap: 12, padding: 14 },
+    fileActions: { gap: 0, marginHorizontal: -8 },
     empty: { paddingVertical: 14 },
     emptyText: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
     templatesHeading: { gap: 2, marginTop: 12 },

@@ -9,12 +9,14 @@ import WelcomeCard from '../components/start/WelcomeCard.js';
 import Toasts from '../components/Toasts.js';
 import Wordmark from '../components/Wordmark.js';
 import { layout } from '../styles/theme.js';
+import useFormFactor, { usePaneScale } from '../styles/useFormFactor.js';
 import { useScreenFocus } from '../utilities/focus';
 
 export default function Start({ navigation }) {
     const { t } = useTranslation();
     const titleRef = useScreenFocus();
     const insets = useSafeAreaInsets();
+    const maxWidth = (useFormFactor() === 'landscape' ? 780 : 520) * usePaneScale();
     return (
         <View style={layout.fill}>
             <ColorFields />
@@ -37,7 +39,10 @@ export default function Start({ navigation }) {
                 }
             />
             <ScrollView role="main" contentContainerStyle={layout.grow}>
-                <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.column}>
+                <SafeAreaView
+                    edges={['left', 'right', 'bottom']}
+                    style={[styles.column, { maxWidth }]}
+                >
                     <WelcomeCard />
                     <RecentPresets />
                 </SafeAreaView>
@@ -52,7 +57,6 @@ const styles = StyleSheet.create({
         flexGrow: 0.6,
         justifyContent: 'center',
         width: '100%',
-        maxWidth: 520,
         alignSelf: 'center',
         gap: 20,
         padding: 20,

@@ -9,6 +9,11 @@
     outline-offset: 2px;
 }
 
+/* Titles and containers take focus too, and have no corner radius of their own. */
+:where([tabindex='-1']:focus-visible) {
+    border-radius: 6px;
+}
+
 header :focus-visible {
     outline-color: white;
 }

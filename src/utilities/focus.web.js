@@ -1,6 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 
+let lastInputEvent = null;
+for (const type of ['keydown', 'keyup', 'pointerdown']) {
+    document.addEventListener(type, (event) => (lastInputEvent = event), { capture: true });
+}
+
 const isRendered = (element) => element?.getClientRects().length > 0;
 
 /** Focuses any rendered element. One that is not a control is focusable until it is blurred. */
@@ -47,7 +52,7 @@ export function useScreenFocus() {
         moveFocus(lastFocusedRef.current);
         const isRestored = document.activeElement === lastFocusedRef.current;
         // On page load, focus stays at the top of the document.
-        if (!isRestored && navigator.userActivation.hasBeenActive) moveFocus(titleRef.current);
+        if (!isRestored && lastInputEvent) moveFocus(titleRef.current);
 
         function recordFocus({ target }) {
             if (isRendered(titleRef.current)) lastFocusedRef.current = target;
@@ -58,13 +63,6 @@ export function useScreenFocus() {
 
     return titleRef;
 }
-
-// The element that got the last key event, or null if a pointer was used since.
-let keyboardTarget = null;
-for (const type of ['keydown', 'keyup']) {
-    document.addEventListener(type, ({ target }) => (keyboardTarget = target), { capture: true });
-}
-document.addEventListener('pointerdown', () => (keyboardTarget = null), { capture: true });
 
 /** The ancestors of `element` up to its landmark or dialog, nearest first. */
 function listContainers({ parentElement }) {
@@ -81,7 +79,7 @@ export function useFocusRecovery(controlRef, isDisabled) {
         if (isDisabled) return;
         const control = controlRef.current;
         return () => {
-            if (control !== keyboardTarget) return;
+            if (!lastInputEvent?.key || lastInputEvent.target !== control) return;
             const containers = listContainers(control);
             queueMicrotask(() => {
                 const isFocusLost = [control, document.body].includes(document.activeElement);

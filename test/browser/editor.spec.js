@@ -103,6 +103,14 @@ test('holding Compare shows the original, and the result can lie on black or whi
     }
 });
 
+test('a press on Compare shows the original until the next edit', async ({ app }) => {
+    await app.open(samplePath('logo.png'));
+    await app.toggle('Compare with the original').press('Space');
+    await expect(app.toggle('Compare with the original')).toBeChecked();
+    await app.button('Rotate left').click();
+    await expect.poll(app.shownSize).toEqual([900, 1200]);
+});
+
 test('shortcuts are listed, and move through the queue and zoom', async ({ app, page }) => {
     await app.open(samplePath('logo.png'), samplePath('character.png'));
     await page.keyboard.press('n');

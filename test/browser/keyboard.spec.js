@@ -93,6 +93,14 @@ test('arrow keys step a number field', async ({ app }) => {
     await expect(app.field('Default quality value')).toHaveValue('80');
 });
 
+test('the queue is one tab stop, and arrow keys move in it', async ({ app, page }) => {
+    await app.open(...['a.png', 'b.png', 'c.png'].map((name) => fileOf(name, picture)));
+    await app.button('a.png Editing').press('ArrowDown');
+    await pressKeys(page, 'Enter', 'Tab');
+    await expect(app.preview).toHaveAccessibleName('Preview of b.png');
+    await expect(app.button('Apply to all')).toBeFocused();
+});
+
 test.describe('in the Editor', () => {
     test.beforeEach(({ app }) => openPicture(app));
 

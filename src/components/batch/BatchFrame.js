@@ -26,7 +26,7 @@ export default function BatchFrame({ options, gist, actions, isLocked, children 
     const words = (
         <View style={isUpright && layout.fill}>
             <Label kind="strong">{t('batch.options')}</Label>
-            <Label kind="small" color="quiet" numberOfLines={2}>
+            <Label kind="small" color="quiet">
                 {gist}
             </Label>
         </View>

@@ -16,14 +16,12 @@ const PADDING = 6;
 const FRAME = 2;
 const MAX_UNSHORTENED_LENGTH = 18;
 
-/** Every tile is as high as one with three lines of words, so a flag that comes moves nothing. */
-export const tileHeight = (width, fontScale) => width + Math.ceil(58 * fontScale);
+/** Every tile is as high as one with four lines of text, so a flag that comes moves nothing. */
+export const tileHeight = (width, fontScale) => width + Math.ceil(74 * fontScale);
 
 function describeStatus({ item, doubt, error, isChecked }, t) {
     const savedLines = item.status === 'saved' ? [t('queue.status.saved')] : [];
-    if (error) {
-        return { icon: 'alert-circle', lines: [t('queue.status.failed'), describeError(error, t)] };
-    }
+    if (error) return { icon: 'alert-circle', lines: [t('queue.status.failed')] };
     if (doubt) return { icon: 'alert', lines: [t(`doubts.${doubt}`), ...savedLines] };
     if (item.status === 'saved') return { icon: 'check-circle', lines: savedLines };
     if (isChecked) return { icon: 'clock-outline', lines: [t('queue.status.ready')] };
@@ -36,12 +34,14 @@ export default memo(function ResultTile(props) {
     const styles = useStyles();
     const { icon, lines } = describeStatus(props, t);
     const status = lines.join('\n');
+    // Too long for the tile. Pressing the tile shows it in full.
+    const cause = error && describeError(error, t);
     const color = isFlagged(props) ? 'warning' : 'quiet';
 
     return (
         <Touchable
-            aria-label={`${item.name} ${status}`}
-            tooltip={item.name.length > MAX_UNSHORTENED_LENGTH && item.name}
+            aria-label={[item.name, status, cause].filter(Boolean).join(' ')}
+            tooltip={cause || (item.name.length > MAX_UNSHORTENED_LENGTH && item.name)}
             tabIndex={getRovingTabIndex(isTabStop)}
             onPress={() => onOpen(item.id, doubt)}
             style={[styles.tile, { width, height }]}
@@ -54,7 +54,7 @@ export default memo(function ResultTile(props) {
             <FileName name={item.name} style={styles.name} />
             <View style={styles.status}>
                 <Icon name={icon} size={16} color={color} />
-                <Label kind="small" color={color} numberOfLines={2} style={layout.fill}>
+                <Label kind="small" color={color} style={layout.fill}>
                     {status}
                 </Label>
             </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { isFlagged } from '../../state/batch/batchEntries.js';
 import { layout } from '../../styles/theme.js';
 import Label from '../Label.js';
@@ -12,7 +12,11 @@ export default function ReviewBar({ entries, isLocked, children }) {
     const count = entries.filter(isFlagged).length;
     const reviewText = done < total ? t('batch.checking', { done, total }) : t('batch.checked');
     return (
-        <View style={[layout.wrap, styles.bar]}>
+        <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.scroller}
+            contentContainerStyle={[layout.wrap, styles.bar]}
+        >
             <View style={styles.text}>
                 <Label kind="heading">
                     {count > 0 ? t('batch.doubtful', { count }) : t('batch.results')}
@@ -22,11 +26,13 @@ export default function ReviewBar({ entries, isLocked, children }) {
                 </Label>
             </View>
             {children}
-        </View>
+        </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
+    // Large text must leave room for the grid.
+    scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
     bar: { alignContent: 'center', minHeight: 64, paddingLeft: 16, paddingRight: 8, paddingTop: 8 },
     text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

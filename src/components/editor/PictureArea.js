@@ -1,20 +1,18 @@
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useNotices } from '../../state/NoticeContext.js';
 import { useCurrentItem } from '../../state/QueueContext.js';
-import useQueueActions from '../../state/useQueueActions.js';
 import { useChangeWorkbench, useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout, themedStyles } from '../../styles/theme.js';
-import useFormFactor from '../../styles/useFormFactor.js';
-import describeError from '../../utilities/describeError.js';
-import Notice from '../Notice.js';
 import Toasts from '../Toasts.js';
 import FileNotices from './FileNotices.js';
 import ItemViewer from './ItemViewer.js';
+import OpenFailure from './OpenFailure.js';
 import PreviewStatus from './PreviewStatus.js';
 import ViewBar from './ViewBar.js';
 
-export default function PictureArea({ zoom, isKeyboardOpen }) {
-    const { t } = useTranslation();
+const COMPACT_BELOW_HEIGHT = 700;
+
+export default function PictureArea({ zoom, showsViewBar, isKeyboardOpen }) {
     const styles = useStyles();
     const id = useCurrentItem((item) => item.id);
     const name = useCurrentItem((item) => item.name);
@@ -22,8 +20,9 @@ export default function PictureArea({ zoom, isKeyboardOpen }) {
     const hasSource = useCurrentItem((item) => Boolean(item.source));
     const viewer = useWorkbench(({ viewerSize }) => viewerSize);
     const changeWorkbench = useChangeWorkbench();
-    const { removeCurrent } = useQueueActions();
-    const isLandscape = useFormFactor() === 'landscape';
+    // A warning stays until it is dismissed, so it must not cover a tool's handles.
+    const hasWarning = useNotices((notices) => notices.some(({ tone }) => tone === 'warning'));
+    const isCompact = useWindowDimensions().height < COMPACT_BELOW_HEIGHT;
 
     function measure({ nativeEvent }) {
         const { width, height } = nativeEvent.layout;
@@ -36,22 +35,16 @@ export default function PictureArea({ zoom, isKeyboardOpen }) {
             onTouchStart={() => isKeyboardOpen && Keyboard.dismiss()}
             style={[layout.fill, styles.area]}
         >
+            <Toasts style={hasWarning ? styles.dockedToasts : styles.floatingToasts} />
             <FileNotices />
-            <PreviewStatus style={isLandscape ? styles.compactStatus : styles.status} />
-            <View style={[layout.fill, layout.center]} onLayout={measure}>
+            <PreviewStatus style={isCompact ? styles.compactStatus : styles.status} />
+            <View style={layout.fill} onLayout={measure}>
                 {error ? (
-                    <Notice
-                        tone="warning"
-                        title={t('queue.couldNotOpen', { name })}
-                        text={describeError(error, t)}
-                        action={{ label: t('editor.removeFailed'), onPress: removeCurrent }}
-                        style={styles.failure}
-                    />
+                    <OpenFailure name={name} error={error} />
                 ) : (
                     hasSource &&
                     viewer && <ItemViewer key={id} id={id} viewer={viewer} zoom={zoom} />
                 )}
-                <Toasts style={styles.toasts} />
             </View>
             {!isKeyboardOpen && !error && <ViewBar zoom={zoom} />}
         </View>
@@ -63,6 +56,6 @@ const useStyles = themedStyles((theme) => ({
     status: { marginTop: 6 },
     // Overlaps the viewer's inset, which leaves the picture more height.
     compactStatus: { zIndex: 1, marginTop: 2, marginBottom: -14, pointerEvents: 'none' },
-    toasts: { position: 'absolute', top: 0, maxHeight: '100%' },
-    failure: { width: '90%', maxWidth: 420 },
+    dockedToasts: { flexShrink: 1, maxHeight: '60%' },
+    floatingToasts: { position: 'absolute', top: 0, zIndex: 2, maxHeight: '75%' },
 }));

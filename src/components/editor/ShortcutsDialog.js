@@ -21,7 +21,7 @@ export default function ShortcutsDialog({ onClose }) {
                 onChange={(singleKeyShortcuts) => changeSettings({ singleKeyShortcuts })}
             />
             {COMMANDS.map(({ label, shown }) => (
-                <View key={label} style={layout.wrap}>
+                <View key={label} style={[layout.wrap, styles.shortcut]}>
                     <Label style={styles.description}>{t(label)}</Label>
                     <Label kind="strong" style={styles.keys}>
                         {shown.replace('$mod', COMMAND_KEY)}
@@ -33,6 +33,7 @@ export default function ShortcutsDialog({ onClose }) {
 }
 
 const useStyles = themedStyles((theme) => ({
+    shortcut: { justifyContent: 'flex-end' },
     description: { flexGrow: 1, flexBasis: '55%' },
     keys: {
         paddingHorizontal: 8,

@@ -26,6 +26,7 @@ export default function StageStrip() {
     const [scrollOffset, setScrollOffset] = useState(0);
 
     useEffect(() => {
+        if (viewportWidth === 0) return;
         openTabRef.current?.measureLayout(tabListRef.current, (left, top, width) => {
             const x = Math.max(0, left + (width - viewportWidth) / 2);
             scrollerRef.current?.scrollTo({ x, animated: !isMotionReduced });

@@ -6,6 +6,7 @@ import useIsBatch from '../../state/batch/useIsBatch.js';
 import useLooks from '../../state/presets/useLooks.js';
 import { usePresets } from '../../state/PresetsContext.js';
 import { useCurrentItem } from '../../state/QueueContext.js';
+import { useFontScale } from '../../styles/fontScale';
 import { layout } from '../../styles/theme.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -15,6 +16,8 @@ import PresetPreview from './PresetPreview.js';
 import PresetWords from './PresetWords.js';
 import WatermarkDialog from './WatermarkDialog.js';
 
+const MIN_TEXT_WIDTH = 150;
+
 /** With no picture open, Apply selects `preset` for the pictures that are added next. */
 export default function PresetCard({ preset, previewSide }) {
     const { t } = useTranslation();
@@ -23,6 +26,7 @@ export default function PresetCard({ preset, previewSide }) {
     const { apply, applyToAll } = useLooks();
     const item = useCurrentItem();
     const isBatch = useIsBatch();
+    const textColumn = [styles.textColumn, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }];
     // Set while the watermark template waits for its text.
     const [pendingTarget, setPendingTarget] = useState(null);
 
@@ -39,23 +43,28 @@ export default function PresetCard({ preset, previewSide }) {
     }
 
     return (
-        <Card label={preset.name} style={[layout.row, styles.card]}>
+        <Card label={preset.name} style={[layout.wrap, styles.card]}>
             {item ? (
                 <PresetPreview preset={preset} item={item} side={previewSide} />
             ) : (
                 <PresetIcon preset={preset} />
             )}
-            <View style={[layout.fill, item ? layout.stack : layout.wrap]}>
-                <View style={[layout.row, !item && styles.besideButtons]}>
+            <View style={[textColumn, item ? layout.stack : layout.wrap]}>
+                <View style={[layout.row, !item && textColumn]}>
                     <PresetWords preset={preset} />
                     {!preset.template && <PresetMenu preset={preset} />}
                 </View>
-                <View style={layout.wrap}>
-                    <Button label={t('presets.apply')} onPress={() => startApplying('one')} />
+                <View style={[layout.wrap, layout.shrink]}>
+                    <Button
+                        label={t('presets.apply')}
+                        onPress={() => startApplying('one')}
+                        style={isBatch && layout.grow}
+                    />
                     {isBatch && (
                         <Button
                             label={t('presets.applyToAll')}
                             onPress={() => startApplying('all')}
+                            style={layout.grow}
                         />
                     )}
                 </View>
@@ -71,6 +80,12 @@ export default function PresetCard({ preset, previewSide }) {
 }
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 1, gap: 12, paddingHorizontal: 10, paddingVertical: 10 },
-    besideButtons: { flexGrow: 1, flexBasis: 150 },
+    card: {
+        flexGrow: 1,
+        alignContent: 'center',
+        gap: 12,
+        paddingHorizontal: 10,
+        paddingVertical: 10,
+    },
+    textColumn: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isInUse } from '../../engine/pipeline.js';
 import { LOOK_STAGES } from '../../state/presets/look.js';
+import { useFontScale } from '../../styles/fontScale';
 import { BRAND, layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import FieldError from '../FieldError.js';
 import Hint from '../Hint.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Touchable from '../Touchable.js';
+
+const MIN_CHOICE_WIDTH = 140;
 
 // A turn or a flip usually sets one picture right, so it travels only when asked to.
 const stagesToOffer = (pipeline) =>
@@ -19,6 +22,7 @@ const stagesToOffer = (pipeline) =>
 export default function StageChoices({ control, pipeline }) {
     const { t } = useTranslation();
     const styles = useStyles();
+    const flexBasis = MIN_CHOICE_WIDTH * useFontScale();
     const { field, fieldState } = useController({
         control,
         name: 'stages',
@@ -40,7 +44,12 @@ export default function StageChoices({ control, pipeline }) {
                             role="checkbox"
                             aria-checked={checked}
                             onPress={() => field.onChange(xor(field.value, [stage]))}
-                            style={[layout.row, styles.choice, checked && styles.checked]}
+                            style={[
+                                layout.row,
+                                styles.choice,
+                                { flexBasis },
+                                checked && styles.checked,
+                            ]}
                         >
                             <Icon
                                 name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -63,8 +72,10 @@ const useStyles = themedStyles((theme) => ({
     field: { gap: 6 },
     choice: {
         flexGrow: 1,
-        flexBasis: '45%',
-        paddingHorizontal: 10,
+        flexShrink: 1,
+        alignSelf: 'stretch',
+        gap: 6,
+        paddingHorizontal: 8,
         borderRadius: RADIUS.card,
         backgroundColor: theme.well,
     },

@@ -1,9 +1,16 @@
 // Each function runs in the page through `page.evaluate`, so none may use anything outside itself.
 
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
+
+/** The `selector` argument for the functions that audit controls. */
+export const CONTROLS = [
+    'input',
+    'textarea',
+    ...CONTROL_ROLES.map((role) => `[role=${role}]`),
+].join();
+
 /** Describes every control that is under 44 px wide or high. */
-export function findSmallTargets() {
-    const roles = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
-    const selector = ['input', 'textarea', ...roles.map((role) => `[role=${role}]`)].join();
+export function findSmallTargets(selector) {
     return [...document.querySelectorAll(selector)]
         .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
@@ -14,8 +21,8 @@ export function findSmallTargets() {
 }
 
 /**
- * Describes every text that is truncated or extends past an ancestor that does not scroll that way.
- * Parts of `fileNames` may be truncated.
+ * Describes every text or icon button that is truncated or extends past an ancestor that does not
+ * scroll that way. Parts of `fileNames` may be truncated.
  */
 export function findClippedText(fileNames) {
     const TOLERANCE = 1.5;
@@ -66,6 +73,16 @@ export function findClippedText(fileNames) {
         if (isClipped) findings.push(`"${text}" is clipped`);
     }
 
+    for (const control of document.querySelectorAll('button[aria-label]')) {
+        const rect = control.getBoundingClientRect();
+        if (
+            control.checkVisibility() &&
+            AXES.some((axis) => exceedsAncestor(rect, control, axis))
+        ) {
+            findings.push(`"${control.ariaLabel}" overflows its container`);
+        }
+    }
+
     // A text field scrolls, but a field for a number or a color has to show its whole value.
     for (const input of document.querySelectorAll('input')) {
         const isValueField = getComputedStyle(input).textAlign === 'right';
@@ -91,4 +108,20 @@ export function findBrokenWords() {
         }
     }
     return findings;
+}
+
+/** Describes every control whose `aria-label` lacks the text on it, or the label of its row. */
+export function findLabelMismatches(selector) {
+    const normalizeText = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+    function getVisibleLabel(control) {
+        if (!control.matches('input, textarea, [role=slider]')) return control.textContent;
+        return control.closest('[data-testid=field-row]')?.firstChild.textContent ?? '';
+    }
+
+    return [...document.querySelectorAll(selector)]
+        .filter((control) => control.ariaLabel && control.checkVisibility())
+        .map((control) => ({ name: control.ariaLabel, label: getVisibleLabel(control) }))
+        .filter(({ name, label }) => !normalizeText(name).includes(normalizeText(label)))
+        .map(({ name, label }) => `"${name}" lacks its visible label "${label}"`);
 }

@@ -1,19 +1,26 @@
 import { readFile } from 'node:fs/promises';
 import { createInstance } from 'i18next';
+import sharp from 'sharp';
 import { fileOf, samplePath } from '../driveApp.js';
 
 export const FILE_NAMES = {
     logo: 'autumn-catalog-logo-final-version.png',
     sheet: 'sheet.png',
-    damaged: 'zero-bytes.png',
+    damaged: 'a-text-file.png',
 };
 
+// Small pictures keep the walk quick.
+const readSample = (name) => sharp(samplePath(name)).resize(360).toBuffer();
+
 /** Returns i18next's `t` for the locale file of `language`. */
-export async function loadTranslator(language) {
-    const translation = JSON.parse(await readFile(`src/locales/${language}.json`));
+async function loadTranslator(language) {
+    const readLocale = async (tag) => ({
+        translation: JSON.parse(await readFile(`src/locales/${tag}.json`)),
+    });
     return createInstance().init({
         lng: language,
-        resources: { [language]: { translation } },
+        fallbackLng: 'en',
+        resources: { en: await readLocale('en'), [language]: await readLocale(language) },
         interpolation: { escapeValue: false },
     });
 }
@@ -59,12 +66,20 @@ function createDriver(page, app, t) {
     };
 }
 
-async function walkStart({ page, app, findControl, clickButton, closeDialog }, visit) {
+async function walkStart({ page, app, t, findControl, clickButton, closeDialog }, visit) {
     await visit('start');
     await clickButton('start.sample');
     await visit('sample dialog');
     await closeDialog();
+
+    // Every number field calls toLocaleString while rendering.
+    const originalMethod = await page.evaluateHandle(() => Number.prototype.toLocaleString);
+    await page.evaluate(() => (Number.prototype.toLocaleString = null));
     await clickButton('settings.title');
+    await page.getByText(t('crash.title')).waitFor();
+    await originalMethod.evaluate((method) => (Number.prototype.toLocaleString = method));
+    await visit('screen error');
+    await clickButton('editor.retry');
     await visit('settings');
     await clickButton('about.licenses');
     await page.getByRole('button', { expanded: false }).last().click();
@@ -72,10 +87,13 @@ async function walkStart({ page, app, findControl, clickButton, closeDialog }, v
     await clickButton('common.back');
     await clickButton('common.back');
     await app.chooseWith(findControl('button', 'start.files'), [
-        fileOf(FILE_NAMES.logo, await readFile(samplePath('logo.png'))),
-        fileOf(FILE_NAMES.sheet, await readFile(samplePath('sheet.png'))),
-        fileOf(FILE_NAMES.damaged, ''),
+        fileOf(FILE_NAMES.logo, await readSample('logo.png')),
+        fileOf(FILE_NAMES.sheet, await readSample('sheet.png')),
+        fileOf(FILE_NAMES.damaged, 'This is not a picture.'),
     ]);
+    await findControl('img', 'editor.preview', { name: FILE_NAMES.logo }).waitFor();
+    await visit('warning toast');
+    await clickButton('common.dismiss');
 }
 
 async function walkPanels(driver, visit) {
@@ -87,6 +105,9 @@ async function walkPanels(driver, visit) {
     await visit('transform panel');
 
     await openStage(1);
+    await clickButton('subject.addModel');
+    await visit('add model dialog');
+    await driver.closeDialog();
     await clickRadio('subject.modes.auto');
     await clickRadio('background.brushes.protect');
     await clickButton('common.more');
@@ -110,7 +131,7 @@ async function walkPanels(driver, visit) {
     await clickButton('common.reset');
 
     await openStage(4);
-    await fillField('text.title.name', 'Autumn');
+    await fillField('text.title.name', 'Sale');
     await fillField('text.watermark.text', '©');
     await clickButton('text.typefaceIs', { label: t('text.title.typeface'), typeface: 'DM Sans' });
     await visit('text panel');
@@ -144,6 +165,9 @@ async function walkPresets(driver, visit) {
     await clickButton('presets.rename');
     await visit('rename dialog');
     await closeDialog();
+    await findControl('group', 'templates.watermark.name').getByRole('button').first().click();
+    await visit('watermark dialog');
+    await closeDialog();
     await clickButton('common.back');
 }
 
@@ -170,10 +194,11 @@ async function walkQueue(driver, visit) {
     const { page, t, dialog, findControl, clickButton, openStage, showQueue } = driver;
     const selectItem = async (name) => (await showQueue()).getByRole('button', { name }).click();
 
-    await selectItem(FILE_NAMES.damaged);
     await showQueue();
-    await page.getByRole('alert').first().waitFor();
-    await visit('queue with a failed file');
+    await visit('queue');
+    await selectItem(FILE_NAMES.damaged);
+    await findControl('button', 'editor.removeFailed').waitFor();
+    await visit('failed file');
     await selectItem(FILE_NAMES.sheet);
     await openStage(7);
     await page.getByRole('checkbox').first().waitFor();
