@@ -2,6 +2,7 @@ import meanBy from 'lodash/meanBy.js';
 import { allPixels, AUTO, shapesOn } from '../support/cutouts.js';
 import { savedWith } from '../support/nodeEngine.js';
 import { bitmapOf, decodeWithSharp, difference, pixelAt, sharpOf } from '../support/pictures.js';
+import { pixelsWhere } from '../support/pixelSearch.js';
 
 const disc = (attributes) => `<circle cx="80.3" cy="60.4" r="35" ${attributes}/>`;
 const blurred = (shapes, sigma) =>
@@ -112,4 +113,30 @@ test('a thin line from JPEG gets back the color that bled away', async () => {
         (pixel) => pixel[3] > 128,
     );
     expect(meanBy(strong, ([red, green]) => red - green)).toBeGreaterThan(0.75 * (0xd0 - 0x20));
+});
+
+describe('a cartoon with a thin outline', () => {
+    const CARTOON = disc('fill="#96D6FF" stroke="#37474F" stroke-width="2"');
+    const isInsideOutline = (x, y) => Math.hypot(x + 0.5 - 80.3, y + 0.5 - 60.4) < 34.5;
+
+    test.each([
+        ['PNG', '#00B140', false],
+        ['JPEG', '#00B140', true],
+        ['JPEG', 'white', true],
+    ])('has no holes behind the outline, from %s on %s', async (format, background, isJpeg) => {
+        const picture = await shapesOn(background, CARTOON);
+        const cut = await savedWith(isJpeg ? await asJpeg(picture) : picture, AUTO);
+        const isHole = (pixel, x, y) => isInsideOutline(x, y) && pixel[3] < 255;
+        expect(pixelsWhere(cut, isHole)).toEqual([]);
+    });
+});
+
+test('the ringing of a poor JPEG leaves no speck of the background', async () => {
+    const bars =
+        '<path d="M21 19h18v70H21zM52 19h45v15H83v55H66V34H52zM105 19h16l9 45 9-45h16l-16 70h-18z" fill="#FCA311"/>';
+    const file = await sharpOf(await shapesOn('#14213D', bars))
+        .jpeg({ quality: 60 })
+        .toBuffer();
+    const isDarkSpeck = ([red, , , alpha]) => alpha > 127 && red < 127;
+    expect(pixelsWhere(await savedWith(file, AUTO), isDarkSpeck)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import { wordsOf } from '../../bitmap.js';
 import { squaredDistance } from '../colorWords.js';
+import createMixGauge from './createMixGauge.js';
 
 const SAMPLED_ROWS = 200;
 const SPREADS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 16];
@@ -14,6 +15,9 @@ const LEAST_LEVELED = 0.25;
 // tolerance or steps to several times the contrast at once.
 const LEAST_RISE = 40;
 const STEP = 8;
+// A color this far off the line from the background to the fill is not a mix of the two.
+const MIN_OWN_COLOR_DISTANCE = 50;
+const OWN_COLOR_TANGENT = 0.8;
 // A JPEG rings as far as the block that holds the edge.
 const PAST_RINGING = 10;
 
@@ -43,9 +47,16 @@ function sampleEdges({ width, height, rows, edges }) {
 export default function measureEdges({ source, kept, color: [red, green, blue], distance }) {
     const { width } = source;
     const words = wordsOf(source);
-    function contrastAt({ x, y, inward }, depth) {
-        const at = y * width + clamp(x + depth * inward, 0, width - 1);
-        return Math.sqrt(squaredDistance(words[at], red, green, blue));
+    const gauge = createMixGauge([red, green, blue]);
+    const getWord = ({ x, y, inward }, depth) =>
+        words[y * width + clamp(x + depth * inward, 0, width - 1)];
+    const contrastAt = (edge, depth) =>
+        Math.sqrt(squaredDistance(getWord(edge, depth), red, green, blue));
+
+    /** An outline differs from the fill behind it in more than strength, so it is not a fade. */
+    function hasOwnColor(edge, depth) {
+        const { along, aside } = gauge(getWord(edge, depth), getWord(edge, 2 * depth + 3));
+        return aside > Math.max(MIN_OWN_COLOR_DISTANCE, along * OWN_COLOR_TANGENT) ** 2;
     }
 
     function hasRisen(edge, depth) {
@@ -59,7 +70,11 @@ export default function measureEdges({ source, kept, color: [red, green, blue], 
         const contrast = contrastAt(edge, depth);
         // A pale outline around something darker is flat, where a fade would keep rising.
         const isFlat = [-1, 1].some((step) => contrastAt(edge, depth + step) === contrast);
-        return isFlat || contrast >= LEVEL * contrastAt(edge, 2 * depth + 1);
+        return (
+            isFlat ||
+            hasOwnColor(edge, depth) ||
+            contrast >= LEVEL * contrastAt(edge, 2 * depth + 1)
+        );
     }
 
     const samples = sampleEdges(kept);

@@ -1,4 +1,5 @@
 import { lumaOf, withAlpha, wordOf } from '../colorWords.js';
+import markExposedPixels from './markExposedPixels.js';
 import { walk } from './pixelList.js';
 
 // How much a squared level of color counts beside one of brightness.
@@ -23,12 +24,8 @@ const lightened = (word, levels) =>
  * cover around it tells how far it is from a smooth edge, and so what its alpha was.
  * Unless the artwork `isFlat`, opaque pixels keep their brightness, which holds the texture.
  */
-export default async function redrawEdge(
-    { width, from, to },
-    band,
-    { color, distance, isFlat },
-    job,
-) {
+export default async function redrawEdge(grid, band, { color, distance, isFlat }, job) {
+    const { width, from, to } = grid;
     const { cells, states, stepsFrom } = band;
     const [red, green, blue] = color;
     const groundLuma = lumaOf(wordOf(...color));
@@ -79,14 +76,22 @@ export default async function redrawEdge(
         return Math.abs(luma - alpha * solidLuma) > RINGING ? coverAt(at) : alpha;
     }
 
-    await walk(cells, job, (at) => {
-        states[at] = 1.5 + 254 * measureCover(from[at], to[at]);
+    function redrawPixel(index) {
+        const luma = lumaOf(from[index]) - groundLuma;
+        const solidLuma = lumaOf(to[index]) - groundLuma;
+        const isInterior = to[index] >> 24 !== 0;
+        // Two colors of the artwork meet here, and their edge must stay smooth.
+        if (isInterior && Math.abs(luma - solidLuma) > RINGING) return from[index];
+        const alpha = isInterior ? 1 : alphaAt(index, luma, solidLuma);
+        const solid = alpha === 1 && !isFlat ? lightened(to[index], luma - solidLuma) : to[index];
+        return withAlpha(solid, alpha * (from[index] >>> 24));
+    }
+
+    await walk(cells, job, (index) => {
+        states[index] = 1.5 + 254 * measureCover(from[index], to[index]);
     });
-    await walk(cells, job, (at) => {
-        const luma = lumaOf(from[at]) - groundLuma;
-        const solidLuma = lumaOf(to[at]) - groundLuma;
-        const alpha = alphaAt(at, luma, solidLuma);
-        const solid = alpha === 1 && !isFlat ? lightened(to[at], luma - solidLuma) : to[at];
-        to[at] = withAlpha(solid, alpha * (from[at] >>> 24));
+    await markExposedPixels(grid, band, coverAt, job);
+    await walk(cells, job, (index) => {
+        to[index] = redrawPixel(index);
     });
 }

@@ -55,7 +55,8 @@ export default async function spreadColors(grid, band, options, job) {
         for (let index = 0; index < steps.length; index++) {
             const next = at + steps[index];
             const state = states[next];
-            if (state !== 0 && state < QUEUED) enqueue(next);
+            const crossesGap = to[at] === 0 && to[next] !== 0;
+            if (state !== 0 && state < QUEUED && !crossesGap) enqueue(next);
             if (state !== COLORED && !isInterior(next)) continue;
             const solid = state === 0 ? interiorColor(next, steps[index]) : to[next];
             if (!isMixOf(from[at], solid)) continue;

@@ -1,16 +1,21 @@
 import { lumaOf, squaredDistance, wordOf } from '../colorWords.js';
 import createMixTest from './createMixTest.js';
+import createThinColorEstimator from './createThinColorEstimator.js';
 import findEdgeBand from './findEdgeBand.js';
 import { pixelGrid } from './grids.js';
 import redrawEdge from './redrawEdge.js';
 import spreadColors from './spreadColors.js';
 
 // Color is stored at half size, so the background's bleeds this far into the artwork.
-const REACH = { outward: 1, inward: 4 };
-const COLOR_LEEWAY = { slack: 40, bulge: 0.7 };
+const REACH = { outward: 1, inward: 3, deepest: 7 };
+const COLOR_LEEWAY = { slack: 40, bulge: 0.5 };
 const LUMA_LEEWAY = 18;
-// The share of a pixel's color that comes from its neighbors.
-const BLEED = 0.8;
+// Ringing moves the background's color in any direction, by up to this share of the edge's contrast.
+const RINGING_SHARE = 0.3;
+const MAX_RINGING_DISTANCE = 90;
+// A pixel that has the background's brightness may differ more, since color also bleeds into it.
+const MAX_BLEED_LUMA_SHARE = 0.2;
+const BLEED_LEEWAY = 1.4;
 const RIPPLE = 20;
 const RAY_SAMPLES = 6;
 
@@ -37,38 +42,28 @@ function colorAlong(words, states, start, step) {
 /** Sharp edges in a lossy file, where brightness is nearly right and color is smeared. */
 export default async function unmixCompressed(hardCut, { isFlat }, job) {
     const { color, distance } = hardCut;
+    const [red, green, blue] = color;
     const grid = pixelGrid(hardCut);
     const band = await findEdgeBand(grid, hardCut, REACH, job);
     const groundLuma = lumaOf(wordOf(...color));
     const isNearMix = createMixTest(color, COLOR_LEEWAY);
 
+    function isRinging(word, solid) {
+        const lumaShare = Math.abs((lumaOf(word) - groundLuma) / (lumaOf(solid) - groundLuma));
+        const leeway = lumaShare < MAX_BLEED_LUMA_SHARE ? BLEED_LEEWAY : 1;
+        const contrast = Math.sqrt(squaredDistance(solid, red, green, blue));
+        const maxDistance = leeway * Math.min(MAX_RINGING_DISTANCE, RINGING_SHARE * contrast);
+        return squaredDistance(word, red, green, blue) < maxDistance * maxDistance;
+    }
+
     function isMixOf(word, solid) {
         const halfway = (lumaOf(solid) - groundLuma) / 2;
         const isBetween =
             Math.abs(lumaOf(word) - groundLuma - halfway) < Math.abs(halfway) + LUMA_LEEWAY;
-        return isBetween && isNearMix(word, solid);
+        return (isBetween && isNearMix(word, solid)) || isRinging(word, solid);
     }
 
-    /** Even the middle of a thin line has some of the background's color, by how much is near. */
-    function thinColor(at) {
-        const word = grid.from[at];
-        const luma = lumaOf(word) - groundLuma;
-        if (Math.abs(luma) < 2 * LUMA_LEEWAY) return word;
-        const steps = band.stepsFrom(at);
-        let bare = 0;
-        for (let index = 0; index < steps.length; index++) {
-            const cover = (lumaOf(grid.from[at + steps[index]]) - groundLuma) / luma;
-            if (cover > -0.2 && cover < 1) bare += 1 - cover;
-        }
-        const gain = 1 / (1 - (BLEED * bare) / steps.length);
-        const restore = (level, ground) => ground + luma + gain * (level - ground - luma);
-        return wordOf(
-            restore(word & 255, color[0]),
-            restore((word >> 8) & 255, color[1]),
-            restore((word >> 16) & 255, color[2]),
-        );
-    }
-
+    const thinColor = createThinColorEstimator(grid, band, { color, isMixOf });
     const interiorColor = (at, step) => colorAlong(grid.from, band.states, at, step);
     await spreadColors(grid, band, { color, isMixOf, interiorColor, thinColor }, job);
     await redrawEdge(grid, band, { color, distance, isFlat }, job);
