@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import { roomForStyle } from '../../src/engine/stages/stylize.js';
 import { pipelineWith, savedWith } from '../support/nodeEngine.js';
 import { bitmapOf, difference, drawShapes, pixelAt, sizeOf } from '../support/pictures.js';
@@ -52,6 +53,26 @@ describe('outline', () => {
         expect(sizeOf(saved)).toEqual([96, 96]);
         // A quarter of a pixel along each join.
         expect(difference(saved, expected).worstBlock).toBeLessThan(2);
+    });
+
+    test.each([
+        ['enlarged', 80],
+        ['shrunk', 450],
+    ])('is smooth and of its true width around artwork that a frame has %s', async (name, side) => {
+        const picture = await drawShapes(side, side, '<circle cx="50%" cy="50%" r="50%"/>');
+        const frame = { on: true, w: 160, h: 160, fillPct: 100 };
+        const saved = await savedWith(picture, { ...outline(10), frame });
+        const isOffTheCircle = ([, , , alpha], x, y) => {
+            const depth = 80 - Math.hypot(x - 79.5, y - 79.5);
+            const expectedAlpha = 255 * clamp(depth + 0.5, 0, 1);
+            return Math.abs(alpha - expectedAlpha) > 255 / 2;
+        };
+        expect(pixelsWhere(saved, isOffTheCircle)).toEqual([]);
+    });
+
+    test('surrounds translucent artwork at its full width', async () => {
+        const glass = bitmapOf(30, 20, () => [0, 0, 255, 60]);
+        expect(sizeOf(await savedWith(glass, outline(5)))).toEqual([40, 30]);
     });
 
     test('specks too faint to see get none', async () => {

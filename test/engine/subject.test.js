@@ -172,3 +172,15 @@ test('backdrop blur smooths the background behind the sharp subject', async () =
     expect(pixelAt(blurred, 100, 100)).toEqual(RED);
     expect(Math.abs(pixelAt(blurred, 27, 20)[2] - pixelAt(blurred, 33, 20)[2])).toBeLessThan(10);
 });
+
+test('a Protect stroke restores the whole hole that it touches, and no other', async () => {
+    const mask = await drawRoughMask(
+        '<circle cx="100" cy="100" r="90" fill="red"/><circle cx="60" cy="100" r="22"/><circle cx="140" cy="100" r="22"/>',
+    );
+    const photo = await drawPhoto(
+        '<circle cx="100" cy="100" r="90" fill="red"/><g fill="white"><circle cx="60" cy="100" r="22"/><circle cx="140" cy="100" r="22"/></g>',
+    );
+    const strokes = [{ points: [60, 100], radius: 2 }];
+    const cut = await liftSubject(photo, { 'bg.protectMask': strokes }, mask);
+    expect([60, 140].map((x) => pixelAt(cut, x, 112)[3])).toEqual([255, 0]);
+});

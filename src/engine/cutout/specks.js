@@ -10,9 +10,9 @@ const LEAST_LIMIT = 16;
 // So that a tiny picture keeps its artwork.
 const SHARE_OF_LARGEST = 0.1;
 
-/** The largest area that counts as a speck, in pixels of the artwork's picture. */
-export const speckArea = ({ width, height, scale }) =>
-    Math.max(LEAST_LIMIT, SHARE_OF_PICTURE * width * height) * scale ** 2;
+/** The largest area of a speck, in pixels of the artwork's picture. Cropping does not change it. */
+export const speckArea = ({ facts: { file }, scale }) =>
+    Math.max(LEAST_LIMIT, SHARE_OF_PICTURE * file.width * file.height) * scale ** 2;
 
 /** Clears the pieces of a cut that are no larger than this area. */
 export async function clearSpecks(cut, area, job) {

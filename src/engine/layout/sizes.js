@@ -33,13 +33,19 @@ export function sizeAfterCanvas(size, { mode, w, h, ratio }) {
     };
 }
 
-export const CENTER_CELL = 4;
+const CENTER_CELL = 4;
 
 /** The whole pixel at which a size starts when it is put in a cell of the 3×3 grid of an area. */
 export const placeInCell = (size, area, cell) => ({
     x: Math.floor(((area.width - size.width) * (cell % 3)) / 2),
     y: Math.floor(((area.height - size.height) * Math.floor(cell / 3)) / 2),
 });
+
+/** Where a centered scene starts. A draft's size is an estimate, and rounding would double its error. */
+export const centerScene = (scene, area) =>
+    scene.exact
+        ? placeInCell(scene, area, CENTER_CELL)
+        : { x: (area.width - scene.width) / 2, y: (area.height - scene.height) / 2 };
 
 /** As in CSS: 0° runs up and 90° to the right, and the far corners get the pure colors. */
 export function gradientEnds({ width, height }, degrees) {

@@ -1,10 +1,10 @@
 import { wordsOf } from '../bitmap.js';
 import { rectOf } from '../geometry.js';
 
-function firstVisible(words, from, to, step) {
-    let at = from;
-    while (at !== to && words[at] >> 24 === 0) at += step;
-    return at;
+function findVisibleIndex(words, start, end, step) {
+    let index = start;
+    while (index !== end && words[index] >> 24 === 0) index += step;
+    return index;
 }
 
 /**
@@ -15,18 +15,33 @@ export default async function visibleBounds(bitmap, job) {
     if (bitmap.opaque) return rectOf(bitmap);
     const area = bitmap.clearOutside ?? rectOf(bitmap);
     const words = wordsOf(bitmap);
-    const end = area.x + area.width;
-    let [left, right, top, bottom] = [end, area.x, bitmap.height, 0];
-    await job.inBands(area, (from, to) => {
-        for (let y = area.y + from; y < area.y + to; y++) {
-            const row = y * bitmap.width;
-            const first = firstVisible(words, row + area.x, row + end, 1) - row;
-            if (first === end) continue;
-            left = Math.min(left, first);
-            right = firstVisible(words, row + end - 1, row + right - 1, -1) + 1 - row;
-            top = Math.min(top, y);
-            bottom = y + 1;
+    const areaRight = area.x + area.width;
+
+    function findVisibleColumn(y, start, end, step) {
+        const rowStart = y * bitmap.width;
+        return findVisibleIndex(words, rowStart + start, rowStart + end, step) - rowStart;
+    }
+
+    async function findVisibleRow(start, end, step) {
+        let y = start;
+        for (; y !== end && findVisibleColumn(y, area.x, areaRight, 1) === areaRight; y += step) {
+            await job.breathe();
+        }
+        return y;
+    }
+
+    const areaBottom = area.y + area.height;
+    const top = await findVisibleRow(area.y, areaBottom, 1);
+    if (top === areaBottom) return null;
+    const height = (await findVisibleRow(areaBottom - 1, top, -1)) + 1 - top;
+
+    // Each row is read only up to the bounds found so far.
+    let [left, right] = [areaRight, area.x];
+    await job.inBands({ width: area.width, height }, (firstRow, endRow) => {
+        for (let y = top + firstRow; y < top + endRow; y++) {
+            left = findVisibleColumn(y, area.x, left, 1);
+            right = findVisibleColumn(y, areaRight - 1, right - 1, -1) + 1;
         }
     });
-    return bottom ? { x: left, y: top, width: right - left, height: bottom - top } : null;
+    return { x: left, y: top, width: right - left, height };
 }

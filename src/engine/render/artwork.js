@@ -1,5 +1,14 @@
 import { cropBitmap, isBitmap } from '../bitmap.js';
-import { chain, IDENTITY, scaledSize, scaleWithin, scaling, translation } from '../geometry.js';
+import {
+    chain,
+    IDENTITY,
+    invert,
+    mapRect,
+    scaledSize,
+    scaleWithin,
+    scaling,
+    translation,
+} from '../geometry.js';
 
 /**
  * Artwork is what the pixel stages hand each other.
@@ -20,13 +29,18 @@ export const withFacts = (artwork, facts) => ({
 
 /** The artwork with another picture, whose corner lies at `x, y` of the present one. */
 export function reframed(artwork, picture, { x, y }) {
-    const { scale, placement } = artwork;
-    return {
-        ...artwork,
-        ...scaledSize(picture, 1 / scale),
-        picture,
-        placement: chain(placement, translation(-x / scale, -y / scale)),
-    };
+    const toPicture = scaling(
+        artwork.picture.width / artwork.width,
+        artwork.picture.height / artwork.height,
+    );
+    const size = scaledSize(mapRect(invert(toPicture), picture), 1);
+    const placement = chain(
+        artwork.placement,
+        toPicture,
+        translation(-x, -y),
+        scaling(size.width / picture.width, size.height / picture.height),
+    );
+    return { ...artwork, ...size, picture, placement };
 }
 
 /** The artwork cut to a rectangle of its picture, bit for bit. */

@@ -2,17 +2,24 @@ import once from 'lodash/once.js';
 import adjustEdge from '../cutout/adjustEdge.js';
 import cutByColor from '../cutout/cutByColor.js';
 import { keptShareOf } from '../cutout/cutFacts.js';
+import { restoreProtectedPockets } from '../cutout/keepPockets.js';
 import { applyMarks } from '../cutout/marks.js';
 import paintMarks from '../cutout/paintMarks.js';
 import { openedToPicture } from '../cutout/readBorder.js';
 import { clearSpecks, speckArea } from '../cutout/specks.js';
+import { measureVisibleRect } from '../layout/visibleRect.js';
 import { withFacts } from '../render/artwork.js';
 import liftSubject from '../subject/liftSubject.js';
 
 async function cutByMode(artwork, readSource, bg, marks, job) {
     if (bg.mode === 'off') return {};
     if (bg.mode === 'auto') return cutByColor(artwork, await readSource(), bg, marks, job);
-    return { cut: await liftSubject(artwork, job) };
+    const cut = await liftSubject(artwork, job);
+    // In Box mode, the strokes have shaped the mask already.
+    if (bg.mode === 'subject' && marks.data.length > 0) {
+        await restoreProtectedPockets(cut, await readSource(), marks, job);
+    }
+    return { cut };
 }
 
 export default {
@@ -37,10 +44,11 @@ export default {
         if (isMarked) await applyMarks(cut, await readSource(), marks, job);
 
         const keptShare = await keptShareOf(cut, job);
-        return withFacts(
+        const result = withFacts(
             { ...artwork, picture: isMarked ? cut : { ...cut, clearOutside: found.area } },
             // A touch of the Remove brush alone is no cut-out that failed to remove enough.
             { ...found.facts, ...((isCutting || keptShare === 0) && { keptShare }) },
         );
+        return measureVisibleRect(result, job);
     },
 };

@@ -1,14 +1,13 @@
 import { translation } from '../geometry.js';
-import { CENTER_CELL, placeInCell, sizeAfterCanvas } from '../layout/sizes.js';
+import { centerScene, placeInCell, sizeAfterCanvas } from '../layout/sizes.js';
 import { mapScene } from '../render/scene.js';
-
-function onCanvas(scene, size, cell) {
-    const { x, y } = placeInCell(scene, size, cell);
-    return mapScene(scene, translation(x, y), size);
-}
 
 /** Adjust Canvas, or the frame that takes its place. */
 export default function canvas(scene, { frame, canvas: settings }) {
-    if (frame.on) return onCanvas(scene, { width: frame.w, height: frame.h }, CENTER_CELL);
-    return settings.on ? onCanvas(scene, sizeAfterCanvas(scene, settings), settings.origin) : scene;
+    if (!frame.on && !settings.on) return scene;
+    const size = frame.on ? { width: frame.w, height: frame.h } : sizeAfterCanvas(scene, settings);
+    const { x, y } = frame.on
+        ? centerScene(scene, size)
+        : placeInCell(scene, size, settings.origin);
+    return mapScene(scene, translation(x, y), size);
 }

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick.js';
 import { chain, scaledSize, scaleToFit, scaleWithin, scaling } from '../geometry.js';
 import KisscutError from '../KisscutError.js';
+import { getTightCrop } from '../layout/visibleRect.js';
 import { isInUse } from '../pipeline.js';
 import { resample, withFacts } from '../render/artwork.js';
 import layOutBands from '../text/layOutBands.js';
@@ -32,7 +33,8 @@ export default {
         const box = await boxFor(pipeline, job);
         // Stylize looks the same with trim on or off, so clear edges cannot count as artwork.
         const artwork = isInUse(pipeline, 'stylize') ? await croppedToVisible(whole, job) : whole;
-        const enlargement = scaleToFit(artwork, box);
+        const tightSize = scaledSize(getTightCrop(artwork, pipeline) ?? artwork, 1);
+        const enlargement = scaleToFit(tightSize, box);
         const size = scaledSize(artwork, enlargement);
         if (enlargement === 1) return withFacts(artwork, { enlargement });
 

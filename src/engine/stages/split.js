@@ -2,6 +2,7 @@ import { wordsOf } from '../bitmap.js';
 import { hexToRgba } from '../color.js';
 import { openedToPicture } from '../cutout/readBorder.js';
 import { chain, invert, translation } from '../geometry.js';
+import { measureVisibleRect } from '../layout/visibleRect.js';
 import { createMask } from '../masks/byteMask.js';
 import { fillRuns } from '../masks/runs.js';
 
@@ -35,6 +36,6 @@ export default {
                 }
             }
         });
-        return { ...artwork, picture };
+        return measureVisibleRect({ ...artwork, picture }, job);
     },
 };

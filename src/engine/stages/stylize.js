@@ -1,5 +1,12 @@
 import { cropBitmap } from '../bitmap.js';
 import { hexToRgba } from '../color.js';
+import { chain, invert, mapRect, rectOf } from '../geometry.js';
+import {
+    getVisibleRect,
+    mapToFullSize,
+    measureVisibleRect,
+    withVisibleRect,
+} from '../layout/visibleRect.js';
 import blurMask from '../masks/blurMask.js';
 import { alphaMask } from '../masks/byteMask.js';
 import { findHoles } from '../masks/findPieces.js';
@@ -8,9 +15,10 @@ import growMask from '../masks/growMask.js';
 import { boundsOfRuns, fillRuns } from '../masks/runs.js';
 import visibleBounds from '../masks/visibleBounds.js';
 import { cropped, reframed } from '../render/artwork.js';
-import firmEdges from '../stylize/firmEdges.js';
+import estimateStyledRect from '../stylize/estimateStyledRect.js';
 import paintUnder from '../stylize/paintUnder.js';
 import roundCorners from '../stylize/roundCorners.js';
+import sharpenMask, { MIN_SEARCH_RADIUS } from '../stylize/sharpenMask.js';
 
 /** The most that outline and shadow add to the artwork's width and height. */
 export function roomForStyle({ outline, shadow }) {
@@ -35,7 +43,8 @@ async function withRoundCorners(artwork, percent, job) {
 }
 
 async function outlineOf(cover, { width, color, fillHoles }, scale, job) {
-    const mask = await growMask(await firmEdges(cover, job), width * scale, job, 1);
+    const distance = width * scale;
+    const mask = await growMask(await sharpenMask(cover, distance, job), distance, job, 1);
     if (fillHoles) {
         const holes = await findHoles(await runsOfMask(mask, 255, job), job);
         await fillRuns(holes, mask.data, 255, job);
@@ -43,15 +52,20 @@ async function outlineOf(cover, { width, color, fillHoles }, scale, job) {
     return { mask, cover, dx: 0, dy: 0, rgba: hexToRgba(color) };
 }
 
-async function shadowOf(cover, { blur, dx, dy, opacity, color }, scale, job) {
+function getShadowRgba({ color, opacity }) {
     const [red, green, blue, alpha] = hexToRgba(color);
+    return [red, green, blue, (alpha * opacity) / 100];
+}
+
+async function shadowOf(cover, shadow, scale, job) {
+    const { blur, dx, dy } = shadow;
     return {
         // The weights reach zero one pixel past the blur, and it is that span which scales.
         mask: await blurMask(cover, Math.max(0, (blur + 1) * scale - 1), job),
         cover,
         dx: Math.round(dx * scale),
         dy: Math.round(dy * scale),
-        rgba: [red, green, blue, (alpha * opacity) / 100],
+        rgba: getShadowRgba(shadow),
     };
 }
 
@@ -74,8 +88,7 @@ async function withCoats(artwork, { outline, shadow }, job) {
     const { scale } = artwork;
     const shadowReach = shadow.blur + Math.max(Math.abs(shadow.dx), Math.abs(shadow.dy));
     const reach = (outline.on ? outline.width : 0) + (shadow.on ? shadowReach : 0);
-    // A draft rounds the width, the blur and the offset, each on its own.
-    const padding = Math.ceil(reach * scale) + 2;
+    const padding = Math.ceil(reach * scale) + MIN_SEARCH_RADIUS;
     const bitmap = await job.pixelsOf(artwork.picture);
     const shape = await alphaMask(bitmap, padding, job);
 
@@ -91,14 +104,42 @@ async function withCoats(artwork, { outline, shadow }, job) {
     return reframed(artwork, picture, rect);
 }
 
+async function applyStyle(artwork, stylize, job) {
+    const { corners, outline, shadow } = stylize;
+    const shaped = corners.on ? await withRoundCorners(artwork, corners.radius, job) : artwork;
+    return outline.on || shadow.on
+        ? withCoats(shaped, stylize, job)
+        : croppedToVisible(shaped, job);
+}
+
+/** Styles a draft, and estimates the bounds that the full-size pass will crop to. */
+async function applyStyleToDraft(input, stylize, job) {
+    const withBitmap = { ...input, picture: await job.pixelsOf(input.picture) };
+    const bounds = await visibleBounds(withBitmap.picture, job);
+    if (!bounds) return input;
+    const artwork = getVisibleRect(input) ? withBitmap : await measureVisibleRect(withBitmap, job);
+    const styled = await applyStyle(artwork, stylize, job);
+
+    const toStyled = chain(invert(artwork.placement), styled.placement);
+    const unstyled = {
+        visibleRect: getVisibleRect(styled),
+        draftRect: mapRect(toStyled, mapToFullSize(artwork, bounds)),
+    };
+    const { outline, shadow } = stylize;
+    const shadowAlpha = shadow.on ? getShadowRgba(shadow)[3] : 0;
+    const style = {
+        outlineWidth: outline.on ? outline.width : 0,
+        shadow: shadowAlpha >= 1 ? { ...shadow, alpha: shadowAlpha } : null,
+    };
+    return withVisibleRect(styled, estimateStyledRect(styled, unstyled, style));
+}
+
 export default {
     name: 'stylize',
 
     async apply(artwork, { stylize }, job) {
-        const { corners, outline, shadow } = stylize;
-        const shaped = corners.on ? await withRoundCorners(artwork, corners.radius, job) : artwork;
-        return outline.on || shadow.on
-            ? withCoats(shaped, stylize, job)
-            : croppedToVisible(shaped, job);
+        if (artwork.scale < 1) return applyStyleToDraft(artwork, stylize, job);
+        const styled = await applyStyle(artwork, stylize, job);
+        return withVisibleRect(styled, rectOf(styled));
     },
 };

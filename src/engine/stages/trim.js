@@ -1,8 +1,24 @@
 import readBorder from '../cutout/readBorder.js';
+import { rectOf } from '../geometry.js';
+import { getVisibleRect, measureVisibleRect, withVisibleRect } from '../layout/visibleRect.js';
 import { runsUnlike } from '../masks/findRuns.js';
 import { boundsOfRuns } from '../masks/runs.js';
 import visibleBounds from '../masks/visibleBounds.js';
 import { cropped, withFacts } from '../render/artwork.js';
+
+async function trimByAlpha(artwork, bitmap, job) {
+    const bounds = await visibleBounds(bitmap, job);
+    if (!bounds) return null;
+    const measured = getVisibleRect(artwork) ? artwork : await measureVisibleRect(artwork, job);
+    return withFacts(await cropped(measured, bounds, job), { isTrimmedByAlpha: true });
+}
+
+async function trimByColor(artwork, bitmap, color, tolerance, job) {
+    const bounds = boundsOfRuns(await runsUnlike(bitmap, color, tolerance, job));
+    if (!bounds) return null;
+    const trimmed = await cropped(artwork, bounds, job);
+    return withVisibleRect(trimmed, rectOf(trimmed));
+}
 
 export default {
     name: 'trim',
@@ -10,11 +26,10 @@ export default {
     async apply(artwork, { trim }, job) {
         const bitmap = await job.pixelsOf(artwork.picture);
         const { color, clearShare } = readBorder(artwork, bitmap);
-        const bounds =
+        const trimmed =
             clearShare > 0
-                ? await visibleBounds(bitmap, job)
-                : boundsOfRuns(await runsUnlike(bitmap, color, trim.tolerance, job));
-        if (!bounds) return withFacts(artwork, { trimWouldEmpty: true });
-        return cropped(artwork, bounds, job);
+                ? await trimByAlpha(artwork, bitmap, job)
+                : await trimByColor(artwork, bitmap, color, trim.tolerance, job);
+        return trimmed ?? withFacts(artwork, { trimWouldEmpty: true });
     },
 };
