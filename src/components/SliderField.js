@@ -23,13 +23,17 @@ const SWIPES_PER_RANGE = 20;
 /**
  * A slider with its number field. `onChange` follows the finger and `onCommit` ends the gesture.
  * `name` is for screen readers where `label` alone is ambiguous, and must contain it.
+ * The track may end early, at `trackMax`, and has a line of its own if it `isWide`.
  */
 export default function SliderField(props) {
     const { label, name = label, value, min, max, step = 1, unit, onChange, onCommit } = props;
+    const { trackMax = max, isWide } = props;
     const { t, i18n } = useTranslation();
     const theme = useTheme();
 
     const toStepIndex = (number) => Math.round((number - min) / step);
+    const lastStepIndex = toStepIndex(clamp(trackMax, min + step, max));
+    const thumbStepIndex = Math.min(toStepIndex(value), lastStepIndex);
 
     function changeValue(requested) {
         const snapped = snapToStep(clamp(requested, min, max), step);
@@ -43,44 +47,52 @@ export default function SliderField(props) {
     }
 
     function moveBySwipe(direction) {
-        changeValue(value + direction * step * Math.ceil(toStepIndex(max) / SWIPES_PER_RANGE));
+        changeValue(value + direction * step * Math.ceil(lastStepIndex / SWIPES_PER_RANGE));
         onCommit?.();
     }
 
+    const slider = (
+        <Adjustable
+            label={name}
+            value={value}
+            valueText={formatWithUnit(value, unit, i18n)}
+            min={min}
+            max={max}
+            onAdjust={moveBySwipe}
+            onKeyDown={moveByKey}
+            onKeyUp={({ key }) => key in STEPS_BY_KEY && onCommit?.()}
+            style={[styles.control, !isWide && styles.inline]}
+        >
+            <View aria-hidden>
+                <Slider
+                    // In steps from `min`, because Slider treats a value of 0 as unset.
+                    value={thumbStepIndex}
+                    maximumValue={lastStepIndex}
+                    step={1}
+                    tapToSeek
+                    onValueChange={(stepIndex) => changeValue(min + stepIndex * step)}
+                    onSlidingComplete={() => onCommit?.()}
+                    minimumTrackTintColor={theme.accent}
+                    maximumTrackTintColor={theme.track}
+                    thumbTintColor={theme.accent}
+                    style={styles.slider}
+                />
+            </View>
+        </Adjustable>
+    );
+
     return (
-        <NumberField {...props} name={t('fields.valueOf', { label: name })}>
-            <Adjustable
-                label={name}
-                value={value}
-                valueText={formatWithUnit(value, unit, i18n)}
-                min={min}
-                max={max}
-                onAdjust={moveBySwipe}
-                onKeyDown={moveByKey}
-                onKeyUp={({ key }) => key in STEPS_BY_KEY && onCommit?.()}
-                style={styles.control}
-            >
-                <View aria-hidden>
-                    <Slider
-                        // In steps from `min`, because Slider treats a value of 0 as unset.
-                        value={toStepIndex(value)}
-                        maximumValue={toStepIndex(max)}
-                        step={1}
-                        tapToSeek
-                        onValueChange={(stepIndex) => changeValue(min + stepIndex * step)}
-                        onSlidingComplete={() => onCommit?.()}
-                        minimumTrackTintColor={theme.accent}
-                        maximumTrackTintColor={theme.track}
-                        thumbTintColor={theme.accent}
-                        style={styles.slider}
-                    />
-                </View>
-            </Adjustable>
-        </NumberField>
+        <>
+            <NumberField {...props} name={t('fields.valueOf', { label: name })}>
+                {!isWide && slider}
+            </NumberField>
+            {isWide && slider}
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    control: { flexGrow: 1, width: 88, borderRadius: RADIUS.field },
+    control: { borderRadius: RADIUS.field },
+    inline: { flexGrow: 1, width: 88 },
     slider: { height: TOUCH_TARGET, cursor: 'pointer' },
 });

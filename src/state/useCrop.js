@@ -1,5 +1,5 @@
 import { seenCrop, seenFrame, storedCrop } from '../engine/transform/transformGeometry.js';
-import { largestOfRatio } from '../utilities/dragRect.js';
+import { fitRatio } from '../utilities/dragRect.js';
 import { useCurrentItem, useEdit, usePipeline } from './QueueContext.js';
 import { useToolOptions } from './WorkbenchContext.js';
 
@@ -7,7 +7,7 @@ export const FIXED_RATIOS = { '1:1': 1, '4:5': 4 / 5, '4:3': 4 / 3, '16:9': 16 /
 
 /** The open item's crop as it is seen, and the ways to change it. */
 export default function useCrop() {
-    const { edit, endGesture } = useEdit();
+    const { edit } = useEdit();
     const file = useCurrentItem((item) => item.file);
     const transform = usePipeline('transform');
     const [options, changeOptions] = useToolOptions('crop', { ratioName: 'free' });
@@ -21,9 +21,9 @@ export default function useCrop() {
     const holds = Math.abs(rect.width - rect.height * chosen) <= Math.max(1, chosen);
     const ratioName = holds ? options.ratioName : 'free';
 
-    function crop(to, gesture) {
+    function setRect(to) {
         const isWhole = to.width === frame.width && to.height === frame.height;
-        edit({ 'transform.crop': isWhole ? null : storedCrop(file, transform, to) }, gesture);
+        edit({ 'transform.crop': isWhole ? null : storedCrop(file, transform, to) });
     }
 
     return {
@@ -31,12 +31,11 @@ export default function useCrop() {
         ratioName,
         ratio: ratioOf(ratioName),
         isCropped: transform.crop !== null,
-        drag: (to) => crop(to, 'transform.crop'),
-        endDrag: endGesture,
-        remove: () => crop(frame),
+        setRect,
+        remove: () => setRect(frame),
         chooseRatio(name) {
             changeOptions({ ratioName: name });
-            if (name !== 'free') crop(largestOfRatio(rect, ratioOf(name), frame));
+            if (name !== 'free') setRect(fitRatio(rect, ratioOf(name), frame));
         },
     };
 }

@@ -1,4 +1,6 @@
 import { expect, test } from '../support/browserTest.js';
+import { SCREENS } from '../support/chromium.js';
+import createTouchScreen from '../support/createTouchScreen.js';
 import { fileOf } from '../support/driveApp.js';
 import { bitmapOf, pixelAt, sizeOf } from '../support/pictures.js';
 
@@ -32,4 +34,36 @@ test('a handle keeps the chosen ratio', async ({ app }) => {
     const saved = await app.savedPixels();
     expect(sizeOf(saved)).toEqual([60, 60]);
     expect(pixelAt(saved, 0, 0)).toEqual([50, 0, 90, 255]);
+});
+
+test.describe('on a phone', () => {
+    test.use(SCREENS.phone);
+
+    test('a finger drags a handle and sees the size', async ({ app, page }) => {
+        const touch = await createTouchScreen(page);
+        await touch('touchStart', await app.pointAt(200, 100));
+        await touch('touchMove', await app.pointAt(170, 80));
+        await touch('touchMove', await app.pointAt(150, 60));
+        await expect(page.getByText('150 × 60 px', { exact: true })).toBeVisible();
+        await touch('touchEnd');
+        expect(sizeOf(await app.savedPixels())).toEqual([150, 60]);
+    });
+
+    test('a second finger cancels the drag and zooms', async ({ app, page }) => {
+        const touch = await createTouchScreen(page);
+        const [x, y] = await app.pointAt(100, 50);
+        const fittedWidth = (await app.preview.boundingBox()).width;
+        await touch('touchStart', [x, y + 20]);
+        await touch('touchMove', [x - 20, y + 10]);
+        await touch('touchMove', [x - 30, y]);
+        await touch('touchStart', [x - 30, y], [x + 30, y]);
+        for (let spread = 40; spread <= 120; spread += 20) {
+            await touch('touchMove', [x - spread, y], [x + spread, y]);
+        }
+        await touch('touchEnd');
+        await expect
+            .poll(async () => (await app.preview.boundingBox()).width)
+            .toBeGreaterThan(1.5 * fittedWidth);
+        await expect(app.button('Undo')).toBeDisabled();
+    });
 });

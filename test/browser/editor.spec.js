@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browserTest.js';
 import { SCREENS } from '../support/chromium.js';
+import createTouchScreen from '../support/createTouchScreen.js';
 import { fileOf, samplePath } from '../support/driveApp.js';
 import { bitmapOf, decodeWithSharp, pixelAt } from '../support/pictures.js';
 
@@ -135,19 +136,11 @@ test.describe('on a phone', () => {
 
         const [x, y] = await app.pointAt(600, 450);
         const fitted = await app.preview.boundingBox();
-        const protocol = await page.context().newCDPSession(page);
-        const touch = (type, spread) =>
-            protocol.send('Input.dispatchTouchEvent', {
-                type,
-                touchPoints: spread
-                    ? [
-                          { x: x - spread, y },
-                          { x: x + spread, y },
-                      ]
-                    : [],
-            });
-        await touch('touchStart', 30);
-        for (let spread = 40; spread <= 130; spread += 10) await touch('touchMove', spread);
+        const touch = await createTouchScreen(page);
+        await touch('touchStart', [x - 30, y], [x + 30, y]);
+        for (let spread = 40; spread <= 130; spread += 10) {
+            await touch('touchMove', [x - spread, y], [x + spread, y]);
+        }
         await touch('touchEnd');
         await expect
             .poll(async () => (await app.preview.boundingBox()).width)

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import dragRect, { largestOfRatio, WHOLE } from '../../src/utilities/dragRect.js';
+import { dragRect, drawRect, findGrip, fitRatio, WHOLE } from '../../src/utilities/dragRect.js';
 import { SEEDED } from '../support/arbitraries.js';
 
 const bounds = { width: 200, height: 100 };
@@ -32,5 +32,15 @@ test('any drag leaves whole pixels inside the picture', () => {
 });
 
 test('a chosen ratio takes as much of the picture as it can', () => {
-    expect(largestOfRatio(rect, 1, bounds)).toEqual({ x: 20, y: 0, width: 100, height: 100 });
+    expect(fitRatio(rect, 1, bounds)).toEqual({ x: 20, y: 0, width: 100, height: 100 });
+});
+
+test('a rectangle can be drawn up and to the left', () => {
+    const drawn = drawRect({ x: 100.2, y: 49.8 }, { x: 40, y: 20 }, bounds);
+    expect(drawn).toEqual({ rect, grip: { x: -1, y: -1 } });
+});
+
+test('the middle of a rectangle smaller than a fingertip still moves it', () => {
+    const smallRect = { x: 10, y: 10, width: 20, height: 20 };
+    expect(findGrip(smallRect, { x: 21, y: 19 }, 22, bounds)).toBe(WHOLE);
 });

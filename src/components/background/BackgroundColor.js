@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
-import { useChangeWorkbench, useFact, useWorkbench } from '../../state/WorkbenchContext.js';
+import {
+    FOCUS_PREVIEW,
+    useChangeWorkbench,
+    useFact,
+    useWorkbench,
+} from '../../state/WorkbenchContext.js';
 import { layout } from '../../styles/theme.js';
 import Button from '../Button.js';
 import Hint from '../Hint.js';
@@ -47,7 +52,11 @@ export default function BackgroundColor() {
                     kind={isPicking ? 'primary' : 'plain'}
                     icon="eyedropper-variant"
                     label={t('background.eyedropper')}
-                    onPress={() => changeWorkbench({ tool: isPicking ? null : 'eyedropper' })}
+                    onPress={() =>
+                        changeWorkbench(
+                            isPicking ? { tool: null } : { tool: 'eyedropper', ...FOCUS_PREVIEW },
+                        )
+                    }
                     style={layout.grow}
                 />
                 {chosen && (

@@ -10,7 +10,7 @@ import Card from '../Card.js';
 import ChoiceRow from '../ChoiceRow.js';
 import Hint from '../Hint.js';
 import SliderField from '../SliderField.js';
-import useBrush from './useBrush.js';
+import useBrush, { BRUSH_SIZE_RANGE } from './useBrush.js';
 
 const KINDS = ['protect', 'erase', 'remove'];
 
@@ -41,8 +41,7 @@ export default function BrushCard() {
                 label={t('background.size')}
                 name={t('background.sizeName')}
                 unit="px"
-                min={4}
-                max={100}
+                {...BRUSH_SIZE_RANGE}
                 value={size}
                 onChange={(chosen) => takeUp({ size: chosen })}
             />

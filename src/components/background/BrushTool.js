@@ -1,15 +1,18 @@
 import round from 'lodash/round.js';
-import { useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { invert, mapPoint } from '../../engine/geometry.js';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import ToolSurface from '../editor/ToolSurface.js';
+import ActiveStroke from './ActiveStroke.js';
 import BrushMarks from './BrushMarks.js';
-import ToolCursor, { restingPoint } from './ToolCursor.js';
+import ToolCursor from './ToolCursor.js';
 import useBrush from './useBrush.js';
 
-// In points of the viewer. Closer ones add work and no shape.
-const LEAST_SPACING = 2;
+// In points of the viewer. Closer points add work and no shape.
+const MIN_POINT_SPACING = 2;
 
 export default function BrushTool(overlay) {
     const { frame, toViewer, zoom } = overlay;
@@ -17,64 +20,86 @@ export default function BrushTool(overlay) {
     const [{ kind, size }] = useBrush();
     const strokes = usePipeline('bg.protectMask');
     const { edit } = useEdit();
-    const [point, setPoint] = useState(null);
-    const path = useRef([]);
-    const radius = Math.max(1, Math.round(size / 2 / toViewer[0]));
+    const pointer = useSharedValue(null);
+    const activePoints = useSharedValue([]);
+    const isPainting = useSharedValue(false);
+    const pointsPerPixel = toViewer[0];
+    const radius = Math.max(1, Math.round(size / 2 / pointsPerPixel));
+    const diameter = 2 * radius * pointsPerPixel;
 
-    function strokeAlong(points) {
+    // A finished stroke stays on screen until BrushMarks has it, so that it does not blink.
+    useEffect(() => {
+        scheduleOnUI(() => {
+            'worklet';
+            if (!isPainting.get()) activePoints.set([]);
+        });
+    }, [strokes, isPainting, activePoints]);
+
+    function addStroke(points) {
         const toOpened = invert(frame.placement);
-        const opened = points.map((one) => mapPoint(toOpened, one));
-        return {
-            points: opened.flatMap(({ x, y }) => [round(x, 1), round(y, 1)]),
+        const stroke = {
+            points: points
+                .map((point) => mapPoint(toOpened, point))
+                .flatMap(({ x, y }) => [round(x, 1), round(y, 1)]),
             radius,
             erase: kind === 'erase',
             remove: kind === 'remove',
         };
+        edit(({ bg }) => ({ 'bg.protectMask': [...bg.protectMask, stroke] }));
     }
 
-    function paint(points) {
-        edit(({ bg }) => ({ 'bg.protectMask': [...bg.protectMask, strokeAlong(points)] }));
+    function movePointer(point) {
+        'worklet';
+        pointer.set(point);
     }
 
-    function extend(to) {
-        const last = path.current.at(-1);
-        if (!last || Math.hypot(to.x - last.x, to.y - last.y) * toViewer[0] >= LEAST_SPACING) {
-            path.current.push(to);
-        }
-        setPoint(to);
+    function startStroke(point) {
+        'worklet';
+        pointer.set(point);
+        activePoints.set([point]);
+        isPainting.set(true);
     }
 
-    function lift(at) {
-        path.current = [];
-        setPoint(at);
+    function extendStroke(point) {
+        'worklet';
+        pointer.set(point);
+        const points = activePoints.get();
+        const last = points[points.length - 1];
+        const distance = Math.hypot(point.x - last.x, point.y - last.y) * pointsPerPixel;
+        if (distance >= MIN_POINT_SPACING) activePoints.set([...points, point]);
     }
 
-    function finish(at) {
-        extend(at);
-        paint(path.current);
-        lift(at);
+    function endStroke(point) {
+        'worklet';
+        isPainting.set(false);
+        scheduleOnRN(addStroke, [...activePoints.get(), point]);
     }
 
-    const shown = path.current.length ? [...strokes, strokeAlong(path.current)] : strokes;
+    function cancelStroke() {
+        'worklet';
+        isPainting.set(false);
+        activePoints.set([]);
+    }
+
     return (
         <>
-            <BrushMarks {...overlay} strokes={shown} />
+            <BrushMarks {...overlay} strokes={strokes} />
+            <ActiveStroke {...overlay} points={activePoints} kind={kind} diameter={diameter} />
             <ToolSurface
                 toViewer={toViewer}
                 zoom={zoom}
-                onHover={setPoint}
-                onStart={extend}
-                onMove={extend}
-                onEnd={finish}
-                onCancel={lift}
+                onHover={movePointer}
+                onStart={startStroke}
+                onMove={extendStroke}
+                onEnd={endStroke}
+                onCancel={cancelStroke}
             />
             <ToolCursor
                 {...overlay}
                 label={t('background.brush')}
-                point={point ?? restingPoint(overlay)}
-                diameter={2 * radius * toViewer[0]}
-                onMove={setPoint}
-                onPress={(at) => paint([at])}
+                pointer={pointer}
+                diameter={diameter}
+                onPress={(point) => addStroke([point])}
             />
         </>
     );

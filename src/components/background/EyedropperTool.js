@@ -1,14 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useReportError } from '../../state/NoticeContext.js';
 import { useCurrentItem, useEdit, usePipeline } from '../../state/QueueContext.js';
 import useItemJobs from '../../state/useItemJobs.js';
 import { useChangeWorkbench } from '../../state/WorkbenchContext.js';
 import Loupe from '../editor/Loupe.js';
 import ToolSurface from '../editor/ToolSurface.js';
-import ToolCursor, { restingPoint } from './ToolCursor.js';
+import ToolCursor from './ToolCursor.js';
 
-const RING = 14;
+const CURSOR_DIAMETER = 14;
 
 export default function EyedropperTool(overlay) {
     const { t } = useTranslation();
@@ -18,39 +20,49 @@ export default function EyedropperTool(overlay) {
     const changeWorkbench = useChangeWorkbench();
     const runJob = useItemJobs();
     const report = useReportError();
-    const [point, setPoint] = useState(null);
+    const pointer = useSharedValue(null);
 
     useEffect(() => {
         if (mode !== 'auto') changeWorkbench({ tool: null });
     }, [mode, changeWorkbench]);
 
-    function choose(color) {
+    function setColor(color) {
         if (!color) return;
         edit({ 'bg.detectedColor': color });
         changeWorkbench({ tool: null });
     }
 
-    const pick = (at) => runJob('colorAt', id, { point: at }).then(choose, report);
+    const pickColor = (point) => runJob('colorAt', id, { point }).then(setColor, report);
+
+    function movePointer(point) {
+        'worklet';
+        pointer.set(point ?? null);
+    }
+
+    function releasePointer(point) {
+        'worklet';
+        scheduleOnRN(pickColor, point);
+    }
 
     return (
         <>
             <ToolSurface
                 toViewer={overlay.toViewer}
                 zoom={overlay.zoom}
-                onHover={setPoint}
-                onStart={setPoint}
-                onMove={setPoint}
-                onEnd={pick}
+                onHover={movePointer}
+                onStart={movePointer}
+                onMove={movePointer}
+                onEnd={releasePointer}
+                onCancel={movePointer}
             />
             <ToolCursor
                 {...overlay}
                 label={t('background.eyedropper')}
-                point={point ?? restingPoint(overlay)}
-                diameter={RING}
-                onMove={setPoint}
-                onPress={pick}
+                pointer={pointer}
+                diameter={CURSOR_DIAMETER}
+                onPress={pickColor}
             />
-            {point && <Loupe {...overlay} point={point} />}
+            <Loupe {...overlay} point={pointer} />
         </>
     );
 }

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import clamp from 'lodash/clamp.js';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { invert, mapPoint, mapRect, pixelsTouched } from '../../engine/geometry.js';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { invert, mapRect, pixelsTouched } from '../../engine/geometry.js';
 import { BRAND, layout } from '../../styles/theme.js';
 import { useShortcuts } from '../../utilities/pointerAndKeys';
+import { toFramePoint, toViewerPoint } from '../editor/toolGeometry.js';
 
 const MOVES = { Left: [-1, 0], Right: [1, 0], Up: [0, -1], Down: [0, 1] };
 // In points of the viewer, so that zooming in makes the steps finer.
@@ -13,30 +15,38 @@ const STEP = 4;
 const LONG_STEP = 40;
 const SCREEN_READER_STEP = 16;
 
-/** Where a cursor waits: the pixel of the frame in the middle of the viewer. */
-export const restingPoint = ({ viewer, toViewer }) =>
-    mapPoint(invert(toViewer), { x: viewer.width / 2, y: viewer.height / 2 });
-
-/** A ring at a point of the frame, which keys and screen readers can move and press. */
+/**
+ * A ring that keys and screen readers can move and press. `pointer` is a shared value: a point of
+ * the frame, or null for the middle of the viewer.
+ */
 export default function ToolCursor({ frame, viewer, toViewer, ...props }) {
-    const { label, point, diameter, onMove, onPress } = props;
+    const { label, pointer, diameter, onPress } = props;
     const { t } = useTranslation();
     const ring = useRef(null);
+    const [announcedPoint, setAnnouncedPoint] = useState(null);
+    const centerPoint = toFramePoint(toViewer, { x: viewer.width / 2, y: viewer.height / 2 });
+    const getPoint = () => pointer.get() ?? centerPoint;
+    const positionStyle = useAnimatedStyle(() => {
+        const { x, y } = toViewerPoint(toViewer, pointer.get() ?? centerPoint);
+        return { transform: [{ translateX: x }, { translateY: y }] };
+    });
 
-    function move(direction, points) {
+    function moveCursor(direction, points) {
         const { x, y, width, height } = pixelsTouched(mapRect(invert(toViewer), viewer), frame);
-        const [across, down] = MOVES[direction].map((sign) => (sign * points) / toViewer[0]);
-        onMove({
-            x: clamp(point.x + across, x, x + width - 1),
-            y: clamp(point.y + down, y, y + height - 1),
-        });
+        const [dx, dy] = MOVES[direction].map((sign) => (sign * points) / toViewer[0]);
+        const point = {
+            x: clamp(getPoint().x + dx, x, x + width - 1),
+            y: clamp(getPoint().y + dy, y, y + height - 1),
+        };
+        pointer.set(point);
+        setAnnouncedPoint(point);
     }
 
     const moveBy =
         (points) =>
         ({ key }) => {
             ring.current.focus({ preventScroll: true });
-            move(key.replace('Arrow', ''), points);
+            moveCursor(key.replace('Arrow', ''), points);
         };
     useShortcuts(
         { '(Arrow.*)': moveBy(STEP), 'Shift+(Arrow.*)': moveBy(LONG_STEP) },
@@ -46,41 +56,35 @@ export default function ToolCursor({ frame, viewer, toViewer, ...props }) {
     function pressByKey(event) {
         if (event.key !== ' ' && event.key !== 'Enter') return;
         event.preventDefault();
-        onPress(point);
+        onPress(getPoint());
     }
 
     const moves = Object.keys(MOVES).map((name) => ({ name, label: t(`background.move${name}`) }));
-    const center = mapPoint(toViewer, point);
+    const point = announcedPoint ?? centerPoint;
+    const sizeStyle = { width: diameter, height: diameter, margin: -diameter / 2 };
     return (
         <View style={[layout.veil, styles.window]}>
-            <View
-                ref={ring}
-                accessible
-                role="application"
-                tabIndex={0}
-                aria-label={t('background.cursor', {
-                    label,
-                    x: Math.floor(point.x),
-                    y: Math.floor(point.y),
-                })}
-                accessibilityActions={[{ name: 'activate' }, ...moves]}
-                onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-                    actionName === 'activate'
-                        ? onPress(point)
-                        : move(actionName, SCREEN_READER_STEP)
-                }
-                onKeyDown={pressByKey}
-                style={[
-                    styles.ring,
-                    {
-                        left: center.x,
-                        top: center.y,
-                        width: diameter,
-                        height: diameter,
-                        margin: -diameter / 2,
-                    },
-                ]}
-            />
+            <Animated.View style={[sizeStyle, positionStyle]}>
+                <View
+                    ref={ring}
+                    accessible
+                    role="application"
+                    tabIndex={0}
+                    aria-label={t('background.cursor', {
+                        label,
+                        x: Math.floor(point.x),
+                        y: Math.floor(point.y),
+                    })}
+                    accessibilityActions={[{ name: 'activate' }, ...moves]}
+                    onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+                        actionName === 'activate'
+                            ? onPress(getPoint())
+                            : moveCursor(actionName, SCREEN_READER_STEP)
+                    }
+                    onKeyDown={pressByKey}
+                    style={styles.ring}
+                />
+            </Animated.View>
         </View>
     );
 }
@@ -88,7 +92,7 @@ export default function ToolCursor({ frame, viewer, toViewer, ...props }) {
 const styles = StyleSheet.create({
     window: { overflow: 'hidden' },
     ring: {
-        position: 'absolute',
+        flex: 1,
         borderRadius: '50%',
         borderWidth: 1,
         borderColor: BRAND.ink,

@@ -6,6 +6,7 @@ import useFrame from '../../state/useFrame.js';
 import { BRAND, LIFT } from '../../styles/theme.js';
 import Checkerboard from '../Checkerboard.js';
 import FrameImage from './FrameImage.js';
+import useSharedValueState from './useSharedValueState.js';
 
 const SIDE = 128;
 const POINTS_A_PIXEL = 8;
@@ -16,8 +17,7 @@ const PATCH_SIDE = PATCH_STEP * 3;
 
 const patchStart = (at) => Math.round(at / PATCH_STEP) * PATCH_STEP - PATCH_SIDE / 2;
 
-/** The true pixels around a point of the frame, beside that point. */
-export default function Loupe({ frame, viewer, toViewer, point }) {
+function Lens({ frame, viewer, toViewer, point }) {
     const id = useCurrentItem((item) => item.id);
     const [patchX, patchY] = [patchStart(point.x), patchStart(point.y)];
     const request = useMemo(() => {
@@ -48,6 +48,12 @@ export default function Loupe({ frame, viewer, toViewer, point }) {
             <View style={[styles.hair, { left: SIDE / 2, width: 1, height: SIDE }]} />
         </View>
     );
+}
+
+/** The true pixels around a point of the frame, beside it. `point` is a shared value that may be null. */
+export default function Loupe({ point, ...overlay }) {
+    const currentPoint = useSharedValueState(point);
+    return currentPoint && <Lens {...overlay} point={currentPoint} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { mapRect } from '../../engine/geometry.js';
 import useAnnouncement from '../useAnnouncement.js';
 
 const DIRECTIONS = { Left: [-1, 0], Right: [1, 0], Up: [0, -1], Down: [0, 1] };
@@ -10,7 +9,7 @@ const MOVES_PER_FRAME = 50;
  * The inside of `rect` as a focus target, so that keys and screen readers can move the whole
  * rectangle through `onMove(x, y)`. It announces each new size and position.
  */
-export default function RectArea({ label, rect, frame, toViewer, onFocus, onMove }) {
+export default function RectArea({ label, rect, frame, onFocus, onMove }) {
     const { t } = useTranslation();
     const description = t('editor.rectArea', { label, ...rect });
     useAnnouncement(description);
@@ -21,7 +20,6 @@ export default function RectArea({ label, rect, frame, toViewer, onFocus, onMove
         onMove(x * stepSize, y * stepSize);
     }
 
-    const { x: left, y: top, width, height } = mapRect(toViewer, rect);
     return (
         <View
             accessible
@@ -34,11 +32,7 @@ export default function RectArea({ label, rect, frame, toViewer, onFocus, onMove
             }))}
             onAccessibilityAction={moveByAction}
             onFocus={onFocus}
-            style={[styles.area, { left, top, width, height }]}
+            style={StyleSheet.absoluteFill}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    area: { position: 'absolute', pointerEvents: 'none' },
-});

@@ -1,132 +1,112 @@
-import minBy from 'lodash/minBy.js';
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsFocused } from '@react-navigation/native';
-import Svg, { Path } from 'react-native-svg';
-import { mapPoint, mapRect } from '../../engine/geometry.js';
-import { layout, TOUCH_TARGET } from '../../styles/theme.js';
-import dragRect, { gripPoint, WHOLE } from '../../utilities/dragRect.js';
+import isEqual from 'lodash/isEqual.js';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, {
+    useAnimatedStyle,
+    useDerivedValue,
+    useSharedValue,
+} from 'react-native-reanimated';
+import { mapRect, rectOf } from '../../engine/geometry.js';
+import { dragRect, getGripPoint, GRIPS, isSameGrip, WHOLE } from '../../utilities/dragRect.js';
 import { useShortcuts } from '../../utilities/pointerAndKeys';
+import Loupe from './Loupe.js';
 import RectArea from './RectArea.js';
 import RectGrip from './RectGrip.js';
-import ToolSurface from './ToolSurface.js';
+import RectShade from './RectShade.js';
+import RectSize from './RectSize.js';
+import RectSurface from './RectSurface.js';
+import ThirdsGrid from './ThirdsGrid.js';
+import { toViewerRect } from './toolGeometry.js';
 
-const GRIPS = [
-    { x: -1, y: 0, edge: 'left' },
-    { x: 0, y: -1, edge: 'top' },
-    { x: 1, y: 0, edge: 'right' },
-    { x: 0, y: 1, edge: 'bottom' },
-    ...[-1, 1].flatMap((x) => [-1, 1].map((y) => ({ x, y }))),
-];
 const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, -1], ArrowDown: [0, 1] };
-// A press that moves less than this many points draws nothing.
-const SLIP = 4;
 
-const outlineOf = ({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`;
+/** A shared value that follows `rect`, and that a drag moves ahead of it. */
+function useLiveRect({ x, y, width, height }) {
+    const liveRect = useSharedValue({ x, y, width, height });
+    useEffect(() => liveRect.set({ x, y, width, height }), [liveRect, x, y, width, height]);
+    return liveRect;
+}
 
-/**
- * A rectangle in pixels of the frame to draw, move, resize and nudge. `onPoint` follows the handle
- * that is being moved, and gets null when none is.
- */
+/** A rectangle in pixels of the frame to draw, move, resize and nudge. Each gesture calls `onChange` once. */
 export default function RectEditor({ frame, viewer, toViewer, zoom, ...props }) {
-    const { label, rect, ratio, onChange, onCommit, onPoint } = props;
+    const { label, rect, ratio, showsGrid, showsLoupe, onChange } = props;
     const { t } = useTranslation();
-    const [active, setActive] = useState(WHOLE);
-    const drag = useRef(null);
-    const pointsBetween = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) * toViewer[0];
+    const [activeGrip, setActiveGrip] = useState(WHOLE);
+    const liveRect = useLiveRect(rect);
+    const isResizing = useSharedValue(false);
+    const loupePoint = useSharedValue(null);
+    const viewerRect = useDerivedValue(() => toViewerRect(toViewer, liveRect.get()));
+    const boxStyle = useAnimatedStyle(() => {
+        const { x, y, width, height } = viewerRect.get();
+        return { left: x, top: y, width, height };
+    });
 
-    function change(from, grip, move) {
-        const changed = dragRect(from, grip, move, frame, ratio);
-        onChange(changed);
-        onPoint?.(grip === WHOLE ? null : gripPoint(changed, grip));
+    function commitDrag(draggedRect, grip) {
+        setActiveGrip(grip);
+        if (!isEqual(draggedRect, rect)) onChange(draggedRect);
     }
 
-    function nudge(grip, x, y) {
-        change(rect, grip, { x, y });
-        onCommit();
-    }
-
-    /** The grip under a point, or null where a drag draws a new rectangle. */
-    function gripAt(point) {
-        const distanceTo = (grip) => pointsBetween(point, gripPoint(rect, grip));
-        const nearest = minBy(GRIPS, distanceTo);
-        if (distanceTo(nearest) <= TOUCH_TARGET / 2) return nearest;
-        const center = gripPoint(rect, WHOLE);
-        const isInside =
-            Math.abs(point.x - center.x) < rect.width / 2 &&
-            Math.abs(point.y - center.y) < rect.height / 2;
-        return isInside && (rect.width < frame.width || rect.height < frame.height) ? WHOLE : null;
-    }
-
-    function start(origin) {
-        drag.current = { origin, rect, grip: gripAt(origin) };
-        setActive(drag.current.grip ?? WHOLE);
-    }
-
-    function follow(point) {
-        const { origin, grip } = drag.current;
-        const move = { x: point.x - origin.x, y: point.y - origin.y };
-        if (grip) return change(drag.current.rect, grip, move);
-        if (pointsBetween(point, origin) < SLIP) return;
-        const dot = dragRect({ x: 0, y: 0, width: 0, height: 0 }, WHOLE, origin, frame);
-        const reach = { x: point.x - dot.x, y: point.y - dot.y };
-        change(dot, { x: reach.x < 0 ? -1 : 1, y: reach.y < 0 ? -1 : 1 }, reach);
-    }
-
-    function finish() {
-        onCommit();
-        onPoint?.(null);
+    function nudgeGrip(grip, x, y) {
+        const nudgedRect = dragRect(rect, grip, { x, y }, frame, ratio);
+        onChange(nudgedRect);
+        loupePoint.set(isSameGrip(grip, WHOLE) ? null : getGripPoint(nudgedRect, grip));
     }
 
     const nudgeBy =
         (pixels) =>
         ({ key }) =>
-            nudge(active, ...ARROWS[key].map((sign) => sign * pixels));
+            nudgeGrip(activeGrip, ...ARROWS[key].map((sign) => sign * pixels));
     useShortcuts({ '(Arrow.*)': nudgeBy(1), 'Shift+(Arrow.*)': nudgeBy(10) }, useIsFocused());
 
-    const outline = outlineOf(mapRect(toViewer, rect));
     return (
         <>
-            <Svg aria-hidden {...viewer} style={layout.veil}>
-                <Path
-                    d={outlineOf(mapRect(toViewer, frame)) + outline}
-                    fillRule="evenodd"
-                    fillOpacity={0.55}
-                />
-                <Path d={outline} fill="none" stroke="white" strokeWidth={1.5} />
-            </Svg>
-            <ToolSurface
+            <RectShade
+                viewer={viewer}
+                outerRect={mapRect(toViewer, frame)}
+                innerRect={viewerRect}
+            />
+            {showsGrid && <ThirdsGrid viewer={viewer} rect={viewerRect} />}
+            <RectSurface
+                bounds={rectOf(frame)}
+                ratio={ratio}
                 toViewer={toViewer}
                 zoom={zoom}
-                onStart={start}
-                onMove={follow}
-                onEnd={finish}
-                onCancel={finish}
+                liveRect={liveRect}
+                isResizing={isResizing}
+                loupePoint={loupePoint}
+                onDragEnd={commitDrag}
             />
-            <RectArea
-                label={label}
-                rect={rect}
-                frame={frame}
-                toViewer={toViewer}
-                onFocus={() => setActive(WHOLE)}
-                onMove={(x, y) => nudge(WHOLE, x, y)}
-            />
-            {GRIPS.map((grip) => {
-                const point = gripPoint(rect, grip);
-                return (
+            <Animated.View style={[styles.box, boxStyle]}>
+                <RectArea
+                    label={label}
+                    rect={rect}
+                    frame={frame}
+                    onFocus={() => setActiveGrip(WHOLE)}
+                    onMove={(x, y) => nudgeGrip(WHOLE, x, y)}
+                />
+                {GRIPS.map((grip) => (
                     <RectGrip
                         key={`${grip.x} ${grip.y}`}
-                        point={mapPoint(toViewer, point)}
-                        isActive={grip === active}
-                        isVertical={grip.x === 0}
+                        grip={grip}
+                        isActive={isSameGrip(grip, activeGrip)}
                         label={grip.edge && t(`editor.edges.${grip.edge}`, { label })}
-                        value={grip.x ? point.x : point.y}
+                        value={getGripPoint(rect, grip)[grip.x ? 'x' : 'y']}
                         max={grip.x ? frame.width : frame.height}
-                        onFocus={() => setActive(grip)}
-                        onMove={(pixels) => nudge(grip, pixels, pixels)}
+                        onFocus={() => setActiveGrip(grip)}
+                        onMove={(pixels) => nudgeGrip(grip, pixels, pixels)}
                     />
-                );
-            })}
+                ))}
+            </Animated.View>
+            <RectSize liveRect={liveRect} isResizing={isResizing} />
+            {showsLoupe && (
+                <Loupe frame={frame} viewer={viewer} toViewer={toViewer} point={loupePoint} />
+            )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    box: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -8,13 +8,14 @@ const SWIPES_PER_RANGE = 50;
 const RANGE_FRACTION_BY_KEY = { Home: -1, End: 1, PageUp: -0.1, PageDown: 0.1 };
 
 /**
- * A handle at `point` of the viewer. The surface under it takes the pointer. With a `label` it is
- * also a slider from 0 to `max` for keys and screen readers, which call `onMove(pixels)`.
+ * A handle at `grip` of its parent view. The surface under it takes the pointer. With a `label` it
+ * is also a slider from 0 to `max` for keys and screen readers, which call `onMove(pixels)`.
  */
 export default function RectGrip(props) {
-    const { point, isActive, isVertical, label, value, max, onFocus, onMove } = props;
+    const { grip, isActive, label, value, max, onFocus, onMove } = props;
     const { t, i18n } = useTranslation();
-    const style = [layout.center, styles.grip, { left: point.x, top: point.y }];
+    const position = { left: `${50 + 50 * grip.x}%`, top: `${50 + 50 * grip.y}%` };
+    const style = [layout.center, styles.grip, position];
     const knob = <View style={[styles.knob, isActive && styles.active]} />;
     if (!label) return <View style={style}>{knob}</View>;
 
@@ -31,7 +32,7 @@ export default function RectGrip(props) {
             valueText={formatWithUnit(Math.round(value), 'px', i18n)}
             min={0}
             max={max}
-            aria-orientation={isVertical ? 'vertical' : 'horizontal'}
+            aria-orientation={grip.x === 0 ? 'vertical' : 'horizontal'}
             customActions={[
                 { label: t('editor.increaseByPixel'), onPress: () => onMove(1) },
                 { label: t('editor.decreaseByPixel'), onPress: () => onMove(-1) },

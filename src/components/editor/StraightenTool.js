@@ -1,3 +1,4 @@
+import { useDerivedValue } from 'react-native-reanimated';
 import { mapRect } from '../../engine/geometry.js';
 import { useCurrentItem } from '../../state/QueueContext.js';
 import ThirdsGrid from './ThirdsGrid.js';
@@ -6,5 +7,7 @@ export default function StraightenTool({ frame, viewer, toViewer }) {
     const isStraightening = useCurrentItem(
         ({ gesture, pipeline }) => gesture === 'transform.angle' || pipeline.transform.angle !== 0,
     );
-    return isStraightening && <ThirdsGrid rect={mapRect(toViewer, frame)} viewer={viewer} />;
+    const pictureRect = mapRect(toViewer, frame);
+    const gridRect = useDerivedValue(() => pictureRect);
+    return isStraightening && <ThirdsGrid rect={gridRect} viewer={viewer} />;
 }

@@ -1,5 +1,6 @@
 import { currentIndex } from '../../state/queueReducer.js';
 import { NEXT_BACKING, opening, toggleComparing } from '../../state/WorkbenchContext.js';
+import { scaleBrushSize } from '../background/useBrush.js';
 import { PANELS } from '../panels/index.js';
 
 const PAN_POINTS = 60;
@@ -73,6 +74,13 @@ export const COMMANDS = [
         keys: ['b'],
         run: ({ changeWorkbench }) =>
             changeWorkbench(({ backing }) => ({ backing: NEXT_BACKING[backing] })),
+    },
+    {
+        label: 'background.sizeName',
+        shown: '[ ]',
+        keys: ['[', ']'],
+        run: ({ changeWorkbench }, { key }) =>
+            changeWorkbench(scaleBrushSize(key === '[' ? 0.8 : 1.25)),
     },
     // The tools bind these keys themselves.
     { label: 'shortcuts.nudge', shown: '←↑↓→', keys: [] },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import doubtOf from '../../state/batch/doubtOf.js';
 import { usePipeline } from '../../state/QueueContext.js';
-import { useFact } from '../../state/WorkbenchContext.js';
+import { newestFrame, useWorkbench } from '../../state/WorkbenchContext.js';
 import BackgroundColor from '../background/BackgroundColor.js';
 import BrushCard from '../background/BrushCard.js';
 import Card from '../Card.js';
@@ -9,13 +10,15 @@ import Notice from '../Notice.js';
 import ModePicker from '../subject/ModePicker.js';
 import Setting from './Setting.js';
 
+const UNEVEN_DOUBTS = ['unevenBorder', 'unsteady'];
+
 export default function BackgroundPanel() {
     const { t } = useTranslation();
     const mode = usePipeline('bg.mode');
     const isRefined = usePipeline(({ bg }) =>
         Boolean(bg.removeSpecks || bg.edgeShift || bg.edgeSoften),
     );
-    const isEmpty = useFact('keptShare') === 0;
+    const doubt = useWorkbench((state) => doubtOf(newestFrame(state)?.facts ?? {}));
     return (
         <>
             <Card label={t('background.removal')}>
@@ -28,7 +31,10 @@ export default function BackgroundPanel() {
                     </>
                 )}
             </Card>
-            {isEmpty && <Notice tone="warning" text={t('background.nothingLeft')} />}
+            {doubt === 'nothingLeft' && (
+                <Notice tone="warning" text={t('background.nothingLeft')} />
+            )}
+            {UNEVEN_DOUBTS.includes(doubt) && <Notice text={t('background.uneven')} />}
             <BrushCard />
             {mode !== 'off' && (
                 <Fold startsOpen={isRefined}>

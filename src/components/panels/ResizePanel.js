@@ -7,8 +7,8 @@ export default function ResizePanel() {
     const isFramed = usePipeline('frame.on');
     return (
         <>
-            {!isFramed && <ResizeCard />}
-            {!isFramed && <CanvasCard />}
+            <ResizeCard isReplaced={isFramed} />
+            <CanvasCard isReplaced={isFramed} />
             <FrameCard />
         </>
     );

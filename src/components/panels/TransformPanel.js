@@ -5,6 +5,7 @@ import { useEdit } from '../../state/QueueContext.js';
 import { useFact } from '../../state/WorkbenchContext.js';
 import { layout, themedStyles } from '../../styles/theme.js';
 import Card from '../Card.js';
+import Hint from '../Hint.js';
 import IconButton from '../IconButton.js';
 import Notice from '../Notice.js';
 import CropCard from './CropCard.js';
@@ -22,11 +23,18 @@ export default function TransformPanel() {
     const styles = useStyles();
     const { edit } = useEdit();
     const trimWouldEmpty = useFact('trimWouldEmpty');
+    const isTrimmedByAlpha = useFact('isTrimmedByAlpha');
+    const setTolerance = (tolerance) => edit({ trim: { auto: true, tolerance } }, 'trim.tolerance');
     return (
         <>
             <Card label={t('transform.trim')}>
                 <Setting path="trim.auto" label={t('transform.trim')} leads />
-                <Setting path="trim.tolerance" label={t('transform.tolerance')} />
+                <Setting
+                    path="trim.tolerance"
+                    label={t('transform.tolerance')}
+                    onChange={setTolerance}
+                />
+                {isTrimmedByAlpha && <Hint>{t('transform.trimmedByAlpha')}</Hint>}
                 {trimWouldEmpty && <Notice text={t('transform.trimWouldEmpty')} />}
             </Card>
             <Card title={t('transform.turn')}>
@@ -41,7 +49,12 @@ export default function TransformPanel() {
                         />
                     ))}
                 </View>
-                <Setting path="transform.angle" label={t('transform.straighten')} unit="degrees" />
+                <Setting
+                    path="transform.angle"
+                    label={t('transform.straighten')}
+                    unit="degrees"
+                    isWide
+                />
                 <Setting path="transform.keepWhole" label={t('transform.keepWhole')} />
             </Card>
             <CropCard />

@@ -10,7 +10,7 @@ import RatioField from './RatioField.js';
 import SizeFields from './SizeFields.js';
 import SwitchCard from './SwitchCard.js';
 
-export default function CanvasCard() {
+export default function CanvasCard({ isReplaced }) {
     const { t } = useTranslation();
     const { edit, endGesture } = useEdit();
     const { on, mode, ratio } = usePipeline('canvas');
@@ -23,6 +23,7 @@ export default function CanvasCard() {
             path="canvas.on"
             label={t('resize.canvas')}
             onChange={(isOn) => change({ on: isOn })}
+            isReplaced={isReplaced}
             disabled={isEstimate && !on}
         >
             <Setting

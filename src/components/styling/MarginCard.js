@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
+import useArtworkSide from '../../state/useArtworkSide.js';
 import Card from '../Card.js';
 import Setting from '../panels/Setting.js';
 import SwitchRow from '../SwitchRow.js';
@@ -13,6 +14,7 @@ const uniform = (pixels) =>
 export default function MarginCard() {
     const { t } = useTranslation();
     const { edit } = useEdit();
+    const trackMax = useArtworkSide() / 2;
     const isUneven = usePipeline(
         ({ backdrop }) => new Set(Object.values(backdrop.margin)).size > 1,
     );
@@ -34,6 +36,7 @@ export default function MarginCard() {
                         path={`backdrop.margin.${side}`}
                         label={t(`backdrop.sides.${side}`)}
                         unit="px"
+                        trackMax={trackMax}
                     />
                 ))
             ) : (
@@ -41,6 +44,7 @@ export default function MarginCard() {
                     path="backdrop.margin.t"
                     label={t('backdrop.allSides')}
                     unit="px"
+                    trackMax={trackMax}
                     onChange={(pixels) => edit(uniform(pixels), 'margin')}
                 />
             )}

@@ -10,7 +10,7 @@ import FoldedSwitch from './FoldedSwitch.js';
 import SizeFields from './SizeFields.js';
 import SwitchCard from './SwitchCard.js';
 
-export default function ResizeCard() {
+export default function ResizeCard({ isReplaced }) {
     const { t } = useTranslation();
     const { edit } = useEdit();
     const resize = usePipeline('resize');
@@ -24,6 +24,7 @@ export default function ResizeCard() {
             path="resize.on"
             label={t('resize.resize')}
             onChange={turn}
+            isReplaced={isReplaced}
             disabled={isEstimate && !resize.on}
         >
             <SizeFields stage="resize" shape={resize.lock ? size : null} />

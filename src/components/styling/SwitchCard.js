@@ -2,12 +2,15 @@ import { usePipeline } from '../../state/QueueContext.js';
 import Card from '../Card.js';
 import Setting from '../panels/Setting.js';
 
-/** A card headed by the switch of a setting. Its controls show while that is on. */
-export default function SwitchCard({ children, ...setting }) {
-    const isOn = usePipeline(setting.path);
+/**
+ * A card headed by the switch of a setting. Its controls show while that is on. While it
+ * `isReplaced` by another stage, it shows as off and disabled, and keeps its values.
+ */
+export default function SwitchCard({ children, isReplaced, disabled, ...setting }) {
+    const isOn = usePipeline(setting.path) && !isReplaced;
     return (
         <Card label={setting.label}>
-            <Setting {...setting} leads />
+            <Setting {...setting} value={isOn} disabled={disabled || isReplaced} leads />
             {isOn && children}
         </Card>
     );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { hasWatermark } from '../../engine/pipeline.js';
 import { usePipeline } from '../../state/QueueContext.js';
+import useArtworkSide from '../../state/useArtworkSide.js';
 import Card from '../Card.js';
 import GridField from '../GridField.js';
 import Setting from '../panels/Setting.js';
@@ -14,6 +15,7 @@ export default function WatermarkCard() {
     const isText = usePipeline('text.watermark.kind') === 'text';
     const isTiled = usePipeline('text.watermark.tiled');
     const hasMark = usePipeline(({ text }) => hasWatermark(text.watermark));
+    const artworkSide = useArtworkSide();
     return (
         <Card title={t('text.watermark.name')}>
             <Setting
@@ -53,7 +55,12 @@ export default function WatermarkCard() {
                         name={t('text.watermark.size')}
                         unit="percent"
                     />
-                    <Setting path="text.watermark.margin" label={t('backdrop.margin')} unit="px" />
+                    <Setting
+                        path="text.watermark.margin"
+                        label={t('backdrop.margin')}
+                        unit="px"
+                        trackMax={artworkSide / 4}
+                    />
                     <Setting
                         path="text.watermark.opacity"
                         label={t('stylize.opacity')}

@@ -12,7 +12,7 @@ import RectEditor from '../editor/RectEditor.js';
 export default function BoxTool(overlay) {
     const { t } = useTranslation();
     const { id, file, pipeline } = useCurrentItem();
-    const { edit, endGesture } = useEdit();
+    const { edit } = useEdit();
     const changeWorkbench = useChangeWorkbench();
     const runJob = useItemJobs();
     const report = useReportError();
@@ -32,7 +32,7 @@ export default function BoxTool(overlay) {
     const rect = pixelsTouched(mapRect(translation(-crop.x, -crop.y), seen), overlay.frame);
     function move(moved) {
         const uncropped = mapRect(translation(crop.x, crop.y), moved);
-        edit({ 'bg.box': storedCrop(file, transform, uncropped) }, 'bg.box');
+        edit({ 'bg.box': storedCrop(file, transform, uncropped) });
     }
 
     return (
@@ -41,7 +41,6 @@ export default function BoxTool(overlay) {
             label={t('subject.modes.box')}
             rect={rect.width && rect.height ? rect : rectOf(overlay.frame)}
             onChange={move}
-            onCommit={endGesture}
         />
     );
 }
