@@ -45,6 +45,7 @@ export default function WatermarkCard() {
                         label={t('stylize.color')}
                         name={t('text.watermark.color')}
                     />
+                    <Setting path="text.watermark.outlined" label={t('text.watermark.outlined')} />
                 </>
             )}
             {hasMark && (

@@ -7,6 +7,8 @@ const BOUNDS_ERROR = 2;
 const EDGE_ERROR = 0.4;
 // A shadow is measured at this alpha, where rounding to bytes no longer hides its position.
 const MEASURED_ALPHA = 8;
+// In draft pixels.
+const MIN_MEASURABLE_BLUR = 5;
 
 /** The distance of the left, top, right and bottom sides from the origin, counted outward. */
 const getExtents = ({ x, y, width, height }) => [-x, -y, x + width, y + height];
@@ -59,6 +61,8 @@ export default function estimateStyledRect(
 ) {
     const { picture, scale } = styled;
     const profiles = createAlphaProfiles(picture, rectOf(picture));
+    const isShadowCoarse = shadow && shadow.blur * scale < MIN_MEASURABLE_BLUR;
+    const maxError = isShadowCoarse ? BOUNDS_ERROR : EDGE_ERROR;
     const offsets = shadow ? [-shadow.dx, -shadow.dy, shadow.dx, shadow.dy] : [];
 
     const [left, top, right, bottom] = getExtents(visibleRect).map((extent, side) => {
@@ -70,7 +74,7 @@ export default function estimateStyledRect(
         // A sharp tip or a rounded corner grows less than a straight edge.
         const inset = measureInset(profiles[side], scale, shadow, offsets[side]);
         const measuredGrowth = getExtents(rectOf(styled))[side] - inset - extent;
-        const isExpected = Math.abs(measuredGrowth - expectedGrowth) * scale <= EDGE_ERROR;
+        const isExpected = Math.abs(measuredGrowth - expectedGrowth) * scale <= maxError;
         return extent + (isExpected ? expectedGrowth : Math.round(measuredGrowth));
     });
     return {

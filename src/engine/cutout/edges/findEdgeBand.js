@@ -9,11 +9,11 @@ const RISE = 1.2;
 /**
  * The `cells` of a grid that may mix artwork and background: those within `outward` and `inward`
  * steps of the kept runs' outline, and up to `deepest` steps inside for as long as the artwork
- * keeps getting stronger. `states` has a byte a cell, which is 0 outside the band.
+ * keeps getting stronger, up to `maxClimbContrast`. `states` has a byte a cell, which is 0 outside the band.
  */
 export default async function findEdgeBand(grid, { kept, color }, reach, job) {
     const { width, cellSide, from, to } = grid;
-    const { outward, inward, deepest = inward } = reach;
+    const { outward, inward, deepest = inward, maxClimbContrast = Infinity } = reach;
     const [red, green, blue] = color;
     const stepsFrom = createNeighbors(grid);
     const cells = createPixelList();
@@ -27,9 +27,11 @@ export default async function findEdgeBand(grid, { kept, color }, reach, job) {
 
     let depth = 1;
     function grow(at) {
-        const mayClimb = depth + inward <= deepest;
+        const squaredContrast = squaredDistance(from[at], red, green, blue);
+        const mayClimb =
+            depth + inward <= deepest && squaredContrast < maxClimbContrast * maxClimbContrast;
         if (states[at] === 1 && !mayClimb) return;
-        const level = RISE * squaredDistance(from[at], red, green, blue);
+        const level = RISE * squaredContrast;
         const steps = stepsFrom(at);
         for (let index = 0; index < steps.length; index++) {
             const next = at + steps[index];

@@ -7,7 +7,8 @@ import redrawEdge from './redrawEdge.js';
 import spreadColors from './spreadColors.js';
 
 // Color is stored at half size, so the background's bleeds this far into the artwork.
-const REACH = { outward: 1, inward: 3, deepest: 7 };
+// The artwork's bleeds into narrow gaps in turn, so the band follows those to their end.
+const REACH = { outward: 1, inward: 4, deepest: 10, maxClimbContrast: 120 };
 const COLOR_LEEWAY = { slack: 40, bulge: 0.5 };
 const LUMA_LEEWAY = 18;
 // Ringing moves the background's color in any direction, by up to this share of the edge's contrast.
