@@ -38,7 +38,17 @@ const missingInHermes = [
 ].map((api) => ({ ...api, message: 'Hermes or React Native does not implement it.' }));
 
 module.exports = [
-    { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/', 'bench/out/'] },
+    {
+        ignores: [
+            '**/dist/',
+            '**/.expo/',
+            '**/public/onnxruntime/',
+            'ios/',
+            'android/',
+            'test-results/',
+            'bench/out/',
+        ],
+    },
     js.configs.recommended,
     react.configs.flat.recommended,
     react.configs.flat['jsx-runtime'],

@@ -1,7 +1,10 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { default: copyOnnxRuntime } = require('./scripts/copyOnnxRuntime.js');
+
+copyOnnxRuntime(path.join(__dirname, 'public'));
 
 const config = getDefaultConfig(__dirname);
-// onnxruntime-web starts its threads from its own URL, so it is served as an asset, not bundled.
-config.resolver.assetExts.push('wasm', 'bundle.min.mjs');
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -105,6 +105,7 @@ test('a removed model is gone after a restart', async ({ app, page }) => {
 
 test('Cancel stops the search and restores the previous mode', async ({ app, page, context }) => {
     await addModelInSettings({ app, page });
+    await page.goto('/');
     await openBackgroundPanel(app);
     await app.radio('Auto').click();
     // The request for the runtime is never answered, which keeps the search running.

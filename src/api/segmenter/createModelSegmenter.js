@@ -3,15 +3,6 @@ import KisscutError from '../../engine/KisscutError.js';
 import readBytes from '../readBytes';
 import startModelWorker from './startModelWorker.js';
 
-/** Runs `bytes` once in a worker of its own, and returns the model's family or throws. */
-async function validateModel(bytes) {
-    const worker = startModelWorker();
-    const { family, size } = await worker.load(bytes.slice());
-    await worker.segment(createBitmap(size.width, size.height));
-    worker.terminate();
-    return family;
-}
-
 /** Creates a Segmenter that runs the ONNX model in `store`; see modelStore.js. */
 export default function createModelSegmenter(store) {
     let worker = null;
@@ -39,7 +30,7 @@ export default function createModelSegmenter(store) {
             return { isAvailable: model !== null, model };
         },
 
-        prepare() {
+        async prepare() {
             if (!worker?.isRunning()) {
                 worker = startModelWorker();
                 modelInfo = loadStoredModel(worker);
@@ -49,10 +40,21 @@ export default function createModelSegmenter(store) {
 
         segment: (bitmap) => worker.segment(bitmap),
 
+        /** Replaces the stored model, once the new one has produced a valid mask. */
         async addModel(source) {
             const bytes = await readBytes(source);
-            await store.save(bytes, await validateModel(bytes));
-            terminateWorker();
+            const candidate = startModelWorker();
+            try {
+                const { family, size } = await candidate.load(bytes.slice());
+                await candidate.segment(createBitmap(size.width, size.height));
+                await store.save(bytes, family);
+                terminateWorker();
+                worker = candidate;
+                modelInfo = { family, size };
+            } catch (error) {
+                candidate.terminate();
+                throw error;
+            }
         },
 
         async removeModel() {

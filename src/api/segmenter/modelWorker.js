@@ -5,12 +5,12 @@ import loadModel from './loadModel.js';
 let model = null;
 
 const METHODS = {
-    async load({ bytes, runtimeUrl, wasmUrl }) {
-        const runtime = await import(/* @metro-ignore */ runtimeUrl).catch(() => {
+    async load({ bytes, provider, moduleUrl, wasmUrl }) {
+        const runtime = await import(/* @metro-ignore */ moduleUrl).catch(() => {
             throw new KisscutError('partMissing');
         });
         runtime.env.wasm.wasmPaths = { wasm: wasmUrl };
-        model = await loadModel(runtime, bytes, { executionProviders: ['webgpu', 'wasm'] });
+        model = await loadModel(runtime, bytes, { executionProviders: [provider] });
         return { family: model.family, size: model.size };
     },
     segment: (bitmap) => model.segment(bitmap),

@@ -1,10 +1,6 @@
 import { transfer, wrap } from 'comlink';
-import { Asset } from 'expo-asset';
-import wasmAsset from 'onnxruntime-web/ort-wasm-simd-threaded.asyncify.wasm';
-import runtimeAsset from 'onnxruntime-web/webgpu';
 import KisscutError from '../../engine/KisscutError.js';
-
-const getAssetUrl = (asset) => new URL(Asset.fromModule(asset).uri, window.location.href).href;
+import selectRuntime from './selectRuntime.js';
 
 /**
  * Starts a worker for one model: `load(bytes)`, then `segment(bitmap)` until `terminate()` or a
@@ -36,9 +32,9 @@ export default function startModelWorker() {
     worker.addEventListener('error', () => terminate('workerStopped'));
     return {
         isRunning: () => exitCode === null,
-        load(bytes) {
-            const urls = { runtimeUrl: getAssetUrl(runtimeAsset), wasmUrl: getAssetUrl(wasmAsset) };
-            return callMethod('load', transfer({ bytes, ...urls }, [bytes.buffer]));
+        async load(bytes) {
+            const input = { bytes, ...(await selectRuntime()) };
+            return callMethod('load', transfer(input, [bytes.buffer]));
         },
         segment: (bitmap) => callMethod('segment', bitmap),
         terminate,

@@ -1,20 +1,19 @@
-import noop from 'lodash/noop.js';
 import paintMarks from '../cutout/paintMarks.js';
 import { chain, mapRect, pixelsTouched } from '../geometry.js';
 import blurMask from '../masks/blurMask.js';
-import renderArtwork from '../render/renderArtwork.js';
 import { boxFrame } from '../subject/boxFrame.js';
 import findInBox from '../subject/findInBox.js';
+import openSource from '../subject/openSource.js';
 import refineEdge from '../subject/refineEdge.js';
 import resizeMask from '../subject/resizeMask.js';
-import smallPhoto, { cutSizeOf, fitting, matteSizeOf } from '../subject/smallPhoto.js';
+import smallPhoto, {
+    addBackgroundMargin,
+    cutSizeOf,
+    fitting,
+    matteSizeOf,
+} from '../subject/smallPhoto.js';
 import { seenCrop, seenFrame } from '../transform/transformGeometry.js';
 import proposeBox from './proposeBox.js';
-
-// How much around the box shows the background, as a share of its longer side.
-const SURROUNDINGS = 0.12;
-// The mask's border values are repeated beyond it, so the edge must never reach that border.
-const MIN_PADDING = 8;
 
 /** The strokes' marks, with one for every pixel of the photo. */
 async function marksOn(photo, strokes, job) {
@@ -29,18 +28,16 @@ async function marksOn(photo, strokes, job) {
 /** The subject mask of Box mode. It covers the box and its surroundings. */
 export default async function cutBox(request, job) {
     const { bg, transform } = request.pipeline;
-    const silentJob = { ...job, report: noop };
-    const { picture } = await renderArtwork(request.pipeline, silentJob, { upTo: 'open' });
+    const picture = await openSource(request.pipeline, job);
     const upright = { ...boxFrame(transform), crop: bg.box ?? (await proposeBox(request, job)) };
     const frame = seenFrame(picture, upright);
     const box = seenCrop(picture, upright);
-    const padding = Math.max(MIN_PADDING, SURROUNDINGS * Math.max(box.width, box.height));
-    const part = pixelsTouched(box, frame, padding);
+    const part = addBackgroundMargin(box, frame);
     const photoAt = (size) =>
         smallPhoto(picture, size, job, chain(frame.matrix, fitting(part, size)));
     job.report(0.2);
 
-    const small = await photoAt(cutSizeOf(part));
+    const small = await photoAt(cutSizeOf(part, job));
     const smallBox = pixelsTouched(mapRect(fitting(part, small), box), small);
     const cut = await findInBox(small, smallBox, await marksOn(small, bg.protectMask, job), job);
     job.report(0.7);

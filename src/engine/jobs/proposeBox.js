@@ -1,17 +1,17 @@
 import { invert, mapRect, pixelsTouched, rectOf, scaledSize } from '../geometry.js';
 import { runsOfMask } from '../masks/findRuns.js';
 import { boundsOfRuns } from '../masks/runs.js';
-import renderArtwork from '../render/renderArtwork.js';
 import findInBox from '../subject/findInBox.js';
+import openSource from '../subject/openSource.js';
 import smallPhoto, { cutSizeOf } from '../subject/smallPhoto.js';
 
 const PADDING = 0.05;
 
 /** A box around what stands out from the picture's border, in pixels of the opened picture. */
 export default async function proposeBox({ pipeline }, job) {
-    const { picture } = await renderArtwork(pipeline, job, { upTo: 'open' });
+    const picture = await openSource(pipeline, job);
     return job.remember('proposed box', [], async () => {
-        const photo = await smallPhoto(picture, scaledSize(cutSizeOf(picture), 0.5), job);
+        const photo = await smallPhoto(picture, scaledSize(cutSizeOf(picture, job), 0.5), job);
         const noMarks = new Int8Array(photo.width * photo.height);
         const cut = await findInBox(photo, rectOf(photo), noMarks, job);
         const found = boundsOfRuns(await runsOfMask(cut, 255, job)) ?? rectOf(photo);

@@ -1,9 +1,8 @@
-import renderArtwork from '../render/renderArtwork.js';
+import openSource from '../subject/openSource.js';
 import smallPhoto, { matteSizeOf } from '../subject/smallPhoto.js';
 
-/** The Segmenter's `input`, at the `size` that it asks for, and the `photo` to refine its mask on. */
+/** Renders the Segmenter's input bitmap, at `size` if the Segmenter needs a fixed one. */
 export default async function sampleSubject({ pipeline, size }, job) {
-    const { picture } = await renderArtwork(pipeline, job, { upTo: 'open' });
-    const photo = await smallPhoto(picture, matteSizeOf(picture, job), job);
-    return { photo, input: size ? await smallPhoto(picture, size, job) : photo };
+    const picture = await openSource(pipeline, job);
+    return smallPhoto(picture, size ?? matteSizeOf(picture, job), job);
 }

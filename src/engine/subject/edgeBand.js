@@ -42,12 +42,17 @@ export async function findEdgeBand(mask, reach, job) {
 
     await job.inBands(mask, (top, bottom) => {
         for (let y = top; y < bottom; y++) {
-            const down = y < height - 1 ? width : 0;
-            for (let at = y * width, last = at + width - 1; at <= last; at++) {
-                const value = data[at];
-                if (value % 255) add(at);
-                if (at < last && Math.abs(value - data[at + 1]) === 255) [at, at + 1].forEach(add);
-                if (Math.abs(value - data[at + down]) === 255) [at, at + down].forEach(add);
+            const rowStride = y < height - 1 ? width : 0;
+            for (let index = y * width, last = index + width - 1; index <= last; index++) {
+                const value = data[index];
+                if (value !== 0 && value !== 255) {
+                    add(index);
+                    continue;
+                }
+                if (data[index + 1] === 255 - value && index < last)
+                    [index, index + 1].forEach(add);
+                if (data[index + rowStride] === 255 - value)
+                    [index, index + rowStride].forEach(add);
             }
         }
     });

@@ -2,101 +2,92 @@ import { wordsOf } from '../bitmap.js';
 import { openedToPicture } from '../cutout/readBorder.js';
 import { chain, invert } from '../geometry.js';
 import KisscutError from '../KisscutError.js';
-import { findEdgeBand } from './edgeBand.js';
+import { createMask } from '../masks/byteMask.js';
+import createEdgeCutter from './createEdgeCutter.js';
+import { findEdgeBand, forEachPixel, nextRing } from './edgeBand.js';
 import edgeColors from './edgeColors.js';
 import { decompressMask } from './maskCompression.js';
 import smallPhoto from './smallPhoto.js';
 
-// Below about this distance between the two sides' colors, detail is mostly noise.
-const LEAST_CONTRAST = 30;
+// In pixels of the mask.
+const BLOCK_SIDE = 8;
 
-async function describeEdge(picture, mask, toMask, job) {
-    const photo = await smallPhoto(picture, mask, job, toMask);
-    const band = await findEdgeBand(mask, 1, job);
-    return { data: photo.data, ...(await edgeColors(photo, mask, band, job)) };
+/** Returns a grid of blocks that is 1 where the edge band is at most one block away. */
+async function findEdgeBlocks({ width, height }, band, job) {
+    const blocks = createMask(Math.ceil(width / BLOCK_SIDE), Math.ceil(height / BLOCK_SIDE));
+    const markBlock = (block) => !blocks.data[block] && (blocks.data[block] = 1);
+    const crossedBlocks = [];
+    await forEachPixel(band.pixels, 2, job, (index) => {
+        const row = Math.floor(index / width / BLOCK_SIDE);
+        const block = row * blocks.width + Math.floor((index % width) / BLOCK_SIDE);
+        if (markBlock(block)) crossedBlocks.push(block);
+    });
+    await nextRing(crossedBlocks, blocks, job, markBlock);
+    return blocks;
 }
 
-/** Gives `cut(at, u, v)`, which cuts the pixel at byte `at`, given where on the mask it lies. */
-function createEdgeCutter(data, mask, edge) {
-    const { width } = mask;
-    const subject = new Float32Array(3);
-    const behind = new Float32Array(3);
-    let a, b, c, d, across, down;
+/** Computes what cutting needs at the mask's resolution; `data` is the photo's RGBA. */
+async function analyzeEdge(picture, subjectMask, toMask, job) {
+    const mask = decompressMask(subjectMask);
+    const photo = await smallPhoto(picture, mask, job, toMask);
+    const band = await findEdgeBand(mask, 1, job);
+    const blocks = await findEdgeBlocks(mask, band, job);
+    return { mask, blocks, data: photo.data, ...(await edgeColors(photo, mask, band, job)) };
+}
 
-    const blend = (plane, stride, offset) =>
-        (plane[a * stride + offset] * (1 - across) + plane[b * stride + offset] * across) *
-            (1 - down) +
-        (plane[c * stride + offset] * (1 - across) + plane[d * stride + offset] * across) * down;
+/** Returns `cutRow(y)`, which applies the mask to one row of `bitmap`, in place. */
+function createRowCutter(bitmap, edge, [a, b, c, d, e, f]) {
+    const { mask, blocks } = edge;
+    const { data } = mask;
+    const { width } = bitmap;
+    const words = wordsOf(bitmap);
+    const cutEdgePixel = createEdgeCutter(bitmap.data, edge);
+    const [maxU, maxV] = [mask.width - 1, mask.height - 1];
+    // Outside the edge blocks, the mask is constant for at least this many pixels of a row.
+    const spanLength = Math.max(1, Math.floor((BLOCK_SIDE - 1) / Math.hypot(a, b)));
 
-    return function cut(at, u, v) {
-        across = u % 1;
-        down = v % 1;
-        a = (v | 0) * width + (u | 0);
-        b = across ? a + 1 : a;
-        c = down ? a + width : a;
-        d = c + b - a;
-
-        // What the full-size pixel has beyond the small photo moves it toward one side.
-        let detail = 0;
-        let contrast = LEAST_CONTRAST ** 2;
-        for (let channel = 0; channel < 3; channel++) {
-            subject[channel] = blend(edge.subject, 4, channel);
-            behind[channel] = blend(edge.behind, 4, channel);
-            const gap = subject[channel] - behind[channel];
-            detail += gap * (data[at + channel] - blend(edge.data, 4, channel));
-            contrast += gap * gap;
-        }
-        const rough = blend(mask.data, 1, 0) / 255;
-        const trust = Math.min(1, 8 * rough * (1 - rough));
-        const alpha = Math.min(1, Math.max(0, rough + (trust * detail) / contrast));
-
-        // The color that gives this pixel over the old background, as far as alpha can tell.
-        const gain = alpha / (alpha * alpha + (1 - alpha) * (1 - alpha));
-        data[at + 3] *= alpha;
-        for (let channel = 0; channel < 3; channel++) {
-            const mixed = alpha * subject[channel] + (1 - alpha) * behind[channel];
-            const color = subject[channel] + gain * (data[at + channel] - mixed);
-            data[at + channel] = data[at + 3] ? color : 0;
+    return function cutRow(y) {
+        const rowStart = y * width;
+        const firstU = a / 2 + c * (y + 0.5) + e - 0.5;
+        const firstV = b / 2 + d * (y + 0.5) + f - 0.5;
+        for (let x = 0, end; x < width; x = end) {
+            const u = Math.min(maxU, Math.max(0, firstU + a * x));
+            const v = Math.min(maxV, Math.max(0, firstV + b * x));
+            const block = ((v / BLOCK_SIDE) | 0) * blocks.width + ((u / BLOCK_SIDE) | 0);
+            const cell = (v | 0) * mask.width + (u | 0);
+            if (!blocks.data[block]) {
+                end = Math.min(width, x + spanLength);
+                if (data[cell] === 0) words.fill(0, rowStart + x, rowStart + end);
+                continue;
+            }
+            end = x + 1;
+            const right = u < maxU ? 1 : 0;
+            const below = v < maxV ? cell + mask.width : cell;
+            const sum = data[cell] + data[cell + right] + data[below] + data[below + right];
+            if (sum === 0) words[rowStart + x] = 0;
+            else if (sum < 4 * 255) cutEdgePixel(4 * (rowStart + x), u, v);
         }
     };
 }
 
-function cutRow(y, width, words, mask, [a, b, c, d, e, f], cutEdge) {
-    const { data } = mask;
-    const [lastU, lastV] = [mask.width - 1, mask.height - 1];
-    const firstU = a / 2 + c * (y + 0.5) + e - 0.5;
-    const firstV = b / 2 + d * (y + 0.5) + f - 0.5;
-    for (let x = 0, at = y * width; x < width; x++, at++) {
-        const u = Math.min(lastU, Math.max(0, firstU + a * x));
-        const v = Math.min(lastV, Math.max(0, firstV + b * x));
-        const cell = (v | 0) * mask.width + (u | 0);
-        const right = u < lastU ? 1 : 0;
-        const below = v < lastV ? cell + mask.width : cell;
-        const sum = data[cell] + data[cell + right] + data[below] + data[below + right];
-        if (sum === 0) words[at] = 0;
-        else if (sum < 4 * 255) cutEdge(4 * at, u, v);
-    }
-}
-
 /**
- * A copy of the artwork's picture, cut by the request's `subjectMask`, whose `matrix` maps the
- * opened picture onto it. Only the edge is computed: the inside keeps its bytes.
+ * Returns a copy of the artwork's picture, cut by the request's `subjectMask`, whose `matrix` maps
+ * the opened picture onto it. Only the edge is computed: the interior keeps its bytes.
  */
 export default async function liftSubject(artwork, job) {
-    if (!job.request.subjectMask) throw new KisscutError('subject.unavailable');
-    const mask = decompressMask(job.request.subjectMask);
+    const { subjectMask } = job.request;
+    if (!subjectMask) throw new KisscutError('subject.unavailable');
     const { picture } = artwork;
-    const toMask = chain(invert(openedToPicture(artwork)), mask.matrix);
-    const inputs = [mask.id, toMask, picture.width, picture.height];
+    const toMask = chain(invert(openedToPicture(artwork)), subjectMask.matrix);
+    const inputs = [subjectMask.id, toMask, picture.width, picture.height];
     const edge = await job.remember('subject edge', inputs, () =>
-        describeEdge(picture, mask, toMask, job),
+        analyzeEdge(picture, subjectMask, toMask, job),
     );
 
     const bitmap = await job.copyOf(picture);
-    const words = wordsOf(bitmap);
-    const cutEdge = createEdgeCutter(bitmap.data, mask, edge);
+    const cutRow = createRowCutter(bitmap, edge, toMask);
     await job.inBands(bitmap, (top, bottom) => {
-        for (let y = top; y < bottom; y++) cutRow(y, bitmap.width, words, mask, toMask, cutEdge);
+        for (let y = top; y < bottom; y++) cutRow(y);
     });
     return bitmap;
 }

@@ -1,14 +1,16 @@
 import clamp from 'lodash/clamp.js';
+import { rectOf } from '../geometry.js';
 
-const positionsIn = (from, to) =>
-    Float32Array.from({ length: to }, (_, at) =>
-        clamp(((at + 0.5) * from) / to - 0.5, 0, from - 1),
+/** Returns the centers of `count` equal parts of a span, as coordinates clamped to `limit` pixels. */
+const getSampleCoordinates = (start, length, count, limit) =>
+    Float32Array.from({ length: count }, (_, index) =>
+        clamp(start + ((index + 0.5) * length) / count - 0.5, 0, limit - 1),
     );
 
-/** A one-byte mask at another size, blended between its four nearest pixels. */
-export default async function resizeMask(mask, { width, height }, job) {
-    const columns = positionsIn(mask.width, width);
-    const rows = positionsIn(mask.height, height);
+/** Resamples `region` of a one-byte mask to another size, bilinearly. */
+export default async function resizeMask(mask, { width, height }, job, region = rectOf(mask)) {
+    const columns = getSampleCoordinates(region.x, region.width, width, mask.width);
+    const rows = getSampleCoordinates(region.y, region.height, height, mask.height);
     const from = mask.data;
     const data = new Uint8Array(width * height);
     await job.inBands({ width, height }, (top, bottom) => {

@@ -4,11 +4,11 @@ import blurMask from '../masks/blurMask.js';
 import grabCut, { CERTAIN } from './grabCut.js';
 import { forEachPixel } from './edgeBand.js';
 import resizeMask from './resizeMask.js';
+import { NOISE_LEVEL } from './roughMask.js';
 import smallPhoto, { cutSizeOf } from './smallPhoto.js';
 import tidyCut from './tidyCut.js';
 
-// Levels of a Segmenter's mask, counted from either end: noise, haze, and still sure.
-const NOISE = 8;
+// Levels of a Segmenter's mask, counted from either end: haze, and still sure.
 const HAZE = 16;
 const SURE = 25;
 // How far from the outline the Segmenter's own softness is kept: a share of the mean side.
@@ -20,7 +20,7 @@ const ramp = (level, from, to) => clamp((level - from) / (to - from), 0, 1);
 
 // By the mask's level.
 const LEANINGS = times(256, (level) => {
-    if (level < NOISE) return -CERTAIN;
+    if (level < NOISE_LEVEL) return -CERTAIN;
     return level > 128 ? CERTAIN : Math.log(level / (255 - level)) + BENEFIT_OF_DOUBT;
 });
 const MARKS = times(256, (level) => (level > 255 - SURE) - (level < SURE));
@@ -36,20 +36,8 @@ async function lookUp(table, { data }, Type, job) {
     return result;
 }
 
-/** A faint mask is made stronger, until its typical level is full. */
-async function strengthened(mask, job) {
-    let sum = 1;
-    let squares = 0;
-    await forEachPixel(mask.data, 1, job, (level) => {
-        sum += level;
-        squares += level * level;
-    });
-    const levels = times(256, (level) => 255 * ramp(level, 0, Math.max(NOISE, squares / sum)));
-    return { ...mask, data: await lookUp(levels, mask, Uint8Array, job) };
-}
-
 async function cutWhereUnsure(photo, mask, job) {
-    const small = await smallPhoto(photo, cutSizeOf(photo), job);
+    const small = await smallPhoto(photo, cutSizeOf(photo, job), job);
     const guess = await resizeMask(mask, small, job);
     const leanings = await lookUp(LEANINGS, guess, Float32Array, job);
     const evidence = { guess, leanings, colorWeight: 0.5, smoothness: 16, rounds: 2 };
@@ -59,22 +47,20 @@ async function cutWhereUnsure(photo, mask, job) {
 }
 
 /**
- * A Segmenter's mask at the photo's size. Areas of which it was unsure are settled by their colors,
- * so it stays partial only along the outline.
+ * Decides the uncertain areas of `roughMask`, which has the photo's size, by their colors. The
+ * result is partial only along the outline.
  */
 export default async function settleMask(photo, roughMask, job) {
-    const strong = await strengthened(roughMask, job);
-    const cut = await cutWhereUnsure(photo, strong, job);
+    const cut = await cutWhereUnsure(photo, roughMask, job);
     const say = await blurMask(cut, SOFT_REACH * Math.sqrt(cut.data.length), job);
     await forEachPixel(say.data, 1, job, (around, at) => {
         say.data[at] = (cut.data[at] ? SAY_INSIDE : SAY_OUTSIDE)[around];
     });
 
     const mask = await resizeMask(say, photo, job);
-    const { data: levels } = await resizeMask(strong, photo, job);
     await forEachPixel(mask.data, 1, job, (said, at) => {
         if (said % 255 === 0) return;
-        const share = SHARES[levels[at]];
+        const share = SHARES[roughMask.data[at]];
         mask.data[at] = (255 * share * said) / (share * said + (1 - share) * (255 - said));
     });
     return mask;

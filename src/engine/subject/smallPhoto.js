@@ -1,10 +1,30 @@
-import { chain, IDENTITY, scaledSize, scaleWithin, scaling, translation } from '../geometry.js';
+import {
+    chain,
+    IDENTITY,
+    pixelsTouched,
+    scaledSize,
+    scaleWithin,
+    scaling,
+    translation,
+} from '../geometry.js';
 
 // Both light and dark artwork stand out from it where a picture is clear.
 const BACKING = '#808080FF';
 
+// The margin that samples the background, as a fraction of the subject's longer side.
+const MARGIN_FRACTION = 0.12;
+// A mask's border values are repeated beyond it, so the subject's edge must not reach that border.
+const MIN_MARGIN = 8;
+
+/** Returns the region of `area` that a mask covers: `bounds` and some background around them. */
+export function addBackgroundMargin(bounds, area) {
+    const margin = MARGIN_FRACTION * Math.max(bounds.width, bounds.height);
+    return pixelsTouched(bounds, area, Math.max(MIN_MARGIN, margin));
+}
+
 /** The size at which a part is told from its background. */
-export const cutSizeOf = (part) => scaledSize(part, scaleWithin(part, 120_000));
+export const cutSizeOf = (part, { limits }) =>
+    scaledSize(part, scaleWithin(part, 0.3 * limits.draftPixels));
 
 /** The size at which a part's edge is worked out and its mask is kept. */
 export const matteSizeOf = (part, { limits }) =>

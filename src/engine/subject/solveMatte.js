@@ -64,9 +64,9 @@ async function laplacianOf(photo, band, job) {
 
 /**
  * Closed-form matting: alpha in the band follows the photo's colors within every small window, and
- * is drawn toward each pixel's `target` with its `pull`. Gives the band's alpha, from 0 to 255.
+ * is drawn toward `targets`, weighted by `confidences`. Returns the band's alpha, from 0 to 255.
  */
-export default async function solveMatte(photo, mask, band, { targets, pulls }, job) {
+export default async function solveMatte(photo, mask, band, { targets, confidences }, job) {
     const weights = await laplacianOf(photo, band, job);
     const offsets = offsetsOf(5, photo.width);
     // Room for the offsets that lead past the first and last rows, whose weights are zero.
@@ -76,11 +76,11 @@ export default async function solveMatte(photo, mask, band, { targets, pulls }, 
 
     function relax(pixel, row) {
         const at = pixel + padding;
-        let error = pulls[row] * (alpha[at] - targets[row]);
+        let error = confidences[row] * (alpha[at] - targets[row]);
         for (let n = 0; n < AROUND; n++)
             error += weights[AROUND * row + n] * alpha[at + offsets[n]];
         const next =
-            alpha[at] - (OVERSHOOT * error) / (weights[AROUND * row + ITSELF] + pulls[row]);
+            alpha[at] - (OVERSHOOT * error) / (weights[AROUND * row + ITSELF] + confidences[row]);
         alpha[at] = next < 0 ? 0 : next > 255 ? 255 : next;
     }
 

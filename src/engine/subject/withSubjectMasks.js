@@ -34,20 +34,20 @@ export default function withSubjectMasks(engine, segmenter, onProgress) {
         search.phase = 'segmenting';
         const { size } = await segmenter.prepare();
         search.report(0.2);
-        const sample = await engine.run('sampleSubject', { ...request, size }, { signal });
+        const input = await engine.run('sampleSubject', { ...request, size }, { signal });
         search.report(0.4);
-        return { photo: sample.photo, roughMask: await segmenter.segment(sample.input) };
+        return segmenter.segment(input);
     }
 
     async function findSubjectMask({ canWait, ...request }, search) {
-        const segmented = await segmenterQueue.add(() => runSegmenter(request, search), {
+        const roughMask = await segmenterQueue.add(() => runSegmenter(request, search), {
             id: search.id,
             priority: getPriority({ canWait }),
         });
         search.phase = 'refining';
         search.report(0.8);
         const { signal } = search.controller;
-        return engine.run('refineSubject', { id: request.id, ...segmented }, { signal });
+        return engine.run('refineSubject', { ...request, roughMask }, { signal });
     }
 
     function startSearch({ id: itemId, source, pipeline, pixels, canWait }) {
