@@ -47,3 +47,15 @@ test('Undo after a split removes the tiles and reopens the sheet', async ({ app,
     await expect(rowsOf(page)).toHaveCount(1);
     await expect(app.button('Split into 4 files')).toBeEnabled();
 });
+
+test('editing a tile withdraws the Undo of the split', async ({ app, page }) => {
+    await app.open(samplePath('sheet.png'));
+    await app.stage('Split');
+    await app.button('Split into 4 files').click();
+    const notice = page.getByRole('main').getByText('4 files added to the queue');
+    await expect(notice).toBeVisible();
+    await app.radio('Auto').click();
+    await expect(app.radio('Auto')).toBeChecked();
+    // A retrying assertion would also pass once the notice has timed out.
+    expect(await notice.count()).toBe(0);
+});

@@ -3,6 +3,7 @@ import { useEdit } from '../../state/QueueContext.js';
 import describeError from '../../utilities/describeError.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
+import Fold from '../Fold.js';
 import Hint from '../Hint.js';
 import Notice from '../Notice.js';
 import useSplitting from '../split/useSplitting.js';
@@ -58,6 +59,9 @@ export default function SplitPanel() {
             </Card>
             {tiles.length > 0 && <Hint>{t('split.hint')}</Hint>}
             {found && tiles.length === 0 && <Notice text={t(`split.none.${by}`)} />}
+            <Fold>
+                <Setting path="bg.tolerance" label={t('background.tolerance')} />
+            </Fold>
         </>
     );
 }

@@ -96,6 +96,9 @@ export default function VectorizePanel() {
             )}
             {mode === 'cutLine' && (
                 <Fold>
+                    {Boolean(result?.background) && (
+                        <Setting path="bg.tolerance" label={t('background.tolerance')} />
+                    )}
                     <Setting path="vectorize.cutLine.spotName" label={t('vectorize.spotName')} />
                     <Hint>{t('vectorize.spotHint')}</Hint>
                 </Fold>

@@ -53,9 +53,11 @@ async function removeEdgeShadows(ink, job) {
 }
 
 /** The runs of a sheet's content on a background `color`, which is null for transparency. */
-export default async function findInk(bitmap, color, tolerance, job) {
+export default async function findInk(bitmap, { color, surroundsTiles }, tolerance, job) {
     if (!color) return runsOfAlpha(bitmap, MIN_ALPHA, job);
     const strongInk = await runsUnlike(bitmap, color, tolerance, job);
+    // Both refinements need a margin of background, which most photos lack.
+    if (!surroundsTiles) return strongInk;
     const paleInk = await findPaleInk(bitmap, color, tolerance, strongInk, job);
     return uniteRuns(await removeEdgeShadows(strongInk, job), paleInk, job);
 }

@@ -60,7 +60,7 @@ export default async function searchSheet(sheet, { bg, split }, job) {
     }
 
     for (const { color, surroundsTiles } of listBackgrounds(sheet, bitmap, bg)) {
-        const ink = await findInk(bitmap, color, bg.tolerance, job);
+        const ink = await findInk(bitmap, { color, surroundsTiles }, bg.tolerance, job);
         const gaps = await validateTiles(await tilesByGaps(ink, lengths, job), color);
         const shape = surroundsTiles
             ? await validateTiles(await tilesByShape(ink, lengths, job), color)
