@@ -11,6 +11,7 @@ import useBrowserStyles from '../styles/useBrowserStyles';
 import Downloads from './download/Downloads.js';
 import DropZone from './DropZone.js';
 import { ICON_FONT } from './Icon.js';
+import NoticeAnnouncer from './NoticeAnnouncer.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -36,6 +37,7 @@ export default function AppFrame({ children }) {
             {children}
             <Downloads />
             <DropZone />
+            <NoticeAnnouncer />
         </View>
     );
 }

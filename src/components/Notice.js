@@ -7,11 +7,15 @@ import useAnnouncement from './useAnnouncement.js';
 
 const ICONS = { info: 'information-outline', success: 'check-circle', warning: 'alert' };
 
+export function useNoticeAnnouncement({ title, text, tone }) {
+    useAnnouncement([title, text].filter(Boolean).join('. '), { isAlert: tone === 'warning' });
+}
+
 /** A message in place, with an optional `action`: `{ label, onPress }`. `children` end the row. */
-export default function Notice({ title, text, tone = 'info', action, style, children }) {
+export default function Notice({ title, text, tone = 'info', action, isSilent, style, children }) {
     const styles = useStyles();
     const isWarning = tone === 'warning';
-    useAnnouncement([title, text].filter(Boolean).join('. '), { isAlert: isWarning });
+    useNoticeAnnouncement(isSilent ? {} : { title, text, tone });
     return (
         <View
             role={isWarning ? 'alert' : 'status'}

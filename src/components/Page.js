@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BRAND, layout, themedStyles } from '../styles/theme.js';
+import { usePaneScale } from '../styles/useFormFactor.js';
 import { useScreenFocus } from '../utilities/focus';
 import FormScrollView from './FormScrollView.js';
 import Header from './Header.js';
@@ -10,12 +11,15 @@ import HeaderIcon from './HeaderIcon.js';
 import Label from './Label.js';
 import Toasts from './Toasts.js';
 
+const MAX_WIDTH = 600;
+
 /** A screen with a Back button, a column that scrolls unless it brings its own list, and a `foot`. */
 export default function Page({ title, actions, foot, scrolls = true, hasToasts = true, children }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
     const titleRef = useScreenFocus();
+    const columnStyle = [styles.column, { maxWidth: MAX_WIDTH * usePaneScale() }];
     return (
         <KeyboardAvoidingView
             behavior="padding"
@@ -48,9 +52,7 @@ export default function Page({ title, actions, foot, scrolls = true, hasToasts =
                 style={layout.fill}
             >
                 {scrolls ? (
-                    <FormScrollView contentContainerStyle={styles.column}>
-                        {children}
-                    </FormScrollView>
+                    <FormScrollView contentContainerStyle={columnStyle}>{children}</FormScrollView>
                 ) : (
                     children
                 )}
@@ -60,7 +62,7 @@ export default function Page({ title, actions, foot, scrolls = true, hasToasts =
                         <ScrollView
                             alwaysBounceVertical={false}
                             keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={[styles.column, layout.stack]}
+                            contentContainerStyle={[columnStyle, layout.stack]}
                         >
                             {foot}
                         </ScrollView>
@@ -73,7 +75,7 @@ export default function Page({ title, actions, foot, scrolls = true, hasToasts =
 
 const useStyles = themedStyles((theme) => ({
     page: { flex: 1, backgroundColor: theme.page },
-    column: { width: '100%', maxWidth: 600, alignSelf: 'center', gap: 12, padding: 14 },
+    column: { width: '100%', alignSelf: 'center', gap: 12, padding: 14 },
     title: { flexShrink: 1 },
     foot: {
         maxHeight: '50%',

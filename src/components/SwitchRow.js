@@ -18,7 +18,7 @@ export default function SwitchRow({ label, value, onChange, leads, disabled }) {
             <Label kind={leads ? 'strong' : 'body'} style={layout.fill}>
                 {label}
             </Label>
-            <View style={[styles.track, value && styles.trackOn]}>
+            <View dataSet={{ keepsColor: true }} style={[styles.track, value && styles.trackOn]}>
                 <View style={[layout.center, styles.knob]}>
                     {value && <Icon name="check" size={15} color={BRAND.raspberry} />}
                 </View>

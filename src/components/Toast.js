@@ -38,6 +38,7 @@ export default function Toast({ id, title, text, tone, action }) {
     return (
         <View onMouseEnter={() => setHovered(true)} onMouseLeave={() => setHovered(false)}>
             <Notice
+                isSilent
                 title={title}
                 text={text}
                 tone={tone}

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Pressable } from 'react-native';
 import { themedStyles, TOUCH_TARGET } from '../styles/theme.js';
-import { recordPress, useFocusRecovery } from '../utilities/focus';
+import { recordPress } from '../utilities/focus';
 
 /** The base of every control: large enough for a thumb, and it shows hover and press. */
 export default function Touchable(props) {
@@ -9,7 +9,6 @@ export default function Touchable(props) {
     const styles = useStyles();
     const controlRef = useRef(null);
     useImperativeHandle(ref, () => controlRef.current, []);
-    useFocusRecovery(controlRef, Boolean(disabled));
 
     function handlePress() {
         recordPress(controlRef);

@@ -4,7 +4,8 @@
     scrollbar-width: thin;
 }
 
-:focus-visible {
+/* :where() has no specificity, so a component's own outlineOffset wins. */
+:where(:focus-visible) {
     outline: 2px solid var(--text);
     outline-offset: 2px;
 }
@@ -89,6 +90,7 @@ textarea {
 
     [role='slider'] *,
     [role='progressbar'],
+    [data-over-picture],
     [data-keeps-color] {
         forced-color-adjust: none;
     }

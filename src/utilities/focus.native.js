@@ -41,6 +41,3 @@ export function useScreenFocus() {
     }, [isScreenShown]);
     return titleRef;
 }
-
-// VoiceOver and TalkBack stay on a disabled control and leave a removed one by themselves.
-export function useFocusRecovery() {}

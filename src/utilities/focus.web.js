@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 let lastInputEvent = null;
 for (const type of ['keydown', 'keyup', 'pointerdown']) {
@@ -26,7 +26,7 @@ export function captureFocus() {
     const element = document.activeElement;
     return function restoreFocus() {
         if (element === document.body) return;
-        // `element` is a container if useFocusRecovery put the focus there.
+        // `element` is a container if watchForLostFocus put the focus there.
         const control = element.querySelector('[tabindex="0"]') ?? element;
         // Deferred until a closing Modal has released its focus trap.
         queueMicrotask(() => {
@@ -37,6 +37,58 @@ export function captureFocus() {
 
 export const measureFocusedControl = () =>
     document.activeElement.closest('button')?.getBoundingClientRect() ?? null;
+
+/** The ancestors of `element` up to its landmark, nearest first. */
+function listContainers({ parentElement }) {
+    const isInLandmark = parentElement?.closest('header, main');
+    return isInLandmark ? [parentElement, ...listContainers(parentElement)] : [];
+}
+
+const getName = (element) => element.ariaLabel ?? element.textContent;
+
+/**
+ * Keeps keyboard focus nearby when the focused control is removed or disabled. It goes to a control
+ * of the same name that replaced it, or else to the nearest remaining container, where a repeated
+ * Enter presses nothing. Returns a function that stops watching.
+ */
+function watchForLostFocus() {
+    let focused = null;
+
+    function recordFocus({ target }) {
+        if (target.closest('header, main')) {
+            focused = { control: target, containers: listContainers(target) };
+        }
+    }
+
+    function recoverFocus() {
+        if (!focused || !lastInputEvent?.key) return;
+        const { control, containers } = focused;
+        if (control.isConnected && !control.disabled) return;
+        if (![control, document.body].includes(document.activeElement)) return;
+
+        const container = containers.find(isRendered);
+        const replacements = [...(container?.querySelectorAll('[tabindex="0"]') ?? [])].filter(
+            (element) => getName(element) === getName(control),
+        );
+        moveFocus(replacements.length === 1 ? replacements[0] : container);
+    }
+
+    const observer = new MutationObserver(recoverFocus);
+    observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributeFilter: ['disabled'],
+    });
+    const controller = new AbortController();
+    const listenerOptions = { capture: true, signal: controller.signal };
+    document.addEventListener('focusin', recordFocus, listenerOptions);
+    document.addEventListener('keydown', recordFocus, listenerOptions);
+    document.addEventListener('pointerup', () => (focused = null), listenerOptions);
+    return () => {
+        observer.disconnect();
+        controller.abort();
+    };
+}
 
 /**
  * Returns a ref for the screen's title, which gets focus when the screen opens. On returning to the
@@ -61,30 +113,7 @@ export function useScreenFocus() {
         return () => document.removeEventListener('focusin', recordFocus);
     }, [isScreenShown]);
 
+    useEffect(() => (isScreenShown ? watchForLostFocus() : undefined), [isScreenShown]);
+
     return titleRef;
-}
-
-/** The ancestors of `element` up to its landmark or dialog, nearest first. */
-function listContainers({ parentElement }) {
-    const isInLandmark = parentElement?.closest('header, main, [aria-modal]');
-    return isInLandmark ? [parentElement, ...listContainers(parentElement)] : [];
-}
-
-/**
- * Keeps keyboard focus nearby when the focused control is removed or disabled. It goes to the
- * nearest remaining container, where a repeated Enter cannot press another control.
- */
-export function useFocusRecovery(controlRef, isDisabled) {
-    useLayoutEffect(() => {
-        if (isDisabled) return;
-        const control = controlRef.current;
-        return () => {
-            if (!lastInputEvent?.key || lastInputEvent.target !== control) return;
-            const containers = listContainers(control);
-            queueMicrotask(() => {
-                const isFocusLost = [control, document.body].includes(document.activeElement);
-                if (isFocusLost) moveFocus(containers.find(isRendered));
-            });
-        };
-    }, [controlRef, isDisabled]);
 }

@@ -144,6 +144,17 @@ test.describe('in the Editor', () => {
         await expect(page.getByRole('tabpanel').locator(':focus:not(:disabled)')).toBeVisible();
     });
 
+    test('focus returns to Save As when the flatten warning closes', async ({ app, page }) => {
+        await app.stage('Stylize');
+        await app.toggle('Corners').click();
+        await app.button('Save').click();
+        await app.radio('JPEG').click();
+        await app.button('Save As JPEG').press('Enter');
+        await page.getByRole('dialog').waitFor();
+        await pressKeys(page, 'Escape');
+        await expect(app.button('Save As JPEG')).toBeFocused();
+    });
+
     test('single-key shortcuts can be turned off', async ({ app, page }) => {
         await app.button('Keyboard shortcuts').click();
         await app.toggle('Single-key shortcuts').click();

@@ -63,7 +63,7 @@ export default memo(function ResultTile(props) {
 });
 
 const useStyles = themedStyles((theme) => ({
-    tile: { gap: 2, padding: PADDING, borderRadius: RADIUS.picture },
+    tile: { gap: 2, padding: PADDING, borderRadius: RADIUS.picture, outlineOffset: -2 },
     frame: { borderWidth: FRAME, borderColor: theme.line, borderRadius: RADIUS.picture + FRAME },
     flagged: { borderColor: theme.warning },
     name: { fontSize: toFontSize(13.5) },

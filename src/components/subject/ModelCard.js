@@ -26,9 +26,9 @@ export default function ModelCard() {
     return (
         <Card title={t('subject.modelTitle')}>
             <View style={layout.wrap}>
-                <View style={[layout.row, layout.grow]}>
+                <View style={[layout.row, layout.grow, layout.shrink]}>
                     {model && <Icon name="check-circle" size={20} color="accent" />}
-                    <Label>
+                    <Label style={layout.shrink}>
                         {model
                             ? t('subject.modelSummary', {
                                   family: FAMILY_NAMES[model.family],
@@ -37,7 +37,7 @@ export default function ModelCard() {
                             : t('subject.noModel')}
                     </Label>
                 </View>
-                <View style={layout.wrap}>
+                <View style={[layout.wrap, layout.shrink]}>
                     <Button
                         icon={model ? undefined : 'plus'}
                         label={t(model ? 'subject.replaceModel' : 'subject.addModel')}
