@@ -32,6 +32,8 @@ const phone = (platform) => ({
 
 module.exports = {
     testTimeout: 60_000,
+    // By default Jest leaves one core idle, which is half of a small CI machine.
+    maxWorkers: '100%',
     projects: [
         {
             ...shared,

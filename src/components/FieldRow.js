@@ -2,13 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import FieldError from './FieldError.js';
 import Label from './Label.js';
 
-/** A label with its controls beside it, or under it where it is long, and then its error. */
-export default function FieldRow({ label, error, children }) {
+/**
+ * A label with its controls beside it, or under it where it is long, and then its error. A control
+ * that grows needs `controlsWidth`, or Yoga measures the controls as wide as the whole row.
+ */
+export default function FieldRow({ label, error, controlsWidth, children }) {
     return (
         <View style={styles.field}>
             <View testID="field-row" style={styles.row}>
                 <Label style={styles.label}>{label}</Label>
-                <View style={styles.controls}>{children}</View>
+                <View style={[styles.controls, { flexBasis: controlsWidth }]}>{children}</View>
             </View>
             <FieldError message={error} />
         </View>

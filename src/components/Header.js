@@ -11,7 +11,7 @@ const MIN_TITLE_WIDTH = 100;
  */
 export default function Header({ start, end, centered = true, striped = true, children }) {
     const fontScale = useFontScale();
-    const leadingTitle = { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale };
+    const leadingTitle = { flexGrow: 1, flexShrink: 0, flexBasis: MIN_TITLE_WIDTH * fontScale };
     return (
         <SafeAreaView
             role="banner"

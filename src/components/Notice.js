@@ -43,5 +43,5 @@ const useStyles = themedStyles((theme) => ({
         alignItems: 'center',
         justifyContent: 'flex-end',
     },
-    words: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+    words: { flexGrow: 1, maxWidth: '100%', paddingVertical: 10 },
 }));

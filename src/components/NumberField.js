@@ -9,6 +9,7 @@ import useValidatedInput from './useValidatedInput.js';
 
 // The number pads of iOS have no minus sign.
 const SIGNED_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
+export const NARROW_INPUT_WIDTH = 76;
 const STEPS_BY_KEY = { ArrowUp: 1, ArrowDown: -1 };
 
 /** `unit` names a string under `units`. `children` stand before the field. */
@@ -39,14 +40,14 @@ export default function NumberField(props) {
     }
 
     return (
-        <FieldRow label={label} error={error}>
+        <FieldRow label={label} error={error} controlsWidth={props.controlsWidth}>
             {children}
             <Input
                 {...inputProps}
                 label={name}
                 placeholder={props.placeholder}
                 keyboardType={min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
-                width={children ? 76 : 112}
+                width={children ? NARROW_INPUT_WIDTH : 112}
                 onKeyPress={stepByKey}
             />
         </FieldRow>

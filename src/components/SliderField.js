@@ -2,11 +2,12 @@ import Slider from '@react-native-community/slider';
 import clamp from 'lodash/clamp.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../styles/fontScale';
 import { RADIUS, TOUCH_TARGET, useTheme } from '../styles/theme.js';
 import { formatWithUnit } from '../utilities/measures.js';
 import { snapToStep } from '../utilities/parseNumber.js';
 import Adjustable from './Adjustable.js';
-import NumberField from './NumberField.js';
+import NumberField, { NARROW_INPUT_WIDTH } from './NumberField.js';
 
 const STEPS_BY_KEY = {
     ArrowLeft: -1,
@@ -19,6 +20,8 @@ const STEPS_BY_KEY = {
     End: Infinity,
 };
 const SWIPES_PER_RANGE = 20;
+const MIN_TRACK_WIDTH = 88;
+const GAP = 8;
 
 /**
  * A slider with its number field. `onChange` follows the finger and `onCommit` ends the gesture.
@@ -30,6 +33,7 @@ export default function SliderField(props) {
     const { trackMax = max, isWide } = props;
     const { t, i18n } = useTranslation();
     const theme = useTheme();
+    const inlineWidth = MIN_TRACK_WIDTH + GAP + NARROW_INPUT_WIDTH * useFontScale();
 
     const toStepIndex = (number) => Math.round((number - min) / step);
     const lastStepIndex = toStepIndex(clamp(trackMax, min + step, max));
@@ -83,7 +87,11 @@ export default function SliderField(props) {
 
     return (
         <>
-            <NumberField {...props} name={t('fields.valueOf', { label: name })}>
+            <NumberField
+                {...props}
+                name={t('fields.valueOf', { label: name })}
+                controlsWidth={isWide ? undefined : inlineWidth}
+            >
                 {!isWide && slider}
             </NumberField>
             {isWide && slider}
@@ -93,6 +101,6 @@ export default function SliderField(props) {
 
 const styles = StyleSheet.create({
     control: { borderRadius: RADIUS.field },
-    inline: { flexGrow: 1, width: 88 },
+    inline: { flexGrow: 1, width: MIN_TRACK_WIDTH },
     slider: { height: TOUCH_TARGET, cursor: 'pointer' },
 });

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     content: { width: '100%', maxWidth: 1000, alignSelf: 'center', gap: 12, padding: 14 },
     fileActions: { rowGap: 0, marginHorizontal: -8 },
     empty: { paddingVertical: 14 },
-    emptyText: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+    emptyText: { flexGrow: 1, maxWidth: '100%', flexBasis: 240 },
     templatesHeading: { gap: 2, marginTop: 12 },
 });

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import raster from '../../src/api/raster/raster';
+import readHeader from '../../src/engine/formats/readHeader.js';
 import imageManipulator from '../standIns/phone/imageManipulator.js';
 import kisscutDevice from '../standIns/phone/kisscutDevice.js';
 import { isAndroid, phone } from '../standIns/phone/phone.js';
@@ -43,6 +44,15 @@ describe('expo-image-manipulator', () => {
             expect(difference(bySystem, bySkia).overall).toBeLessThan(1);
         },
     );
+
+    it('decodes a draft of a large JPEG reduced and upright', async () => {
+        const jpeg = await sharpOf(colorful).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+        const picture = await raster.decode(jpeg, { ...readHeader(jpeg), minPixels: 500 });
+        const expected = await sharp(jpeg).rotate().resize(20, 30).png().toBuffer();
+        const actual = await raster.read(picture);
+        expect([picture.isReduced, ...sizeOf(actual)]).toEqual([true, 20, 30]);
+        expect(difference(actual, await decodeWithSharp(expected)).overall).toBeLessThan(2);
+    });
 
     it('does not dull a picture that it redraws in wide color', async () => {
         phone.drawsInWideColor = true;

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     // Large text must leave room for the grid.
     scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
     bar: { alignContent: 'center', minHeight: 64, paddingLeft: 16, paddingRight: 8, paddingTop: 8 },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+    text: { flexGrow: 1, maxWidth: '100%', flexBasis: 180 },
 });

@@ -46,7 +46,7 @@ export default function PictureArea({ zoom, showsViewBar, isKeyboardOpen }) {
                     viewer && <ItemViewer key={id} id={id} viewer={viewer} zoom={zoom} />
                 )}
             </View>
-            {!isKeyboardOpen && !error && <ViewBar zoom={zoom} />}
+            {showsViewBar && !error && <ViewBar zoom={zoom} />}
         </View>
     );
 }

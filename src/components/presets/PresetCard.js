@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: 10,
         paddingVertical: 10,
     },
-    textColumn: { flexGrow: 1, flexShrink: 1 },
+    textColumn: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -21,5 +21,5 @@ export default function ResultThumbnail({ itemId, children }) {
 
 const styles = StyleSheet.create({
     row: { gap: 16 },
-    text: { flexGrow: 1, flexShrink: 1 },
+    text: { flexGrow: 1, maxWidth: '100%' },
 });

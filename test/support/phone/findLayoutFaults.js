@@ -53,6 +53,9 @@ function hasOverflowingText({ instance, layout, style, parent }) {
     return isInFlow && overflow > MAX_NEGATIVE_MARGIN && getText(instance) !== '';
 }
 
+const breaksWord = ({ type, layout, measure }) =>
+    type === 'Text' && measure(layout.width).breaksWord;
+
 /** Describes what is too small, cut off or overlapped on the top screen or dialog. */
 export default function findLayoutFaults() {
     const views = updateLayout();
@@ -66,5 +69,6 @@ export default function findLayoutFaults() {
     return [
         ...controls.flatMap(findControlFaults),
         ...visibleViews.filter(hasOverflowingText).map((view) => `${getName(view)} overflows`),
+        ...visibleViews.filter(breaksWord).map((view) => `${getName(view)} breaks inside a word`),
     ];
 }

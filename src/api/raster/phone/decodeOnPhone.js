@@ -3,7 +3,9 @@ import { Platform } from 'react-native';
 import createPacer from '../../../engine/createPacer.js';
 import convertToSrgb, { isSrgb } from '../../../engine/formats/colors/convertToSrgb.js';
 import jpegSamples from '../../../engine/formats/jpegSamples.js';
+import { uprightSize } from '../../../engine/formats/orientations.js';
 import readHeader from '../../../engine/formats/readHeader.js';
+import { scaledSize } from '../../../engine/geometry.js';
 import KisscutError from '../../../engine/KisscutError.js';
 import pause from '../../phone/pause.js';
 import gamutFilter from './gamutFilter.js';
@@ -53,10 +55,25 @@ async function decodeInSrgb(bytes, header) {
  * The system hands pixels over only as a file, in a color space of its choice. A photo takes
  * seconds to write as PNG, and the best JPEG loses far less than HEIC already has.
  */
-async function decodeThroughSystem(bytes, { hasAlpha }) {
-    const file = await manipulate(bytes, { format: hasAlpha ? 'png' : 'jpeg' });
+async function decodeThroughSystem(bytes, { hasAlpha }, addSteps) {
+    const file = await manipulate(bytes, { format: hasAlpha ? 'png' : 'jpeg' }, addSteps);
     const header = readHeader(file);
     return decodeInSrgb(file, { ...header, isSrgb: isSrgb(header) });
+}
+
+/** How often both sides can be halved with `minPixels` left. */
+const countHalvings = ({ width, height, minPixels }) =>
+    Math.floor(Math.log2((width * height) / minPixels) / 2);
+
+/** For drafts and thumbnails. Unlike Skia, the system decodes off the JavaScript thread. */
+async function decodeReduced(bytes, header) {
+    const picture = await decodeThroughSystem(bytes, header, (context) => {
+        // Android resizes in one bilinear pass, which aliases beyond a half.
+        for (let step = 1; step <= countHalvings(header); step++) {
+            context.resize(scaledSize(uprightSize(header), 2 ** -step));
+        }
+    });
+    return { ...picture, isReduced: true };
 }
 
 export default async function decodeOnPhone(bytes, header) {
@@ -69,7 +86,10 @@ export default async function decodeOnPhone(bytes, header) {
             needsConverting: true,
         };
     }
+    const isSystemFormat = format === 'jpeg' || (format === 'heic' && systemReadsHeic());
+    if (isSystemFormat && !isCmyk && countHalvings(header) >= 2)
+        return decodeReduced(bytes, header);
     if (SKIA_READS.includes(format)) return decodeInSrgb(bytes, header);
-    if (format === 'heic' && systemReadsHeic()) return decodeThroughSystem(bytes, header);
+    if (isSystemFormat) return decodeThroughSystem(bytes, header);
     throw new KisscutError('open.unsupported', { format: format.toUpperCase() });
 }

@@ -59,7 +59,8 @@ function setTextMeasure(view, text, maxLineCount) {
     const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = view.props;
     const scale = allowFontScaling ? Math.min(getWindow().fontScale, maxFontSizeMultiplier) : 1;
     const font = { ...view.style, fontSize: (view.style.fontSize ?? 14) * scale };
-    view.node.setMeasureFunc((maxWidth) => measureText(text, font, maxWidth, maxLineCount));
+    view.measure = (maxWidth) => measureText(text, font, maxWidth, maxLineCount);
+    view.node.setMeasureFunc(view.measure);
 }
 
 function createViews(instance, parent) {

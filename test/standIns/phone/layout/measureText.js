@@ -27,6 +27,7 @@ export default function measureText(text, { fontFamily, fontSize }, maxWidth, ma
     const width = Math.ceil(Math.max(...lines.map((line) => measureWidth(line, font))));
     return {
         lines,
+        breaksWord: width > maxWidth + 1 && !maxLineCount,
         width: width > maxWidth ? maxWidth : width,
         height: Math.ceil(lines.length * fontSize * LINE_HEIGHT),
     };
