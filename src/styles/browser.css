@@ -4,6 +4,15 @@
     scrollbar-width: thin;
 }
 
+/* By default, these languages break lines in the middle of a word. */
+html:lang(ja) {
+    word-break: auto-phrase;
+}
+
+html:lang(ko) {
+    word-break: keep-all;
+}
+
 /* :where() has no specificity, so a component's own outlineOffset wins. */
 :where(:focus-visible) {
     outline: 2px solid var(--text);

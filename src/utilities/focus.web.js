@@ -26,11 +26,9 @@ export function captureFocus() {
     const element = document.activeElement;
     return function restoreFocus() {
         if (element === document.body) return;
-        // `element` is a container if watchForLostFocus put the focus there.
-        const control = element.querySelector('[tabindex="0"]') ?? element;
         // Deferred until a closing Modal has released its focus trap.
         queueMicrotask(() => {
-            if (!document.activeElement.closest('[aria-modal]')) moveFocus(control);
+            if (!document.activeElement.closest('[aria-modal]')) moveFocus(element);
         });
     };
 }
@@ -55,7 +53,9 @@ function watchForLostFocus() {
     let focused = null;
 
     function recordFocus({ target }) {
-        if (target.closest('header, main')) {
+        if (focused?.containers.includes(target)) {
+            recoverFocus();
+        } else if (target.closest('header, main')) {
             focused = { control: target, containers: listContainers(target) };
         }
     }
@@ -64,7 +64,7 @@ function watchForLostFocus() {
         if (!focused || !lastInputEvent?.key) return;
         const { control, containers } = focused;
         if (control.isConnected && !control.disabled) return;
-        if (![control, document.body].includes(document.activeElement)) return;
+        if (![control, ...containers, document.body].includes(document.activeElement)) return;
 
         const container = containers.find(isRendered);
         const replacements = [...(container?.querySelectorAll('[tabindex="0"]') ?? [])].filter(
