@@ -15,7 +15,10 @@ export default function createPacer(pause, signal) {
         if (signal?.aborted) throw new KisscutError('canceled');
     }
 
-    /** Calls `work(top, bottom)` for a few rows at a time, from the first row to the last. */
+    /**
+     * Calls `work(top, bottom)` for a few rows at a time, from the first row to the last. Keep hot
+     * loops in module-level functions: V8 recompiles a closure after every major garbage collection.
+     */
     async function inBands({ width, height }, work) {
         const rows = Math.ceil(BAND_PIXELS / Math.max(1, width));
         for (let top = 0; top < height; top += rows) {

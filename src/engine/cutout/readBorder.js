@@ -11,10 +11,12 @@ export const openedToPicture = ({ placement, picture, width, height }) =>
     chain(placement, scaling(picture.width / width, picture.height / height));
 
 function walkPerimeter({ width, height }, visit) {
-    for (let y = 0; y < height; y++) {
-        const step = y === 0 || y === height - 1 ? 1 : Math.max(1, width - 1);
-        for (let x = 0; x < width; x += step) visit(x, y);
+    for (let x = 0; x < width; x++) visit(x, 0);
+    for (let y = 1; y < height - 1; y++) {
+        visit(0, y);
+        if (width > 1) visit(width - 1, y);
     }
+    for (let x = 0; x < width && height > 1; x++) visit(x, height - 1);
 }
 
 /** Gives a function that moves a pixel in a corner made by straightening onto the picture. */

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp.js';
-import { createRunFinder } from './byteMask.js';
+import { findRunEnd, wholeWordsOf } from './byteMask.js';
 
 const PARTS = 16;
 const UNEVEN = 1;
@@ -16,59 +16,59 @@ function triangleOf(reach) {
     return { span, near, far, total: near * span ** 2 + far * (span + 1) ** 2 };
 }
 
-function createRowBlur({ width, data }, { span, near, far, total }) {
+/** Blurs `row` in place. `line` is scratch space for it, padded by two spans before and one after. */
+function blurRow(row, line, lineWords, { span, near, far, total }) {
+    const width = row.length;
     const lead = 2 * span + 2;
-    const line = new Uint8Array(lead + width + span + 1);
-    const endOfRun = createRunFinder(line);
-    return (y) => {
-        const row = data.subarray(y * width, (y + 1) * width);
-        line.fill(row[0], 0, lead)
-            .fill(row[width - 1], lead + width)
-            .set(row, lead);
-        let sum = row[0] * total;
-        let slope = 0;
-        for (let at = span + 1; at < lead + width - 1; at++) {
-            if (slope === 0 && (sum === 0 || sum === 255 * total)) {
-                at = Math.max(at, endOfRun(at + span - 1, line.length) - span - 2);
-            }
-            slope +=
-                near * (line[at - span] + line[at + span]) +
-                far * (line[at - span - 1] + line[at + span + 1]) -
-                2 * PARTS * line[at];
-            sum += slope;
-            if (at + 1 >= lead) row[at + 1 - lead] = sum / total + 0.5;
+    line.fill(row[0], 0, lead)
+        .fill(row[width - 1], lead + width)
+        .set(row, lead);
+    let sum = row[0] * total;
+    let slope = 0;
+    for (let at = span + 1; at < lead + width - 1; at++) {
+        if (slope === 0 && (sum === 0 || sum === 255 * total)) {
+            at = Math.max(at, findRunEnd(line, lineWords, at + span - 1, line.length) - span - 2);
         }
-    };
+        slope +=
+            near * (line[at - span] + line[at + span]) +
+            far * (line[at - span - 1] + line[at + span + 1]) -
+            2 * PARTS * line[at];
+        sum += slope;
+        if (at + 1 >= lead) row[at + 1 - lead] = sum / total + 0.5;
+    }
 }
 
-/** Gives `advance(y)`, which moves every column's sum from row `y` to the next. */
-function createColumnBlur({ width, height, data }, { span, near, far, total }, blurred) {
+function createColumns({ width, height, data }, { total }) {
     const sums = Int32Array.from(data.subarray(0, width), (value) => value * total);
     const slopes = new Int32Array(width);
     // 0 or 255 for a column whose triangle covers nothing else.
     const levels = new Uint8Array(width).fill(UNEVEN);
-    const endOfLevel = createRunFinder(levels);
-    const endOfRun = createRunFinder(data);
-    return (y) => {
-        const [farUp, nearUp, peak, nearDown, farDown] = [-span - 1, -span, 0, span, span + 1].map(
-            (offset) => clamp(y + offset, 0, height - 1) * width,
-        );
-        const entering = far ? farDown : nearDown;
-        for (let x = 0, levelEnd = 0; x < width; x++) {
-            if (levels[x] !== UNEVEN && levels[x] === data[entering + x]) {
-                if (x >= levelEnd) levelEnd = endOfLevel(x, width);
-                x = endOfRun(entering + x, entering + levelEnd) - entering - 1;
-                continue;
-            }
-            const slope = (slopes[x] +=
-                near * (data[nearUp + x] + data[nearDown + x]) +
-                far * (data[farUp + x] + data[farDown + x]) -
-                2 * PARTS * data[peak + x]);
-            const level = (sums[x] += slope) / total;
-            levels[x] = slope === 0 && (level === 0 || level === 255) ? level : UNEVEN;
-            if (y >= -1) blurred[(y + 1) * width + x] = level + 0.5;
+    const levelWords = wholeWordsOf(levels);
+    const words = wholeWordsOf(data);
+    return { width, height, data, sums, slopes, levels, levelWords, words };
+}
+
+/** Moves every column's sum from row `y` to the next, and writes that row of `blurred`. */
+function advanceColumns(columns, y, { span, near, far, total }, blurred) {
+    const { width, height, data, sums, slopes, levels, levelWords, words } = columns;
+    const [farUp, nearUp, peak, nearDown, farDown] = [-span - 1, -span, 0, span, span + 1].map(
+        (offset) => clamp(y + offset, 0, height - 1) * width,
+    );
+    const entering = far ? farDown : nearDown;
+    for (let x = 0, levelEnd = 0; x < width; x++) {
+        if (levels[x] !== UNEVEN && levels[x] === data[entering + x]) {
+            if (x >= levelEnd) levelEnd = findRunEnd(levels, levelWords, x, width);
+            x = findRunEnd(data, words, entering + x, entering + levelEnd) - entering - 1;
+            continue;
         }
-    };
+        const slope = (slopes[x] +=
+            near * (data[nearUp + x] + data[nearDown + x]) +
+            far * (data[farUp + x] + data[farDown + x]) -
+            2 * PARTS * data[peak + x]);
+        const level = (sums[x] += slope) / total;
+        levels[x] = slope === 0 && (level === 0 || level === 255) ? level : UNEVEN;
+        if (y >= -1) blurred[(y + 1) * width + x] = level + 0.5;
+    }
 }
 
 /**
@@ -78,15 +78,20 @@ function createColumnBlur({ width, height, data }, { span, near, far, total }, b
 export default async function blurMask({ width, height, data }, reach, job) {
     const triangle = triangleOf(reach);
     const across = { width, height, data: new Uint8Array(data) };
-    const blurRow = createRowBlur(across, triangle);
+    const line = new Uint8Array(width + 3 * (triangle.span + 1));
+    const lineWords = wholeWordsOf(line);
     await job.inBands(across, (top, bottom) => {
-        for (let y = top; y < bottom; y++) blurRow(y);
+        for (let y = top; y < bottom; y++) {
+            blurRow(across.data.subarray(y * width, (y + 1) * width), line, lineWords, triangle);
+        }
     });
 
     const blurred = across.data.slice();
-    const advance = createColumnBlur(across, triangle, blurred);
+    const columns = createColumns(across, triangle);
     await job.inBands({ width, height: height + triangle.span }, (top, bottom) => {
-        for (let y = top; y < bottom; y++) advance(y - triangle.span - 1);
+        for (let y = top; y < bottom; y++) {
+            advanceColumns(columns, y - triangle.span - 1, triangle, blurred);
+        }
     });
     return { width, height, data: blurred };
 }

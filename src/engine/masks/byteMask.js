@@ -8,7 +8,8 @@ export const createMask = (width, height) => ({
     data: new Uint8Array(width * height),
 });
 
-const wholeWordsOf = (bytes) => new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+export const wholeWordsOf = (bytes) =>
+    new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
 
 /**
  * Gives `endOfRun(at, end)`: where the bytes first differ from the one at `at`. It strides over
@@ -16,10 +17,11 @@ const wholeWordsOf = (bytes) => new Int32Array(bytes.buffer, bytes.byteOffset, b
  */
 export function createRunFinder(bytes) {
     const words = wholeWordsOf(bytes);
-    return (at, end) => endOfRun(bytes, words, at, end);
+    return (at, end) => findRunEnd(bytes, words, at, end);
 }
 
-function endOfRun(bytes, words, at, end) {
+/** createRunFinder without the closure, for hot loops. `words` is `wholeWordsOf(bytes)`. */
+export function findRunEnd(bytes, words, at, end) {
     const value = bytes[at++];
     for (; at & 3; at++) if (at === end || bytes[at] !== value) return at;
     const four = value | (value << 8) | (value << 16) | (value << 24);

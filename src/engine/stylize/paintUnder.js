@@ -12,6 +12,35 @@ function over(top, under) {
     return word;
 }
 
+function paintUncovered({ words, tints, coat, endOfCoat }, index, end, toBitmap) {
+    while (index < end) {
+        const value = coat[index];
+        if (value > 0 && value < 255) {
+            words[toBitmap + index++] = tints[value];
+            continue;
+        }
+        const start = index;
+        index = endOfCoat(index, end);
+        if (value > 0) words.fill(tints[value], toBitmap + start, toBitmap + index);
+    }
+}
+
+/** Paints row `y` of the bitmap, which starts at index `first` of the cover. */
+function paintRow(painter, y, first) {
+    const { width, words, tints, coat, cover, endOfCover, shift } = painter;
+    const toBitmap = y * width - first;
+    for (let index = first, end; index < first + width; index = end) {
+        end = endOfCover(index, first + width);
+        if (cover[index] === 0)
+            paintUncovered(painter, index - shift, end - shift, toBitmap + shift);
+        else if (cover[index] < 255) {
+            for (; index < end; index++) {
+                words[toBitmap + index] = over(words[toBitmap + index], tints[coat[index - shift]]);
+            }
+        }
+    }
+}
+
 /**
  * Paints a coat `{ mask, cover, dx, dy, rgba }` behind a bitmap, in place. `cover` is a mask of the
  * same size that holds the bitmap's alpha, and `origin` is where the bitmap lies on it.
@@ -21,40 +50,19 @@ export default function paintUnder(bitmap, origin, { mask, cover, dx, dy, rgba }
     const tints = new Int32Array(256).map(
         (_, value) => red | (green << 8) | (blue << 16) | (Math.round((value * alpha) / 255) << 24),
     );
-    const words = wordsOf(bitmap);
-    const { data } = mask;
-    const endOfCoat = createRunFinder(data);
-    const endOfCover = createRunFinder(cover.data);
-    const shift = dy * mask.width + dx;
-
-    function paintBare(at, end, toBitmap) {
-        while (at < end) {
-            const value = data[at];
-            if (value > 0 && value < 255) {
-                words[toBitmap + at++] = tints[value];
-                continue;
-            }
-            const start = at;
-            at = endOfCoat(at, end);
-            if (value > 0) words.fill(tints[value], toBitmap + start, toBitmap + at);
-        }
-    }
-
-    function paintRow(y) {
-        const first = (y + origin.y) * cover.width + origin.x;
-        const toBitmap = y * bitmap.width - first;
-        for (let at = first, end; at < first + bitmap.width; at = end) {
-            end = endOfCover(at, first + bitmap.width);
-            if (cover.data[at] === 0) paintBare(at - shift, end - shift, toBitmap + shift);
-            else if (cover.data[at] < 255) {
-                for (; at < end; at++) {
-                    words[toBitmap + at] = over(words[toBitmap + at], tints[data[at - shift]]);
-                }
-            }
-        }
-    }
-
+    const painter = {
+        width: bitmap.width,
+        words: wordsOf(bitmap),
+        tints,
+        coat: mask.data,
+        cover: cover.data,
+        endOfCoat: createRunFinder(mask.data),
+        endOfCover: createRunFinder(cover.data),
+        shift: dy * mask.width + dx,
+    };
     return job.inBands(bitmap, (top, bottom) => {
-        for (let y = top; y < bottom; y++) paintRow(y);
+        for (let y = top; y < bottom; y++) {
+            paintRow(painter, y, (y + origin.y) * cover.width + origin.x);
+        }
     });
 }

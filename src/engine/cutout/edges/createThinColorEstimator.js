@@ -1,5 +1,6 @@
 import meanBy from 'lodash/meanBy.js';
 import { lumaOf, squaredDistance, wordOf } from '../colorWords.js';
+import { getNeighborSteps } from './neighbors.js';
 
 // A JPEG rings as far as the block that holds the edge.
 const WINDOW_RADIUS = 7;
@@ -45,7 +46,7 @@ export default function createThinColorEstimator(grid, band, { color, isMixOf })
     }
 
     function measureUncoveredShare(index) {
-        const steps = band.stepsFrom(index);
+        const steps = getNeighborSteps(band.neighbors, index);
         let uncovered = 0;
         for (const step of steps) {
             const coverage = getLumaContrast(index + step) / getLumaContrast(index);

@@ -1,4 +1,5 @@
 import { colorOfWord, squaredDistance } from '../colorWords.js';
+import { getNeighborSteps } from './neighbors.js';
 import { append, createPixelList, walk } from './pixelList.js';
 
 // The background does not show through to what lies behind a pixel with this much coverage.
@@ -15,7 +16,7 @@ const SAME_COLOR_DISTANCE = 60;
  */
 export default async function markExposedPixels(grid, band, getCoverage, job) {
     const { width, to: solids } = grid;
-    const { cells, states, stepsFrom } = band;
+    const { cells, states, neighbors } = band;
     const queue = createPixelList();
     const isExposed = (index) => solids[index] >> 24 === 0;
 
@@ -27,7 +28,7 @@ export default async function markExposedPixels(grid, band, getCoverage, job) {
     function isInHole(index) {
         if (getCoverage(index) >= MAX_HOLE_COVERAGE) return false;
         const [red, green, blue] = colorOfWord(solids[index]);
-        return stepsFrom(index).every(
+        return getNeighborSteps(neighbors, index).every(
             (step) =>
                 squaredDistance(solids[index + step], red, green, blue) < SAME_COLOR_DISTANCE ** 2,
         );
@@ -36,7 +37,7 @@ export default async function markExposedPixels(grid, band, getCoverage, job) {
     function exposeNeighbors(index) {
         const coverage = getCoverage(index);
         const minCoverage = coverage < 0.5 ? 0 : coverage - COVERAGE_NOISE;
-        const steps = stepsFrom(index);
+        const steps = getNeighborSteps(neighbors, index);
         for (let stepIndex = 0; stepIndex < steps.length; stepIndex++) {
             const step = steps[stepIndex];
             if (step !== 1 && step !== -1 && step !== width && step !== -width) continue;

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import { wordsOf } from '../../bitmap.js';
 import { squaredDistance } from '../colorWords.js';
-import createMixGauge from './createMixGauge.js';
+import measureMix from './measureMix.js';
 
 const SAMPLED_ROWS = 200;
 const SPREADS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 16];
@@ -47,7 +47,6 @@ function sampleEdges({ width, height, rows, edges }) {
 export default function measureEdges({ source, kept, color: [red, green, blue], distance }) {
     const { width } = source;
     const words = wordsOf(source);
-    const gauge = createMixGauge([red, green, blue]);
     const getWord = ({ x, y, inward }, depth) =>
         words[y * width + clamp(x + depth * inward, 0, width - 1)];
     const contrastAt = (edge, depth) =>
@@ -55,7 +54,8 @@ export default function measureEdges({ source, kept, color: [red, green, blue], 
 
     /** An outline differs from the fill behind it in more than strength, so it is not a fade. */
     function hasOwnColor(edge, depth) {
-        const { along, aside } = gauge(getWord(edge, depth), getWord(edge, 2 * depth + 3));
+        const fill = getWord(edge, 2 * depth + 3);
+        const { along, aside } = measureMix(getWord(edge, depth), fill, { red, green, blue });
         return aside > Math.max(MIN_OWN_COLOR_DISTANCE, along * OWN_COLOR_TANGENT) ** 2;
     }
 

@@ -11,18 +11,20 @@ export function append(list, at) {
     list.items[list.length++] = at;
 }
 
-function visitEach(items, start, end, visit) {
-    for (let index = start; index < end; index++) visit(items[index]);
+function visitEach(items, start, end, visit, context) {
+    for (let index = start; index < end; index++) visit(items[index], context);
 }
 
 /**
- * Calls `visit(at)` for each pixel. With no `end`, that includes those added meanwhile. A visit
- * with more `weight` makes it pause more often.
+ * Calls `visit(index, context)` for each pixel. With no `end`, that includes those added meanwhile.
+ * A visit with more `weight` makes it pause more often.
  */
-export async function walk(list, job, visit, { start = 0, end = Infinity, weight = 1 } = {}) {
+export async function walk(list, job, visit, options = {}) {
+    const { end = Infinity, weight = 1, context } = options;
+    let { start = 0 } = options;
     while (start < Math.min(end, list.length)) {
         const stop = Math.min(end, list.length, start + Math.ceil(PIXELS_A_STRETCH / weight));
-        visitEach(list.items, start, stop, visit);
+        visitEach(list.items, start, stop, visit, context);
         start = stop;
         await job.breathe();
     }

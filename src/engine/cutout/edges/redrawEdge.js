@@ -1,5 +1,6 @@
 import { lumaOf, withAlpha, wordOf } from '../colorWords.js';
 import markExposedPixels from './markExposedPixels.js';
+import { getNeighborSteps } from './neighbors.js';
 import { walk } from './pixelList.js';
 
 // How much a squared level of color counts beside one of brightness.
@@ -26,7 +27,7 @@ const lightened = (word, levels) =>
  */
 export default async function redrawEdge(grid, band, { color, distance, isFlat }, job) {
     const { width, from, to } = grid;
-    const { cells, states, stepsFrom } = band;
+    const { cells, states, neighbors } = band;
     const [red, green, blue] = color;
     const groundLuma = lumaOf(wordOf(...color));
 
@@ -51,7 +52,7 @@ export default async function redrawEdge(grid, band, { color, distance, isFlat }
     const coverAt = (at) => (states[at] ? (states[at] - 1) / 254 : to[at] ? 1 : 0);
 
     function blurredCover(at) {
-        const steps = stepsFrom(at);
+        const steps = getNeighborSteps(neighbors, at);
         let sum = 4 * coverAt(at);
         let total = 4;
         for (let index = 0; index < steps.length; index++) {

@@ -1,8 +1,8 @@
 import { lumaOf, squaredDistance, wordOf } from '../colorWords.js';
-import createMixTest from './createMixTest.js';
 import createThinColorEstimator from './createThinColorEstimator.js';
 import findEdgeBand from './findEdgeBand.js';
 import { pixelGrid } from './grids.js';
+import isLinearMix, { createMixModel } from './isLinearMix.js';
 import redrawEdge from './redrawEdge.js';
 import spreadColors from './spreadColors.js';
 
@@ -47,7 +47,7 @@ export default async function unmixCompressed(hardCut, { isFlat }, job) {
     const grid = pixelGrid(hardCut);
     const band = await findEdgeBand(grid, hardCut, REACH, job);
     const groundLuma = lumaOf(wordOf(...color));
-    const isNearMix = createMixTest(color, COLOR_LEEWAY);
+    const mixModel = createMixModel(color, COLOR_LEEWAY);
 
     function isRinging(word, solid) {
         const lumaShare = Math.abs((lumaOf(word) - groundLuma) / (lumaOf(solid) - groundLuma));
@@ -61,7 +61,7 @@ export default async function unmixCompressed(hardCut, { isFlat }, job) {
         const halfway = (lumaOf(solid) - groundLuma) / 2;
         const isBetween =
             Math.abs(lumaOf(word) - groundLuma - halfway) < Math.abs(halfway) + LUMA_LEEWAY;
-        return (isBetween && isNearMix(word, solid)) || isRinging(word, solid);
+        return (isBetween && isLinearMix(word, solid, mixModel)) || isRinging(word, solid);
     }
 
     const thinColor = createThinColorEstimator(grid, band, { color, isMixOf });

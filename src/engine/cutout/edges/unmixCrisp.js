@@ -1,9 +1,9 @@
-import createMixTest from './createMixTest.js';
-import createUnmixer from './createUnmixer.js';
 import findEdgeBand from './findEdgeBand.js';
 import { pixelGrid } from './grids.js';
+import isLinearMix, { createMixModel } from './isLinearMix.js';
 import { walk } from './pixelList.js';
 import spreadColors from './spreadColors.js';
+import unmixPixel, { createUnmixer } from './unmixPixel.js';
 
 const REACH = { outward: 1, inward: 1, deepest: 2 };
 
@@ -11,9 +11,9 @@ const REACH = { outward: 1, inward: 1, deepest: 2 };
 export default async function unmixCrisp(hardCut, { noise, grain }, job) {
     const { color } = hardCut;
     const grid = pixelGrid(hardCut);
-    const isMixOf = createMixTest(color, { slack: 6 + noise + 2 * grain, bulge: 0.1 });
+    const mixModel = createMixModel(color, { slack: 6 + noise + 2 * grain, bulge: 0.1 });
     const band = await findEdgeBand(grid, hardCut, REACH, job);
-    await spreadColors(grid, band, { color, isMixOf }, job);
-    const unmix = createUnmixer(hardCut, 2 * grain, () => noise);
-    await walk(band.cells, job, (at) => unmix(at, grid.to[at]));
+    await spreadColors(grid, band, { color, isMixOf: isLinearMix, mixModel }, job);
+    const unmixer = createUnmixer(hardCut, { noise, grain: 2 * grain });
+    await walk(band.cells, job, (index) => unmixPixel(index, grid.to[index], unmixer));
 }
