@@ -21,6 +21,7 @@ import { ReviewsProvider } from './src/state/ReviewsContext.js';
 import { SavingProvider } from './src/state/SavingContext.js';
 import { ServicesContext } from './src/state/ServicesContext.js';
 import { SettingsProvider } from './src/state/SettingsContext.js';
+import useDraftPrefetch from './src/state/useDraftPrefetch.js';
 import { WorkbenchProvider } from './src/state/WorkbenchContext.js';
 
 const Stack = createNativeStackNavigator();
@@ -39,6 +40,7 @@ function EditorUnlessInBatch() {
 }
 
 function Screens() {
+    useDraftPrefetch();
     const { t } = useTranslation();
     const hasItems = useQueue(({ items }) => items.length > 0);
     const animation = useReducedMotion() ? 'fade' : 'default';

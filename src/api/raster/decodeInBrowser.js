@@ -1,4 +1,5 @@
 import jpegSamples from '../../engine/formats/jpegSamples.js';
+import omitColorTags from '../../engine/formats/omitColorTags.js';
 import { IDENTITY } from '../../engine/geometry.js';
 import { draw } from './canvasPictures.js';
 import decodeScaledJpeg, { canDecodeScaled } from './decodeScaledJpeg.js';
@@ -7,9 +8,11 @@ import decodeSvg from './decoding/decodeSvg.js';
 import decodeUntouched from './decoding/decodeUntouched.js';
 
 /** The fast way: the browser applies orientation and profile, and no pixel enters JavaScript. */
-async function decodeOpaque(bytes, { orientation, isSrgb }) {
-    const handle = await createImageBitmap(new Blob([bytes]), {
-        colorSpaceConversion: isSrgb ? 'none' : 'default',
+async function decodeOpaque(bytes, { format, orientation, isSrgb }) {
+    // With `colorSpaceConversion: 'none'`, Chromium copies the whole image once more.
+    const untaggedParts = isSrgb ? omitColorTags(bytes, format) : null;
+    const handle = await createImageBitmap(new Blob(untaggedParts ?? [bytes]), {
+        colorSpaceConversion: isSrgb && !untaggedParts ? 'none' : 'default',
     });
     const { width, height } = handle;
     const picture = { width, height, opaque: true, handle };

@@ -5,6 +5,7 @@ export { default as exportSticker } from './exportSticker.js';
 export { default as exportSvg } from './exportSvg.js';
 export { default as findTiles } from './findTiles.js';
 export { default as inspect } from './inspect.js';
+export { default as prepareDraft } from './prepareDraft.js';
 export { default as preview } from './preview.js';
 export { default as previewPaths } from './previewPaths.js';
 export { default as proposeBox } from './proposeBox.js';
