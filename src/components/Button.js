@@ -17,7 +17,12 @@ export default function Button({ label, icon, kind = 'plain', style, ...props })
     return (
         <Touchable {...props} style={[layout.row, styles.button, styles[kind], style]}>
             {icon && <Icon name={icon} size={20} color={color} />}
-            <Label kind="strong" color={color} centered style={styles.label}>
+            <Label
+                kind="strong"
+                color={color}
+                centered={!icon || kind !== 'link'}
+                style={styles.label}
+            >
                 {label}
             </Label>
         </Touchable>

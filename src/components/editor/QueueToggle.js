@@ -43,7 +43,7 @@ export default function QueueToggle({ ref, name, isOpen, onPress }) {
 }
 
 const styles = StyleSheet.create({
-    toggle: { justifyContent: 'center', paddingHorizontal: 4, borderRadius: RADIUS.field },
+    toggle: { justifyContent: 'center', borderRadius: RADIUS.field },
     name: { fontSize: toFontSize(16) },
     position: { flexDirection: 'row', alignItems: 'center' },
     count: { flexShrink: 1 },

@@ -157,6 +157,8 @@ async function walkPresets(driver, visit) {
     await fillField('presets.name', 'Shop photos');
     await driver.dialog.getByRole('button').last().click();
     await driver.dialog.waitFor({ state: 'detached' });
+    // Unlike `click`, this does not wait for a toast that has already timed out.
+    await findControl('button', 'common.dismiss').evaluateAll(([button]) => button?.click());
 
     await runEditorAction('presets.title');
     await visit('presets');
