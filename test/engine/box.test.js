@@ -64,6 +64,20 @@ test('a short Protect stroke restores a part that has the color of the backgroun
     expect([pixelAt(unmarked, 70, 60)[3], pixelAt(marked, 70, 60)[3]]).toEqual([0, 255]);
 });
 
+describe('with Keep enclosed areas', () => {
+    const ring = `${RED_DISC}<circle cx="60" cy="60" r="14" fill="#288c50"/>`;
+    const keepEnclosed = { 'bg.keepEnclosed': true };
+
+    test('a hole is filled', async () => {
+        expect(pixelAt(await cutWithBox(ring, DISC_BOX, keepEnclosed), 70, 60)[3]).toBe(255);
+    });
+
+    test('a hole with a Remove stroke stays open', async () => {
+        const changes = { ...keepEnclosed, ...createStroke(60, 60, true) };
+        expect(pixelAt(await cutWithBox(ring, DISC_BOX, changes), 70, 60)[3]).toBe(0);
+    });
+});
+
 test('a Protect stroke that leaves the box keeps nothing beyond its own end', async () => {
     const stroke = { points: [80, 60, 120, 60], radius: 5, erase: false, remove: false };
     const cutOut = await cutWithBox(RED_DISC, DISC_BOX, { 'bg.protectMask': [stroke] });

@@ -27,8 +27,10 @@ export default function BackgroundPanel() {
                     <>
                         <Setting path="bg.tolerance" label={t('background.tolerance')} />
                         <BackgroundColor />
-                        <Setting path="bg.keepEnclosed" label={t('background.keepEnclosed')} />
                     </>
+                )}
+                {(mode === 'auto' || mode === 'box') && (
+                    <Setting path="bg.keepEnclosed" label={t('background.keepEnclosed')} />
                 )}
             </Card>
             {doubt === 'nothingLeft' && (

@@ -39,10 +39,12 @@ export default async function cutBox(request, job) {
 
     const small = await photoAt(cutSizeOf(part, job));
     const smallBox = pixelsTouched(mapRect(fitting(part, small), box), small);
-    const cut = await findInBox(small, smallBox, await marksOn(small, bg.protectMask, job), job);
+    const marks = await marksOn(small, bg.protectMask, job);
+    const { keepEnclosed } = bg;
+    const cut = await findInBox(small, { box: smallBox, marks, keepEnclosed }, job);
     job.report(0.7);
 
     const photo = await photoAt(matteSizeOf(part, job));
     // The blur rounds off the steps of the small cut, and leaves the edge room to move.
-    return refineEdge(photo, await resizeMask(await blurMask(cut, 2, job), photo, job), job);
+    return refineEdge(photo, await resizeMask(await blurMask(cut, 1, job), photo, job), job);
 }

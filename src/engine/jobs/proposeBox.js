@@ -13,7 +13,7 @@ export default async function proposeBox({ pipeline }, job) {
     return job.remember('proposed box', [], async () => {
         const photo = await smallPhoto(picture, scaledSize(cutSizeOf(picture, job), 0.5), job);
         const noMarks = new Int8Array(photo.width * photo.height);
-        const cut = await findInBox(photo, rectOf(photo), noMarks, job);
+        const cut = await findInBox(photo, { box: rectOf(photo), marks: noMarks }, job);
         const found = boundsOfRuns(await runsOfMask(cut, 255, job)) ?? rectOf(photo);
         const box = mapRect(invert(photo.matrix), found);
         return pixelsTouched(box, picture, PADDING * Math.max(box.width, box.height));

@@ -8,7 +8,9 @@ const MAX_BYTES = 64 * 2 ** 20;
 
 /** Serializes every setting of `pipeline` that the item's mask depends on. */
 export const getMaskKey = ({ bg, transform }) =>
-    bg.mode === 'box' ? JSON.stringify([bg.box, bg.protectMask, boxFrame(transform)]) : bg.mode;
+    bg.mode === 'box'
+        ? JSON.stringify([bg.box, bg.protectMask, bg.keepEnclosed, boxFrame(transform)])
+        : bg.mode;
 
 /** Creates a least-recently-used cache of subject masks, by item and pipeline. */
 export default function createMaskCache() {

@@ -2,7 +2,7 @@ import barriersFrom from './barriersFrom.js';
 import { createColorModel, paletteOf } from './colorModel.js';
 import grabCut, { CERTAIN } from './grabCut.js';
 import { forEachPixel } from './edgeBand.js';
-import tidyCut from './tidyCut.js';
+import removeSmallRegions from './removeSmallRegions.js';
 
 // How much each sign counts, in log odds of being subject.
 const WEIGHTS = { enclosed: 1.5, central: 1, unusual: 1.5, stroked: 12 };
@@ -67,9 +67,10 @@ function backgroundAround(box, photo) {
 
 /**
  * The subject in a box of a small photo, as a mask of 0 and 255. `marks` has a number for each
- * pixel: above 0 where a stroke protects it, below where one removes it.
+ * pixel: above 0 where a stroke protects it, below where one removes it. `keepEnclosed` fills
+ * every hole that holds no stroke.
  */
-export default async function findInBox(photo, box, marks, job) {
+export default async function findInBox(photo, { box, marks, keepEnclosed }, job) {
     const { width, height } = photo;
     const isOutside = outsideOf(box, photo);
     const isBackground = backgroundAround(box, photo).map((is, at) => is && marks[at] <= 0);
@@ -98,5 +99,10 @@ export default async function findInBox(photo, box, marks, job) {
     });
     const evidence = { guess, leanings, colorWeight: 1, smoothness: 25, rounds: 4 };
     const cut = await grabCut(photo, evidence, job);
-    return tidyCut(cut, marks, { crumb: 0.03, pinhole: 0.003 }, job);
+    return removeSmallRegions(
+        cut,
+        marks,
+        { island: 0.03, hole: keepEnclosed ? Infinity : 0.003 },
+        job,
+    );
 }

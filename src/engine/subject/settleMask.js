@@ -3,10 +3,10 @@ import times from 'lodash/times.js';
 import blurMask from '../masks/blurMask.js';
 import grabCut, { CERTAIN } from './grabCut.js';
 import { forEachPixel } from './edgeBand.js';
+import removeSmallRegions from './removeSmallRegions.js';
 import resizeMask from './resizeMask.js';
 import { NOISE_LEVEL } from './roughMask.js';
 import smallPhoto, { cutSizeOf } from './smallPhoto.js';
-import tidyCut from './tidyCut.js';
 
 // Levels of a Segmenter's mask, counted from either end: haze, and still sure.
 const HAZE = 16;
@@ -43,7 +43,7 @@ async function cutWhereUnsure(photo, mask, job) {
     const evidence = { guess, leanings, colorWeight: 0.5, smoothness: 16, rounds: 2 };
     const cut = await grabCut(small, evidence, job);
     const marks = await lookUp(MARKS, guess, Int8Array, job);
-    return tidyCut(cut, marks, { crumb: 1, pinhole: 1 }, job);
+    return removeSmallRegions(cut, marks, { island: 1, hole: 1 }, job);
 }
 
 /**
