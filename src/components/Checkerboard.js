@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import range from 'lodash/range.js';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { layout, themedStyles } from '../styles/theme.js';
 
@@ -7,7 +8,7 @@ const TILE = require('../../assets/backgrounds/checkerboard.png');
 const TILE_SIDE = 512;
 
 /** Fills its parent, which is no larger than `width` × `height`. */
-export default function Checkerboard({ width = TILE_SIDE, height = TILE_SIDE }) {
+function Checkerboard({ width = TILE_SIDE, height = TILE_SIDE }) {
     const styles = useStyles();
     return (
         <View aria-hidden style={[layout.veil, styles.board]}>
@@ -24,6 +25,9 @@ export default function Checkerboard({ width = TILE_SIDE, height = TILE_SIDE }) 
         </View>
     );
 }
+
+// In a browser, each render of an Image forces a layout.
+export default memo(Checkerboard);
 
 const useStyles = themedStyles((theme) => ({
     board: { overflow: 'hidden', backgroundColor: theme.isDark ? '#3C3C3C' : '#FFFFFF' },

@@ -15,7 +15,7 @@ export default function createPreviewer({ render, draftPixels, onFrame, onProgre
     async function attempt(request, signal, isFinal) {
         try {
             onFrame({
-                ...(await render(request, { signal, onProgress })),
+                ...(await render(request, isFinal ? { signal, onProgress } : { signal })),
                 isFinal: isFinal && !signal.aborted,
             });
         } catch (error) {

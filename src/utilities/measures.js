@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { KILOBYTE } from '../engine/formats/outputFormats.js';
 
 const CM_AN_INCH = 2.54;
@@ -20,8 +21,13 @@ export function fileSize(byteCount, { t, language }) {
         : t('units.mb', { value: written(kilobytes / KILOBYTE, 1, language) });
 }
 
+// Creating a format is slow, and sliders format on every move.
+const getNumberFormat = memoize(
+    (language) => new Intl.NumberFormat(language, { useGrouping: false }),
+);
+
 /** `number` in the interface language, with the string under `units` that `unit` names. */
 export const formatWithUnit = (number, unit, i18n) =>
     i18n.t(`units.${unit ?? 'none'}`, {
-        value: number.toLocaleString(i18n.language, { useGrouping: false }),
+        value: getNumberFormat(i18n.language).format(number),
     });

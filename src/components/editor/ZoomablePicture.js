@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
@@ -11,7 +11,7 @@ const MOST_POINTS_A_PIXEL = 32;
 // Android's image view loads nothing at a size of 0, and the first frame has to load to be shown.
 const LOADING_SIZE = { width: 1, height: 1 };
 
-export default function ZoomablePicture({ id, viewer, zoomRef }) {
+function ZoomablePicture({ id, viewer, zoomRef }) {
     const theme = useTheme();
     const changeWorkbench = useChangeWorkbench();
     const width = useWorkbench((state) => shownFrame(state)?.width);
@@ -53,3 +53,6 @@ export default function ZoomablePicture({ id, viewer, zoomRef }) {
         </ResumableZoom>
     );
 }
+
+// The parent renders on every edit, and ResumableZoom rebuilds its gestures on each render.
+export default memo(ZoomablePicture);

@@ -7,6 +7,7 @@ import { hasKeyboard } from '../../utilities/pointerAndKeys';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import ChoiceRow from '../ChoiceRow.js';
+import ExpandedContent from '../ExpandedContent.js';
 import Hint from '../Hint.js';
 
 export default function CropCard() {
@@ -40,13 +41,15 @@ export default function CropCard() {
                 )}
             </View>
             {isCropping && (
-                <ChoiceRow
-                    label={t('transform.ratio')}
-                    options={ratios}
-                    value={ratioName}
-                    onChange={chooseRatio}
-                    onActivate={() => changeWorkbench(FOCUS_PREVIEW)}
-                />
+                <ExpandedContent>
+                    <ChoiceRow
+                        label={t('transform.ratio')}
+                        options={ratios}
+                        value={ratioName}
+                        onChange={chooseRatio}
+                        onActivate={() => changeWorkbench(FOCUS_PREVIEW)}
+                    />
+                </ExpandedContent>
             )}
             {isCropped && <Hint>{t('transform.cropArea', rect)}</Hint>}
             {isCropping && hasKeyboard && <Hint>{t('transform.cropHint')}</Hint>}

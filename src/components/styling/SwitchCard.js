@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { usePipeline } from '../../state/QueueContext.js';
 import Card from '../Card.js';
+import ExpandedContent from '../ExpandedContent.js';
 import Setting from '../panels/Setting.js';
 
 /**
@@ -8,10 +10,12 @@ import Setting from '../panels/Setting.js';
  */
 export default function SwitchCard({ children, isReplaced, disabled, ...setting }) {
     const isOn = usePipeline(setting.path) && !isReplaced;
+    const [hasBeenOff, setHasBeenOff] = useState(!isOn);
+    if (!isOn && !hasBeenOff) setHasBeenOff(true);
     return (
         <Card label={setting.label}>
             <Setting {...setting} value={isOn} disabled={disabled || isReplaced} leads />
-            {isOn && children}
+            {isOn && <ExpandedContent autoScroll={hasBeenOff}>{children}</ExpandedContent>}
         </Card>
     );
 }

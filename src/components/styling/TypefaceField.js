@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TYPEFACES } from '../../engine/settings.js';
 import { layout, RADIUS, themedStyles } from '../../styles/theme.js';
 import ChoiceRow from '../ChoiceRow.js';
+import ExpandedContent from '../ExpandedContent.js';
 import FieldRow from '../FieldRow.js';
 import Icon from '../Icon.js';
 import Touchable from '../Touchable.js';
@@ -32,7 +33,9 @@ export default function TypefaceField({ name, value, onChange }) {
                 </Touchable>
             </FieldRow>
             {isUnfolded && (
-                <ChoiceRow label={name} options={OPTIONS} value={value} onChange={onChange} />
+                <ExpandedContent>
+                    <ChoiceRow label={name} options={OPTIONS} value={value} onChange={onChange} />
+                </ExpandedContent>
             )}
         </>
     );
