@@ -90,7 +90,7 @@ export default async function settleBlends(bitmap, labels, palette, { edgeWidth,
     const tone = toneOf(0);
     const changes = [];
 
-    const mayHaveWrongLabel = (index) =>
+    const hasAmbiguousLabel = (index) =>
         edgeWidth <= SHARP_EDGE &&
         words[index] !== palette[data[index]].word &&
         isInThinStroke(labels, index);
@@ -101,8 +101,8 @@ export default async function settleBlends(bitmap, labels, palette, { edgeWidth,
             seen |= labelsAround(data, width, at, reach);
         const butOne = seen & (seen - 1);
         const butTwo = butOne & (butOne - 1);
-        const isSuspect = mayHaveWrongLabel(at);
-        if (butTwo === 0 && !isSuspect) return;
+        const isAmbiguous = hasAmbiguousLabel(at);
+        if (butTwo === 0 && !isAmbiguous) return;
 
         trust.fill(0);
         for (let way = 0; way < 8; way++) {
@@ -113,7 +113,7 @@ export default async function settleBlends(bitmap, labels, palette, { edgeWidth,
             trust[data[plain]] = (trust[data[plain]] || doubtCost) + NEARNESS_BONUS / steps;
         }
         // No pixel of a thin stroke need be nearest to its true color, so try the whole palette.
-        const candidates = isSuspect && trust[data[at]] === 0 ? (1 << palette.length) - 1 : seen;
+        const candidates = isAmbiguous && trust[data[at]] === 0 ? (1 << palette.length) - 1 : seen;
         const label = labelByBlend(toneOf(words[at], tone), candidates, trust, palette);
         if (label !== data[at]) changes.push({ at, label });
     });
