@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
 import { formatOfName } from '../../engine/formats/fileNames.js';
@@ -7,7 +8,7 @@ import { pickOfFile } from '../files.web.js';
 import readBytes from '../readBytes';
 
 const PRESET_NAME = /\.json$/i;
-const FIRST_BATCH_SIZE = 100;
+const BATCH_SIZE = 100;
 
 // A candidate is `{ name, load() }`. Listing names is fast, while `load` accesses the disk. It
 // resolves to a pick, or to null for a file that is skipped.
@@ -56,7 +57,7 @@ async function listItemCandidates(item, index) {
     // A DataTransferItem is readable only until the drop handler returns.
     const file = item.getAsFile();
     // webkitGetAsEntry blocks on the disk, so a large drop is judged by its extensions.
-    const mayBeDirectory = index < FIRST_BATCH_SIZE || !hasImageExtension(file.name);
+    const mayBeDirectory = index < BATCH_SIZE || !hasImageExtension(file.name);
     const entry = mayBeDirectory ? item.webkitGetAsEntry() : null;
     const handlePromise = tryGetHandle(item.getAsFileSystemHandle?.());
     if (entry?.isDirectory) return listDirectoryCandidates(entry, await handlePromise);
@@ -66,10 +67,13 @@ async function listItemCandidates(item, index) {
     };
 }
 
+/** Loads in batches, since thousands of pending requests would delay reading the first image. */
 async function loadCandidates(candidates) {
-    const picks = compact(
-        await Promise.all(candidates.map(({ load }) => load().catch(() => null))),
-    );
+    const picks = [];
+    for (const batch of chunk(candidates, BATCH_SIZE)) {
+        const loaded = await Promise.all(batch.map(({ load }) => load().catch(() => null)));
+        picks.push(...compact(loaded));
+    }
     return { picks, skipped: candidates.length - picks.length };
 }
 
@@ -83,6 +87,6 @@ export default async function droppedPicks({ items }) {
         (await Promise.all(fileItems.map(listItemCandidates))).flat(),
     );
     const [presets, others] = partition(candidates, ({ name }) => PRESET_NAME.test(name));
-    const firstBatch = await loadCandidates([...presets, ...others.slice(0, FIRST_BATCH_SIZE)]);
-    return { ...firstBatch, rest: loadCandidates(others.slice(FIRST_BATCH_SIZE)) };
+    const firstBatch = await loadCandidates([...presets, ...others.slice(0, BATCH_SIZE)]);
+    return { ...firstBatch, rest: loadCandidates(others.slice(BATCH_SIZE)) };
 }
