@@ -1,10 +1,13 @@
 import sharp from 'sharp';
 import raster from '../../src/api/raster/raster';
 import readHeader from '../../src/engine/formats/readHeader.js';
+import { TAG } from '../../src/engine/formats/tiff/tiffTags.js';
+import writeTiff, { shorts } from '../../src/engine/formats/writers/writeTiff.js';
 import imageManipulator from '../standIns/phone/imageManipulator.js';
 import kisscutDevice from '../standIns/phone/kisscutDevice.js';
 import { isAndroid, phone } from '../standIns/phone/phone.js';
 import { save } from '../support/phone/rasterTrials.js';
+import { withJpegSegment } from '../support/pictureFiles.js';
 import {
     bitmapOf,
     decodeWithSharp,
@@ -66,6 +69,12 @@ it('refuses a JPEG whose pixels cannot be decoded', async () => {
     // The scan's first component now refers to Huffman tables that do not exist.
     jpeg[jpeg.indexOf(Buffer.of(0xff, 0xda)) + 6] = 0x33;
     await expect(save(jpeg)).rejects.toMatchObject({ code: 'open.damaged' });
+});
+
+it('applies the orientation of a CMYK JPEG that has no profile', async () => {
+    const jpeg = await sharpOf(colorful).toColorspace('cmyk').jpeg().toBuffer();
+    const exif = writeTiff({ fields: [shorts(TAG.orientation, 6)] });
+    expect(sizeOf(await saved(withJpegSegment(jpeg, 0xe1, 'Exif\0\0', exif)))).toEqual([80, 120]);
 });
 
 describe('HEIC', () => {

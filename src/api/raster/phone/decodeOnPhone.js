@@ -84,6 +84,7 @@ export default async function decodeOnPhone(bytes, header) {
             ...jpegSamples(bytes, { inksAreInverted: true }),
             opaque: true,
             needsConverting: true,
+            needsTurning: true,
         };
     }
     const isSystemFormat = format === 'jpeg' || (format === 'heic' && systemReadsHeic());
