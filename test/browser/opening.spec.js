@@ -164,8 +164,11 @@ test('bad files fail with their cause, and the queue goes on', async ({ app, pag
 
     for (const [name, , cause] of bad) {
         await page.getByText(name, { exact: true }).click();
-        // The item's own notice precedes the toasts.
-        const notice = page.getByRole('main').getByRole('alert').first();
+        // Toasts have a Dismiss button; the item's own notice does not.
+        const notice = page
+            .getByRole('main')
+            .getByRole('alert')
+            .filter({ hasNot: app.button('Dismiss') });
         await expect(notice).toContainText(`Couldn't open ${name}`);
         await expect(notice).toContainText(cause);
     }
