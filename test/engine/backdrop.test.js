@@ -157,6 +157,19 @@ describe('blur', () => {
         expect(boundsWhere(saved, isVisible)).toEqual({ x: 0, y: 0, width: 600, height: 400 });
     });
 
+    test('keeps the clear corners of a straightened photo sharp', async () => {
+        const photo = await drawShapes(
+            120,
+            80,
+            '<rect width="120" height="80" fill="blue"/><circle cx="60" cy="40" r="15"/>',
+        );
+        const tilted = { 'transform.angle': 10, 'transform.keepWhole': true };
+        const blurred = { ...tilted, 'bg.mode': 'auto', 'backdrop.blur.on': true };
+        const getAlphas = async (changes) =>
+            (await savedWith(photo, changes)).data.filter((byte, offset) => offset % 4 === 3);
+        expect(await getAlphas(blurred)).toEqual(await getAlphas(tilted));
+    });
+
     test('leaves a photo without a cut-out as it is', async () => {
         const photo = stripes(40, 30, 4);
         expect(difference(await savedWith(photo, blur(30)), photo).overall).toBe(0);

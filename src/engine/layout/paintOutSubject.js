@@ -28,7 +28,7 @@ async function spreadColors(picture, job) {
 
 /**
  * A photo with the colors around its subject in the subject's place, so that blurring it shows no
- * halo. It comes at this `scale` or larger, and is null where all is subject.
+ * halo. It is opaque, comes at this `scale` or larger, and is null where all is subject.
  */
 export default async function paintOutSubject(photo, cutOut, scale, job) {
     const size = scaledSize(photo, Math.max(scale, scaleWithin(photo, LEAST_PIXELS)));
@@ -41,13 +41,8 @@ export default async function paintOutSubject(photo, cutOut, scale, job) {
     const subject = await runsOfMask(await growMask(shape, RIM, job, 1), 1, job);
     if (areaOfRuns(subject) === size.width * size.height) return null;
 
-    const whole = await fitted(photo);
-    const holed = await job.copyOf(whole);
+    const holed = await job.copyOf(await fitted(photo));
     await fillRuns(subject, wordsOf(holed), 0, job);
-    const filled = [await spreadColors(holed, job), pictureLayer(holed, size)];
-    // Clear corners, as straightening leaves them, stay clear.
-    const layers = photo.opaque
-        ? filled
-        : [pictureLayer(whole, size), ...filled.map((layer) => ({ ...layer, atop: true }))];
-    return job.raster.draw({ ...size, layers, opaque: photo.opaque });
+    const layers = [await spreadColors(holed, job), pictureLayer(holed, size)];
+    return job.raster.draw({ ...size, layers, opaque: true });
 }

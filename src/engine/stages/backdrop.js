@@ -19,6 +19,13 @@ async function coverLayer(scene, imageUri, blur, job, draftPixels) {
     return pictureLayer(picture, { x, y, width, height });
 }
 
+/** `picture` stretched over `stencil` and given its alpha, so that clear corners stay clear. */
+function clipToAlpha(picture, stencil, job) {
+    const size = { width: stencil.width, height: stencil.height };
+    const layers = [pictureLayer(stencil, size), { ...pictureLayer(picture, size), atop: true }];
+    return job.raster.draw({ ...size, layers });
+}
+
 /** What was cut away, blurred and put back where it lay. */
 async function ownBackgroundLayer(scene, pipeline, blur, job, draftPixels) {
     const photo = await renderArtwork(pipeline, job, { upTo: 'transform', draftPixels });
@@ -38,9 +45,14 @@ async function ownBackgroundLayer(scene, pipeline, blur, job, draftPixels) {
         paintOutSubject(photo.picture, cutOut.picture, scale, job),
     );
     if (!background) return null;
-    const picture = await job.remember('blurred background', [inputs, sigma], () =>
-        blurPicture(background, (sigma * background.width) / photo.picture.width, job),
-    );
+    const picture = await job.remember('blurred background', [inputs, sigma], async () => {
+        const blurred = await blurPicture(
+            background,
+            (sigma * background.width) / photo.picture.width,
+            job,
+        );
+        return photo.picture.opaque ? blurred : clipToAlpha(blurred, photo.picture, job);
+    });
     return mapLayer(pictureLayer(picture, photo), matrix);
 }
 
