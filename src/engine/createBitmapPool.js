@@ -34,11 +34,10 @@ export default function createBitmapPool() {
             return { width, height, data };
         },
 
-        /** Frees every bitmap but `keptPicture`. The others must not be used afterwards. */
-        releaseAll(keptPicture) {
-            freeBuffers.push(
-                ...remove(usedBuffers, (buffer) => buffer !== keptPicture?.data?.buffer),
-            );
+        /** Frees every bitmap but `keptPictures`. The others must not be used afterwards. */
+        releaseAll(keptPictures = []) {
+            const keptBuffers = keptPictures.map(({ data }) => data?.buffer);
+            freeBuffers.push(...remove(usedBuffers, (buffer) => !keptBuffers.includes(buffer)));
         },
 
         /** Drops the free buffers after IDLE_TIMEOUT_MS, unless `cancelDrop` is called first. */

@@ -26,16 +26,16 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
         };
     const trackedRaster = { ...raster, decode: tracked(raster.decode), draw: tracked(raster.draw) };
 
-    function releaseUncached(keptPicture) {
+    function releaseUncached(keptPictures = []) {
         const keptHandles = new Set(
-            [keptPicture, ...sharedCache.pictures()].map((one) => one?.handle),
+            [...keptPictures, ...sharedCache.pictures()].map((one) => one?.handle),
         );
         for (const picture of heldByRaster) {
             if (keptHandles.has(picture.handle)) continue;
             heldByRaster.delete(picture);
             raster.release(picture);
         }
-        pool.releaseAll(keptPicture);
+        pool.releaseAll(keptPictures);
     }
 
     function sweep() {
@@ -69,11 +69,11 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
                 return value;
             },
 
-            /** Declares that the job holds no picture but this one, so the others may be freed. */
-            retainOnly(picture) {
+            /** Declares that the job holds no pictures but these, so the others may be freed. */
+            retainOnly(...pictures) {
                 if (!isPooled) return;
                 cache = createStageCache();
-                releaseUncached(picture);
+                releaseUncached(pictures);
             },
 
             /** A picture's bytes, for reading only. */

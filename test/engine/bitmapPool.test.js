@@ -14,7 +14,7 @@ test('a released buffer is reused, and cleared first', () => {
 test('the buffer of a kept bitmap is not reused', () => {
     const pool = createBitmapPool();
     const kept = pool.createBitmap(4, 4);
-    pool.releaseAll(kept);
+    pool.releaseAll([kept]);
     expect(pool.createBitmap(4, 4).data.buffer).not.toBe(kept.data.buffer);
 });
 

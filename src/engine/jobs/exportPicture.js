@@ -32,6 +32,7 @@ export default async function exportPicture({ source, pipeline, output, overOrig
     // `inspect` reads only the start of a JPEG, so it misses media appended to the end.
     if (overOriginal && facts.file.hasExtraMaps) throw new KisscutError('save.extraData');
 
+    job.retainOnly(...scene.layers.flatMap((layer) => layer.picture ?? []));
     const flattened = !keepsTransparency(output.format) && (await hasTransparency(scene, job));
     const picture = await paint(flattened ? onWhite(scene) : scene, job);
     job.retainOnly(picture);

@@ -3,6 +3,10 @@ import { rectOf } from '../geometry.js';
 
 function findVisibleIndex(words, start, end, step) {
     let index = start;
+    for (; (end - index) * step >= 4; index += 4 * step) {
+        const firstPair = words[index] | words[index + step];
+        if ((firstPair | words[index + 2 * step] | words[index + 3 * step]) >> 24 !== 0) break;
+    }
     while (index !== end && words[index] >> 24 === 0) index += step;
     return index;
 }
