@@ -2,6 +2,7 @@ import uniqueId from 'lodash/uniqueId.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_PIPELINE, withChanges } from '../../engine/pipeline.js';
+import { getBatchItems } from '../batch/batchEntries.js';
 import { useNotify } from '../NoticeContext.js';
 import { usePresets } from '../PresetsContext.js';
 import { useQueueStore } from '../QueueContext.js';
@@ -44,7 +45,7 @@ export default function useLooks() {
             applyToAll: (look) =>
                 applyEdit(
                     { type: 'editAll', changes: take(look), group: uniqueId('all') },
-                    t('presets.appliedToAll', { count: getState().items.length }),
+                    t('presets.appliedToAll', { count: getBatchItems(getState()).length }),
                 ),
 
             /** Picks that will enter the queue with a preset on them. */
