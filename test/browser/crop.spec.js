@@ -2,7 +2,7 @@ import { expect, test } from '../support/browserTest.js';
 import { SCREENS } from '../support/chromium.js';
 import createTouchScreen from '../support/createTouchScreen.js';
 import { fileOf } from '../support/driveApp.js';
-import { bitmapOf, pixelAt, sizeOf } from '../support/pictures.js';
+import { bitmapOf, decodeWithSharp, pixelAt, sizeOf } from '../support/pictures.js';
 
 const picture = bitmapOf(200, 100, (x, y) => [x, y, 90]);
 
@@ -26,6 +26,13 @@ test('a crop is drawn under a loupe, nudged by keys and saved bit for bit', asyn
     expect(await app.savedPixels()).toEqual(
         bitmapOf(90, 50, (x, y) => pixelAt(picture, x + 21, y + 20)),
     );
+});
+
+test('the loupe shows the pixel under the pointer', async ({ app, page }) => {
+    await page.mouse.move(...(await app.pointAt(120, 70)));
+    const getLoupePixel = async () =>
+        pixelAt(await decodeWithSharp(await page.getByTestId('loupe').screenshot()), 68, 68);
+    await expect.poll(getLoupePixel).toEqual(pixelAt(picture, 120, 70));
 });
 
 test('a handle keeps the chosen ratio', async ({ app }) => {

@@ -17,6 +17,20 @@ const PATCH_SIDE = PATCH_STEP * 3;
 
 const patchStart = (at) => Math.round(at / PATCH_STEP) * PATCH_STEP - PATCH_SIDE / 2;
 
+/** The style that enlarges the whole preview around `point`, to stand in while a patch renders. */
+const magnifyFrame = ({ width, height }, point) => ({
+    position: 'absolute',
+    width: SIDE,
+    height: SIDE,
+    transformOrigin: 'top left',
+    transform: [
+        { translateX: SIDE / 2 - point.x * POINTS_A_PIXEL },
+        { translateY: SIDE / 2 - point.y * POINTS_A_PIXEL },
+        { scaleX: (width * POINTS_A_PIXEL) / SIDE },
+        { scaleY: (height * POINTS_A_PIXEL) / SIDE },
+    ],
+});
+
 function Lens({ frame, viewer, toViewer, point }) {
     const id = useCurrentItem((item) => item.id);
     const [patchX, patchY] = [patchStart(point.x), patchStart(point.y)];
@@ -24,7 +38,8 @@ function Lens({ frame, viewer, toViewer, point }) {
         const region = { x: patchX, y: patchY, width: PATCH_SIDE, height: PATCH_SIDE };
         return { view: frame.view, region, box: scaledSize(region, POINTS_A_PIXEL) };
     }, [frame.view, patchX, patchY]);
-    const patch = useFrame(id, request).frame;
+    const { frame: patch, request: patchRequest } = useFrame(id, request);
+    const isPatchCurrent = patchRequest === request;
 
     const { x, y } = mapPoint(toViewer, point);
     const left = x + GAP + SIDE < viewer.width ? x + GAP : x - GAP - SIDE;
@@ -32,6 +47,11 @@ function Lens({ frame, viewer, toViewer, point }) {
     return (
         <View aria-hidden testID="loupe" style={[styles.loupe, { left, top }]}>
             <Checkerboard />
+            <FrameImage
+                uri={frame.uri}
+                isVisible={!isPatchCurrent}
+                style={magnifyFrame(frame, point)}
+            />
             {patch && (
                 <FrameImage
                     uri={patch.uri}

@@ -24,7 +24,8 @@ export default function RectSize({ liveRect, isResizing }) {
 const styles = StyleSheet.create({
     badge: {
         position: 'absolute',
-        top: 32,
+        // In the status line above the viewer, where it hides no handle.
+        top: -22,
         alignSelf: 'center',
         paddingHorizontal: 10,
         paddingVertical: 4,
