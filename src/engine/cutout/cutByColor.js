@@ -32,6 +32,7 @@ async function copyRuns(source, runs, job) {
 export default async function cutByColor(artwork, source, bg, marks, job) {
     const background = readBackground(artwork, source, bg);
     if (!background) return { facts: { alreadyCutOut: true } };
+    await job.breathe();
     const { color, borderShare } = background;
 
     const unlike = await runsUnlike(source, color, bg.tolerance, job);

@@ -42,14 +42,16 @@ export default function readBorder(artwork, bitmap) {
     const { width, height } = bitmap;
     const all = wordsOf(bitmap);
     const isTilted = artwork.placement[0] * artwork.placement[1] !== 0;
-    const skipCorner = isTilted ? createCornerSkip(artwork) : (x, y) => ({ x, y });
+    const skipCorner = isTilted && createCornerSkip(artwork);
 
     const border = [];
-    walkPerimeter(bitmap, (column, row) => {
+    const addPixel = (x, y) => border.push(all[y * width + x]);
+    function addTiltedPixel(column, row) {
         const { x, y } = skipCorner(column, row);
         if (x < 0 || y < 0 || x >= width || y >= height) return;
-        border.push(all[Math.floor(y) * width + Math.floor(x)]);
-    });
+        addPixel(Math.floor(x), Math.floor(y));
+    }
+    walkPerimeter(bitmap, isTilted ? addTiltedPixel : addPixel);
     const words = border.filter((word) => word >>> 24 >= 128);
     if (words.length === 0) return { words, color: null, clearShare: 1 };
     return { words, color: commonestColor(words), clearShare: 1 - words.length / border.length };
