@@ -41,8 +41,8 @@ module.exports = {
             transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
             testMatch: ['<rootDir>/test/{engine,native,state,utilities}/**/*.test.js'],
         },
-        // These two suites cover code that iOS and Android share, so each runs once.
-        { ...phone('ios'), testPathIgnorePatterns: ['layout.test.js'] },
+        // The layout and raster suites cover code that iOS and Android share, so each runs once.
+        { ...phone('ios'), testPathIgnorePatterns: ['layout.test.js', 'android.test.js'] },
         { ...phone('android'), testPathIgnorePatterns: ['raster.test.js'] },
     ],
 };

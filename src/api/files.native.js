@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import deviceModule from './phone/deviceModule.js';
 import { pickOfDocument, pickOfToken } from './phone/downloadingPicks.js';
 import localUriOf from './phone/localUriOf.js';
+import { isBackup } from './phone/overwriteBackups.js';
 import { discard, isScratch } from './phone/scratch.js';
 import readBytes from './readBytes';
 
@@ -39,6 +40,6 @@ export default {
     pickOne: async (type) => (await pickFiles(type, false)).map(pickOfFile)[0],
     pickOfAsset: async ({ asset, name }) => pickOfFile({ name, uri: await localUriOf(asset) }),
 
-    /** Deletes a source that is no longer needed, if it is a temporary copy. */
-    release: (source) => isScratch(source) && discard(source),
+    /** Deletes a source that is no longer needed, if it is a temporary copy or a backup. */
+    release: (source) => (isScratch(source) || isBackup(source)) && discard(source),
 };

@@ -1,8 +1,10 @@
 import { File, FileMode } from 'expo-file-system';
+import isEqual from 'lodash/isEqual.js';
 import uniqueId from 'lodash/uniqueId.js';
 import KisscutError from '../engine/KisscutError.js';
 import deviceModule from './phone/deviceModule.js';
 import explainWriteFailure from './phone/explainWriteFailure.js';
+import { createBackup } from './phone/overwriteBackups.js';
 import { discard, scratchFile } from './phone/scratch.js';
 
 const openedInPlace = {
@@ -34,16 +36,23 @@ async function overwriteDocument(document, bytes) {
 const androidDocuments = {
     read: async (uri) => new File(uri).bytes(),
 
-    /** Android cannot swap a document in one step, so a write that fails puts the old bytes back. */
-    async replace(uri, bytes) {
+    /**
+     * Android has no atomic replace. A failed write is rolled back; if the rollback fails too, or
+     * the process is killed, the backup remains and opens at the next launch.
+     */
+    async replace(uri, bytes, fileName) {
         const document = new File(uri);
         const originalBytes = await document.bytes();
+        const backup = createBackup(fileName, originalBytes);
         try {
             await overwriteDocument(document, bytes);
         } catch (error) {
-            await overwriteDocument(document, originalBytes);
+            const isIntact = isEqual(await document.bytes(), originalBytes);
+            if (!isIntact) await overwriteDocument(document, originalBytes);
+            discard(backup);
             throw error;
         }
+        discard(backup);
     },
 };
 
@@ -54,5 +63,6 @@ export default {
     accessTo: ({ handle }) => (handle ? 'held' : 'none'),
     claim: async ({ handle }) => handle,
     read: (handle) => read(handle).catch(explainWriteFailure),
-    replace: (handle, bytes) => replace(handle, bytes).catch(explainWriteFailure),
+    replace: (handle, bytes, fileName) =>
+        replace(handle, bytes, fileName).catch(explainWriteFailure),
 };

@@ -29,7 +29,7 @@ export default function useImport() {
             if (chosen) choose(null);
         }
 
-        async function receive({ picks = [], skipped = 0, denied = false, rest }) {
+        async function receive({ picks = [], skipped = 0, denied = false, isRecovery, rest }) {
             const [presetFiles, pictures] = partition(picks, isPresetFile);
             const imported = await Promise.all(presetFiles.map(importFile));
             const preset = imported.flat()[0] ?? chosen;
@@ -38,6 +38,9 @@ export default function useImport() {
             enqueue(later.picks, preset);
             const count = skipped + later.skipped;
             if (count > 0) notify({ text: t('queue.skipped', { count }) });
+            if (isRecovery) {
+                notify({ text: t('save.recovered', { name: picks[0].name }), tone: 'warning' });
+            }
             if (denied) {
                 const action = { label: t('start.openSettings'), onPress: photos.openSettings };
                 notify({ text: t('start.denied'), tone: 'warning', action });

@@ -66,7 +66,7 @@ describe('saving over an original', () => {
         phone.chooses = [original];
         const handle = await originals.claim(await arrived(files.pickPictures()));
         const failure = await originals
-            .replace(handle, bytesOf(traits.text))
+            .replace(handle, bytesOf(traits.text), original.name)
             .catch(({ code }) => code);
         expect(await originals.read(handle)).toEqual(fileAt(original.uri).bytes);
         return [failure, textOf(fileAt(original.uri).bytes)];

@@ -10,12 +10,15 @@ if (root.exists) root.delete();
 const escaped = (name) =>
     encodeURIComponent(name).replace(/[!'*~]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
 
-/** A temporary file, not yet written. A folder of its own lets it have any name. */
-export function scratchFile(name) {
-    const folder = new Directory(root, nanoid());
-    folder.create({ intermediates: true });
-    return new File(folder.uri + escaped(name));
+/** Returns an unwritten File in a new subdirectory of `parentDirectory`, so `name` cannot collide. */
+export function createUniqueFile(parentDirectory, name) {
+    const directory = new Directory(parentDirectory, nanoid());
+    directory.create({ intermediates: true });
+    return new File(directory.uri + escaped(name));
 }
+
+/** A temporary file, not yet written. */
+export const scratchFile = (name) => createUniqueFile(root, name);
 
 export const isScratch = (uri) => uri.startsWith(root.uri);
 

@@ -39,7 +39,7 @@ export default function useOverwrite() {
         return async function replace(bytes) {
             const onDisk = await originals.read(handle);
             if (fingerprintOf(onDisk) !== fingerprint) throw new KisscutError('save.changed');
-            await originals.replace(handle, bytes);
+            await originals.replace(handle, bytes, item.name);
             remember(bytes);
         };
     };

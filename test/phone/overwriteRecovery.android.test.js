@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { originals } from '../../src/api/services.js';
+import { filesUnder, storeDocument, storeFile } from '../standIns/phone/fileSystem.js';
+import { app } from '../support/phone/drivePhone.js';
+import { drawShapes, pngOf } from '../support/pictures.js';
+
+const ORIGINAL = { name: 'my photo.png', bytes: Uint8Array.of(1, 2, 3) };
+const NEW_BYTES = Uint8Array.of(4, 5, 6, 7);
+
+const backupDirectory = new Directory(Paths.document, 'overwriteBackups');
+const listBackups = () => filesUnder(backupDirectory.uri);
+
+function overwriteOriginal(traits) {
+    const uri = storeDocument({ ...ORIGINAL, ...traits });
+    return originals.replace(uri, NEW_BYTES, ORIGINAL.name);
+}
+
+afterEach(() => backupDirectory.delete());
+
+test('a completed overwrite leaves no backup', async () => {
+    await overwriteOriginal();
+    expect(listBackups()).toEqual([]);
+});
+
+test('a refused overwrite leaves no backup', async () => {
+    await expect(overwriteOriginal({ isReadOnly: true })).rejects.toThrow();
+    expect(listBackups()).toEqual([]);
+});
+
+test('an overwrite that damages the original leaves a backup of it', async () => {
+    const { write } = File.prototype;
+    const writeSpy = jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
+        if (!this.uri.startsWith('content:')) return write.call(this, bytes);
+        write.call(this, Uint8Array.of(0));
+        throw new Error('The provider disconnected');
+    });
+    await expect(overwriteOriginal()).rejects.toThrow();
+    writeSpy.mockRestore();
+    expect(listBackups()).toEqual([ORIGINAL]);
+});
+
+describe('a backup from an earlier launch', () => {
+    let launchCount = 0;
+
+    beforeEach(async () => {
+        const bytes = await pngOf(await drawShapes(30, 20, '<circle r="9"/>'));
+        storeFile(new File(backupDirectory, `launch-${++launchCount}`, ORIGINAL.name).uri, bytes);
+        await app.start();
+        await app.settled('Preview of my photo.png');
+    });
+
+    test('opens with a warning', async () => {
+        expect(await app.shownSize()).toEqual([30, 20]);
+        expect(screen.getByText(/Saving over my photo.png was interrupted/)).toBeOnTheScreen();
+    });
+
+    test('is deleted after it has been saved', async () => {
+        await app.savedPixels();
+        await waitFor(() => expect(listBackups()).toEqual([]));
+    });
+});
