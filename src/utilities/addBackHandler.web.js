@@ -1,40 +1,36 @@
-import debounce from 'lodash/debounce.js';
 import pull from 'lodash/pull.js';
 
-// The session history holds one entry per handler, so Back leaves the app only when none is left.
 const handlers = [];
-let isRemovingEntries = false;
 
-const getHistoryDepth = () => history.state?.depth ?? 0;
+const readHistoryDepth = () => history.state?.depth ?? 0;
+let historyDepth = readHistoryDepth();
 
-// Deferred, so that handlers added and removed by the same render cancel out.
-const syncHistory = debounce(() => {
-    if (isRemovingEntries) return;
-    if (getHistoryDepth() > handlers.length) {
-        isRemovingEntries = true;
-        history.go(handlers.length - getHistoryDepth());
+// Surplus entries are reused, never removed: `history.go` is asynchronous and races with a reload.
+function pushMissingEntries() {
+    while (historyDepth < handlers.length) {
+        historyDepth += 1;
+        history.pushState({ depth: historyDepth }, '');
     }
-    while (getHistoryDepth() < handlers.length) {
-        history.pushState({ depth: getHistoryDepth() + 1 }, '');
-    }
-});
+}
 
 window.addEventListener('popstate', () => {
-    const isBackPress = !isRemovingEntries && getHistoryDepth() < handlers.length;
-    isRemovingEntries = false;
-    if (isBackPress) handlers.at(-1)();
-    syncHistory();
+    const isForward = readHistoryDepth() > historyDepth;
+    historyDepth = readHistoryDepth();
+    if (isForward) return;
+
+    if (handlers.length === 0) {
+        // Nothing is left to close, so skip the surplus entries and leave the app.
+        history.go(-(historyDepth + 1));
+    } else {
+        handlers.at(-1)();
+        // Deferred until React has rendered, because the handler may not remove itself.
+        setTimeout(pushMissingEntries);
+    }
 });
 
 /** Calls `onBack` for the browser's Back button until the returned function removes the handler. */
 export default function addBackHandler(onBack) {
     handlers.push(onBack);
-    syncHistory();
-    return () => {
-        pull(handlers, onBack);
-        syncHistory();
-    };
+    pushMissingEntries();
+    return () => void pull(handlers, onBack);
 }
-
-// A reload keeps the history entries but no handlers.
-syncHistory();
