@@ -108,6 +108,8 @@ async function walkPanels(driver, visit) {
     await clickButton('subject.addModel');
     await visit('add model dialog');
     await driver.closeDialog();
+    await clickRadio('subject.modes.box');
+    await visit('box tool');
     await clickRadio('subject.modes.auto');
     await clickRadio('background.brushes.protect');
     await clickButton('common.more');
@@ -137,6 +139,9 @@ async function walkPanels(driver, visit) {
     await visit('text panel');
 
     await openStage(5);
+    await clickSwitch('resize.frame');
+    await visit('fit to frame');
+    await clickSwitch('resize.frame');
     for (const name of ['resize', 'canvas', 'fixedRatio']) await clickSwitch(`resize.${name}`);
     await fillField('resize.width', '0');
     await visit('resize panel');
