@@ -17,7 +17,7 @@ export default function useDraftPrefetch() {
         let previousId;
         let cancelPrefetch = noop;
 
-        function prefetch({ id, source, pipeline }) {
+        function prefetchDraft({ id, source, pipeline }) {
             const controller = new AbortController();
             const options = { signal: controller.signal };
             const request = { id, source, pipeline, draftPixels: limits.draftPixels };
@@ -35,7 +35,7 @@ export default function useDraftPrefetch() {
             const item = currentItem(getState());
             if (item?.id === previousId) return;
             cancelPrefetch();
-            cancelPrefetch = !previousId && item.source ? prefetch(item) : noop;
+            cancelPrefetch = !previousId && item.source ? prefetchDraft(item) : noop;
             previousId = item?.id;
         });
     }, [engine, limits, getState, subscribe]);

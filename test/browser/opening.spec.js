@@ -114,12 +114,12 @@ test('an SVG opens whole without a size, in UTF-16, and after leading whitespace
     app,
 }) => {
     const content = '<rect x="100" width="400" height="320" fill="red"/>';
-    const declare = (encoding) =>
+    const createDeclaredSvg = (encoding) =>
         `<?xml version="1.0" encoding="${encoding}"?>${svgOf('viewBox="0 0 500 320"', content)}`;
     const files = [
         await fileOf('a.svg', svgOf('', content)),
-        await fileOf('b.svg', Buffer.from(`\ufeff${declare('UTF-16')}`, 'utf16le')),
-        await fileOf('c.svg', `\n${declare('UTF-8')}`),
+        await fileOf('b.svg', Buffer.from(`\ufeff${createDeclaredSvg('UTF-16')}`, 'utf16le')),
+        await fileOf('c.svg', `\n${createDeclaredSvg('UTF-8')}`),
     ];
     await app.open(...files);
     for (const { name } of files) {

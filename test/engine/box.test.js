@@ -111,7 +111,7 @@ describe('the minimum cut', () => {
             return x >= 0 && x < 3 && y < 3 ? [{ from, to: 3 * y + x, direction }] : [];
         }),
     );
-    const anyIntegers = (length, min, max) =>
+    const createIntegerArbitrary = (length, min, max) =>
         fc.array(fc.integer({ min, max }), { minLength: length, maxLength: length });
     const allLabelings = range(2 ** 9).map((bits) => range(9).map((index) => (bits >> index) & 1));
 
@@ -131,8 +131,8 @@ describe('the minimum cut', () => {
     test('matches exhaustive search, also when it resumes from an earlier flow', () =>
         fc.assert(
             fc.asyncProperty(
-                anyIntegers(edges.length, 0, 8),
-                fc.array(anyIntegers(9, -20, 20), { minLength: 2, maxLength: 2 }),
+                createIntegerArbitrary(edges.length, 0, 8),
+                fc.array(createIntegerArbitrary(9, -20, 20), { minLength: 2, maxLength: 2 }),
                 async (costs, gainsByRound) => {
                     const cut = createMinimumCut(size, createLinks(costs), pacer);
                     for (const gains of gainsByRound) {

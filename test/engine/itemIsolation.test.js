@@ -44,7 +44,7 @@ test('in any order of opening, closing and canceling, a job returns its own pixe
         expected[name] = results.map(getOutput);
     }
 
-    async function perform(engine, { name, itemIndex, cancelAtProgress }) {
+    async function runOperation(engine, { name, itemIndex, cancelAtProgress }) {
         const request = requests[itemIndex];
         if (!JOB_NAMES.includes(name)) return engine[name](request.id);
         const controller = new AbortController();
@@ -59,7 +59,7 @@ test('in any order of opening, closing and canceling, a job returns its own pixe
         const engine = createNodeEngine();
         const pending = [];
         for (const action of actions) {
-            pending.push(perform(engine, action));
+            pending.push(runOperation(engine, action));
             if (!action.overlapsNext) await Promise.all(pending);
         }
         await Promise.all(pending);

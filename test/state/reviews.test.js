@@ -2,7 +2,7 @@ import times from 'lodash/times.js';
 import createReviewer from '../../src/state/batch/createReviewer.js';
 import doubtOf from '../../src/state/batch/doubtOf.js';
 
-const nextTick = () => new Promise(setImmediate);
+const waitForNextTick = () => new Promise(setImmediate);
 
 function setUpReviewer(itemCount) {
     const queue = {
@@ -17,7 +17,7 @@ function setUpReviewer(itemCount) {
         async render({ id }) {
             const uri = `item ${id}, render ${renderedIds.push(id)}`;
             runningCount++;
-            await nextTick();
+            await waitForNextTick();
             runningCount--;
             liveUris.add(uri);
             return { uri, facts: { keptShare: id === 1 ? 1 : 0.4 } };
@@ -25,7 +25,7 @@ function setUpReviewer(itemCount) {
         dismiss: (uri) => liveUris.delete(uri),
     });
     async function waitUntilIdle() {
-        while (runningCount > 0) await nextTick();
+        while (runningCount > 0) await waitForNextTick();
     }
     async function showItems(ids) {
         reviewer.setVisibleIds(ids);

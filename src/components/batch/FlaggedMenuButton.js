@@ -20,7 +20,7 @@ export default function FlaggedMenuButton({ entries, onMenuOpen, onOpen, onSave 
         const commands = [
             recut.count > 0 && {
                 label: t('batch.recut', { count: recut.count, mode: recut.modeName }),
-                onPress: recut.apply,
+                onPress: recut.applyMode,
             },
             {
                 label: t('batch.touchUpFirst', { name: flagged[0].item.name }),

@@ -12,7 +12,7 @@ import { withFacts } from '../render/artwork.js';
 const MEASUREMENT_NOISE = 0.2;
 
 /** Records `rect`, in the artwork's full-size pixels, as the bounds of all that is visible. */
-export const withVisibleRect = (artwork, rect) =>
+export const attachVisibleRect = (artwork, rect) =>
     withFacts(artwork, { visibleRect: rect && { ...rect, placement: artwork.placement } });
 
 /** The recorded bounds in the present coordinates of an artwork or scene, or null if unknown. */
@@ -42,8 +42,8 @@ function refineBounds(bitmap, bounds) {
 export async function measureVisibleRect(artwork, job) {
     const bitmap = await job.pixelsOf(artwork.picture);
     const bounds = await visibleBounds(bitmap, job);
-    if (!bounds) return withVisibleRect(artwork, null);
+    if (!bounds) return attachVisibleRect(artwork, null);
     const refined = artwork.scale < 1 ? refineBounds(bitmap, bounds) : bounds;
     const rect = pixelsTouched(mapToFullSize(artwork, refined), artwork, -MEASUREMENT_NOISE);
-    return withVisibleRect(artwork, { ...rect, ...scaledSize(rect, 1) });
+    return attachVisibleRect(artwork, { ...rect, ...scaledSize(rect, 1) });
 }

@@ -5,7 +5,7 @@ import {
     getVisibleRect,
     mapToFullSize,
     measureVisibleRect,
-    withVisibleRect,
+    attachVisibleRect,
 } from '../layout/visibleRect.js';
 import blurMask from '../masks/blurMask.js';
 import { alphaMask } from '../masks/byteMask.js';
@@ -131,7 +131,7 @@ async function applyStyleToDraft(input, stylize, job) {
         outlineWidth: outline.on ? outline.width : 0,
         shadow: shadowAlpha >= 1 ? { ...shadow, alpha: shadowAlpha } : null,
     };
-    return withVisibleRect(styled, estimateStyledRect(styled, unstyled, style));
+    return attachVisibleRect(styled, estimateStyledRect(styled, unstyled, style));
 }
 
 export default {
@@ -140,6 +140,6 @@ export default {
     async apply(artwork, { stylize }, job) {
         if (artwork.scale < 1) return applyStyleToDraft(artwork, stylize, job);
         const styled = await applyStyle(artwork, stylize, job);
-        return withVisibleRect(styled, rectOf(styled));
+        return attachVisibleRect(styled, rectOf(styled));
     },
 };

@@ -1,6 +1,6 @@
 import readBorder from '../cutout/readBorder.js';
 import { rectOf } from '../geometry.js';
-import { getVisibleRect, measureVisibleRect, withVisibleRect } from '../layout/visibleRect.js';
+import { getVisibleRect, measureVisibleRect, attachVisibleRect } from '../layout/visibleRect.js';
 import { runsUnlike } from '../masks/findRuns.js';
 import { boundsOfRuns } from '../masks/runs.js';
 import visibleBounds from '../masks/visibleBounds.js';
@@ -17,7 +17,7 @@ async function trimByColor(artwork, bitmap, color, tolerance, job) {
     const bounds = boundsOfRuns(await runsUnlike(bitmap, color, tolerance, job));
     if (!bounds) return null;
     const trimmed = await cropped(artwork, bounds, job);
-    return withVisibleRect(trimmed, rectOf(trimmed));
+    return attachVisibleRect(trimmed, rectOf(trimmed));
 }
 
 export default {

@@ -8,7 +8,7 @@ const needsAnotherMode = ({ item, doubt, error }) =>
     error?.code === 'subject.unavailable' ||
     (item.pipeline.bg.mode === 'auto' && isCutOutDoubt(doubt) && doubt !== 'filledHoles');
 
-/** `apply()` switches the `count` entries whose cut-out failed to the best available mode. */
+/** `applyMode()` switches the `count` entries whose cut-out failed to the best available mode. */
 export default function useRecut(entries) {
     const { t } = useTranslation();
     const applyEdit = useUndoableEdit();
@@ -16,11 +16,11 @@ export default function useRecut(entries) {
     const modeName = t(`subject.modes.${mode}`);
     const ids = entries.filter(needsAnotherMode).map(({ id }) => id);
 
-    function apply() {
+    function applyMode() {
         const changes = { 'bg.mode': mode };
         const text = t('batch.recutDone', { count: ids.length, mode: modeName });
         applyEdit({ type: 'editItems', ids, changes, group: uniqueId('recut') }, text, ids[0]);
     }
 
-    return { modeName, count: ids.length, apply };
+    return { modeName, count: ids.length, applyMode };
 }

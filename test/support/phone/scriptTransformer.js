@@ -9,7 +9,7 @@ const FLOW_PACKAGES = /node_modules[\\/]@?react-native[\\/]/;
 const NEEDS_BABEL_PLUGIN = /jest\.mock\(|'worklet'|react-native-(reanimated|gesture-handler)/;
 const LOADERS = { '.js': 'jsx', '.jsx': 'jsx', '.ts': 'ts', '.tsx': 'tsx' };
 
-function compile(source, filename) {
+function compileScript(source, filename) {
     const isLibrary = filename.includes('node_modules');
     if (isLibrary ? FLOW_PACKAGES.test(filename) : NEEDS_BABEL_PLUGIN.test(source)) {
         const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform: 'ios' };
@@ -31,6 +31,6 @@ function compile(source, filename) {
 }
 
 // The output does not depend on the platform, so the iOS and Android projects share it.
-const compileOnce = memoize(compile, (source, filename) => filename + source);
+const compileOnce = memoize(compileScript, (source, filename) => filename + source);
 
 module.exports = { process: (source, filename) => ({ code: compileOnce(source, filename) }) };
