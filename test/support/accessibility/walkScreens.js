@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createInstance } from 'i18next';
 import sharp from 'sharp';
 import { fileOf, samplePath } from '../driveApp.js';
+import injectRenderError from '../injectRenderError.js';
 
 export const FILE_NAMES = {
     logo: 'autumn-catalog-logo-final-version.png',
@@ -72,12 +73,10 @@ async function walkStart({ page, app, t, findControl, clickButton, closeDialog }
     await visit('sample dialog');
     await closeDialog();
 
-    // Every number field calls toLocaleString while rendering.
-    const originalMethod = await page.evaluateHandle(() => Number.prototype.toLocaleString);
-    await page.evaluate(() => (Number.prototype.toLocaleString = null));
-    await clickButton('settings.title');
-    await page.getByText(t('crash.title')).waitFor();
-    await originalMethod.evaluate((method) => (Number.prototype.toLocaleString = method));
+    await injectRenderError(page, async () => {
+        await clickButton('settings.title');
+        await page.getByText(t('crash.title')).waitFor();
+    });
     await visit('screen error');
     await clickButton('editor.retry');
     await visit('settings');
