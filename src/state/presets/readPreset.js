@@ -11,7 +11,11 @@ import { hasNameLength, LONGEST_NAME, tidyName } from './presetNames.js';
 
 const isText = (value) => typeof value === 'string';
 
-const fold = (word) => word.normalize('NFKC').toLowerCase().replace(/[\s_-]/g, '');
+const fold = (word) =>
+    word
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/[\s_-]/g, '');
 
 /** The word that was meant, in whatever letter case and spacing it was typed. */
 const oneOf = (words, typed) =>
