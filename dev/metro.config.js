@@ -12,5 +12,6 @@ if (!existsSync(modelPath)) writeFileSync(modelPath, buildDevelopmentModel());
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = appConfig.resolver.assetExts;
+config.maxWorkers = appConfig.maxWorkers;
 
 module.exports = config;
