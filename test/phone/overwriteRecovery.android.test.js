@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { originals } from '../../src/api/services.js';
 import { filesUnder, storeDocument, storeFile } from '../standIns/phone/fileSystem.js';
-import { app } from '../support/phone/drivePhone.js';
+import { app, launchApp } from '../support/phone/drivePhone.js';
 import { drawShapes, pngOf } from '../support/pictures.js';
 
 const ORIGINAL = { name: 'my photo.png', bytes: Uint8Array.of(1, 2, 3) };
@@ -46,7 +46,8 @@ describe('a backup from an earlier launch', () => {
     beforeEach(async () => {
         const bytes = await pngOf(await drawShapes(30, 20, '<circle r="9"/>'));
         storeFile(new File(backupDirectory, `launch-${++launchCount}`, ORIGINAL.name).uri, bytes);
-        await app.start();
+        // The backup opens the Editor at once, so the Start screen may never be found.
+        launchApp();
         await app.settled('Preview of my photo.png');
     });
 

@@ -49,6 +49,13 @@ async function chooseMenuEntry(entry) {
     act(() => void onChoose(options.indexOf(entry)));
 }
 
+/** Renders the real App on the real services of the phone, but for an empty storage. */
+export function launchApp() {
+    render(<App services={{ ...services, storage: createMemoryStorage() }} />);
+    // The engine answers in its own time, which no `act` can enclose.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+}
+
 /** Works the app as a user does: by roles and visible names. */
 export const app = {
     choose,
@@ -60,11 +67,8 @@ export const app = {
     toggle: (name) => press('switch', name),
     stage: (name) => press('tab', new RegExp(`^${name}`)),
 
-    /** The real App on the real services of the phone, but for an empty storage. */
     async start() {
-        render(<App services={{ ...services, storage: createMemoryStorage() }} />);
-        // The engine answers in its own time, which no `act` can enclose.
-        globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+        launchApp();
         await screen.findByText('Choose from Photos');
     },
 
