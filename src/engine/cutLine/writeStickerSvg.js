@@ -9,7 +9,7 @@ import { CUT_COLOR, CUT_WIDTH_MM } from './stickerLayout.js';
 export default async function writeStickerSvg({ picture, outlines, layout, bleedColor }, job) {
     const { page, mmPerPixel, spotName } = layout;
     const pageSize = { width: page.width, height: page.height };
-    const png = await job.raster.encode(picture, { format: 'png' });
+    const png = await job.raster.encode(picture, { format: 'png' }, job);
     return writeSvg(pageSize, mmPerPixel, [
         ...(bleedColor ? [svgElement('rect', { ...pageSize, fill: shortHex(bleedColor) })] : []),
         svgElement('image', {

@@ -16,7 +16,7 @@ async function encodeOnce(picture, { format, quality }, metadata, job) {
     if (format === 'tiff') {
         return encodeTiff(await job.pixelsOf(picture), tiffFieldsOf(metadata), job);
     }
-    const bytes = await job.raster.encode(picture, { format, quality, signal: job.signal });
+    const bytes = await job.raster.encode(picture, { format, quality }, job);
     if (!bytes || recognizeFormat(bytes) !== format) return null;
     return withMetadata(bytes, format, metadata);
 }
