@@ -3,9 +3,15 @@
 // Either has `opaque: true` where it is known to have no transparency.
 // A bitmap may have `clearOutside`: a rectangle beyond which it is known to be clear.
 
-export function createBitmap(width, height) {
-    return { width, height, data: new Uint8ClampedArray(width * height * 4) };
-}
+/**
+ * A bitmap or mask around `data`. In V8, objects that start with the same key share their field
+ * types, so a leading `width` would be a float, as in a scaled size, and so would every index
+ * computed from it. For the same reason, any object that a pixel loop reads starts with an array.
+ */
+export const wrapPixels = (data, width, height) => ({ data, width: width | 0, height: height | 0 });
+
+export const createBitmap = (width, height) =>
+    wrapPixels(new Uint8ClampedArray(width * height * 4), width, height);
 
 export const isBitmap = (picture) => 'data' in picture;
 
@@ -14,9 +20,11 @@ export const wordsOf = ({ data }) => new Int32Array(data.buffer, data.byteOffset
 
 /** A copy of a rectangle, bit for bit. What lies outside the bitmap comes out clear. */
 export async function cropBitmap(bitmap, rect, job) {
-    const result = job.createBitmap(rect.width, rect.height);
     const left = Math.max(0, rect.x);
     const right = Math.min(bitmap.width, rect.x + rect.width);
+    const isInside =
+        right - left === rect.width && rect.y >= 0 && rect.y + rect.height <= bitmap.height;
+    const result = job.createBitmap(rect.width, rect.height, { isOverwritten: isInside });
     if (left >= right) return result;
 
     await job.inBands(rect, (top, bottom) => {
@@ -29,7 +37,5 @@ export async function cropBitmap(bitmap, rect, job) {
             );
         }
     });
-    const isInside =
-        right - left === rect.width && rect.y >= 0 && rect.y + rect.height <= bitmap.height;
     return isInside && bitmap.opaque ? { ...result, opaque: true } : result;
 }

@@ -1,9 +1,15 @@
+import debounce from 'lodash/debounce.js';
 import PQueue from 'p-queue';
-import { createBitmap, isBitmap } from './bitmap.js';
-import createBitmapPool from './createBitmapPool.js';
+import { isBitmap, wrapPixels } from './bitmap.js';
+import createAllocator from './createAllocator.js';
+import createBufferPool from './createBufferPool.js';
 import createPacer from './createPacer.js';
 import createStageCache from './createStageCache.js';
 import * as JOBS from './jobs/index.js';
+
+// Cache entries that the items of a batch share, such as the decoded watermark, have this id.
+const BATCH_ID = 'shared by the batch';
+const BATCH_IDLE_TIMEOUT_MS = 500;
 
 /**
  * The ImageEngine: `run(name, request, { signal, onProgress })` does one of the jobs in jobs/.
@@ -12,7 +18,7 @@ import * as JOBS from './jobs/index.js';
 export default function createImageEngine({ raster, readBytes, pause, limits }) {
     const queue = new PQueue({ concurrency: 1 });
     const sharedCache = createStageCache(limits.cacheBytes);
-    const pool = createBitmapPool();
+    const pool = createBufferPool();
     const openIds = new Set();
     const heldByRaster = new Set();
 
@@ -35,7 +41,7 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
             heldByRaster.delete(picture);
             raster.release(picture);
         }
-        pool.releaseAll(keptPictures);
+        pool.releaseAll(keptPictures.map(({ data }) => data?.buffer));
     }
 
     function sweep() {
@@ -43,22 +49,33 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
         releaseUncached();
     }
 
-    function createJob(request, { signal, onProgress }, isPooled) {
+    const endBatch = debounce(() => {
+        pool.dropFreeBuffers();
+        close(BATCH_ID);
+    }, BATCH_IDLE_TIMEOUT_MS);
+
+    function close(id) {
+        openIds.delete(id);
+        return queue.add(sweep, { priority: 1 });
+    }
+
+    function createJob(request, options, isPooled) {
+        const { signal, onProgress } = options;
         // Pooled bitmaps are overwritten later, so they must never reach the shared cache.
         let cache = isPooled ? createStageCache() : sharedCache;
-        const allocate = isPooled ? pool.createBitmap : createBitmap;
+        const allocator = isPooled ? createAllocator(pool.allocate) : createAllocator();
         const recall = (step, inputs) => cache.find(request.id, step, JSON.stringify(inputs));
         const pixelsOf = async (picture) =>
-            isBitmap(picture) ? picture : raster.read(picture, allocate);
+            isBitmap(picture) ? picture : raster.read(picture, allocator.createBitmap);
         return {
             ...createPacer(pause, signal),
+            ...allocator,
             request,
             signal,
             limits,
             readBytes,
             raster: trackedRaster,
             report: (fraction) => onProgress?.(fraction),
-            createBitmap: allocate,
             recall,
 
             async remember(step, inputs, compute) {
@@ -68,6 +85,13 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
                 cache.add(request.id, step, JSON.stringify(inputs), value);
                 return value;
             },
+
+            /** Whether later jobs can reuse this one's results. */
+            isCached: openIds.has(request.id),
+
+            /** A job for work that is the same for every item of a batch, and is done once. */
+            getSharedJob: () =>
+                createJob(isPooled ? { ...request, id: BATCH_ID } : request, options, false),
 
             /** Declares that the job holds no pictures but these, so the others may be freed. */
             retainOnly(...pictures) {
@@ -82,25 +106,28 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
             /** A picture's bytes, which the caller may change. */
             async copyOf(picture) {
                 const { width, height, data } = await pixelsOf(picture);
-                if (!isBitmap(picture)) return { width, height, data };
-                const copy = allocate(width, height);
-                copy.data.set(data);
-                return copy;
+                return wrapPixels(
+                    isBitmap(picture) ? allocator.copyArray(data) : data,
+                    width,
+                    height,
+                );
             },
         };
     }
 
     async function runJob(name, request, options) {
-        // Nothing of such a job, which is what a batch consists of, outlives it but the file.
-        const isPooled = name === 'exportPicture' && !openIds.has(request.id);
-        if (isPooled) pool.cancelDrop();
+        const isPooled = JOBS[name].isBatchJob && !openIds.has(request.id);
+        if (isPooled) {
+            endBatch.cancel();
+            openIds.add(BATCH_ID);
+        }
         try {
             const job = createJob(request, options, isPooled);
             await job.breathe();
             return await JOBS[name](request, job);
         } finally {
             sweep();
-            if (isPooled) pool.scheduleDrop();
+            if (isPooled) endBatch();
         }
     }
 
@@ -110,10 +137,7 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
         open(id) {
             openIds.add(id);
         },
-        close(id) {
-            openIds.delete(id);
-            return queue.add(sweep, { priority: 1 });
-        },
+        close,
         dismiss: raster.dismiss,
     };
 }

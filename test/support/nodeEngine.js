@@ -1,4 +1,4 @@
-import { createBitmap } from '../../src/engine/bitmap.js';
+import createAllocator from '../../src/engine/createAllocator.js';
 import createImageEngine from '../../src/engine/createImageEngine.js';
 import createPacer from '../../src/engine/createPacer.js';
 import { DEFAULT_PIPELINE, withChanges } from '../../src/engine/pipeline.js';
@@ -15,7 +15,7 @@ export const NODE_LIMITS = {
 };
 
 /** All that a lone pixel function needs of a job. */
-export const pacer = { ...createPacer(pause), createBitmap };
+export const pacer = { ...createPacer(pause), ...createAllocator() };
 
 /** The real engine under Node, where a source is the file's bytes. */
 export const createNodeEngine = (device) =>

@@ -1,18 +1,13 @@
-import { isBitmap } from '../../engine/bitmap.js';
+import pick from 'lodash/pick.js';
+import { isBitmap, wrapPixels } from '../../engine/bitmap.js';
+import { acquireContext, createContext, releaseCanvas } from './canvasPool.js';
 import drawOnCanvas from './drawOnCanvas.js';
 import readFrame from './readFrame.js';
 
 export const imageDataOf = ({ data, width, height }) => new ImageData(data, width, height);
 
-// In main memory: results are read back or encoded, and are the same on every graphics card.
-const createContext = ({ width, height, opaque }) =>
-    new OffscreenCanvas(width, height).getContext('2d', {
-        alpha: !opaque,
-        willReadFrequently: true,
-    });
-
-/** A canvas that holds a drawing `{ width, height, layers, opaque }`. */
-export async function canvasOf(drawing) {
+/** The picture of a drawing `{ width, height, layers, opaque }`. */
+export async function draw(drawing) {
     const uploads = new Map();
     for (const { picture } of drawing.layers) {
         if (picture && isBitmap(picture) && !uploads.has(picture)) {
@@ -21,16 +16,13 @@ export async function canvasOf(drawing) {
     }
     // On an opaque canvas, letters get colored fringes that suit only this screen.
     const opaque = drawing.opaque && !drawing.layers.some(({ type }) => type === 'text');
-    const context = createContext({ ...drawing, opaque });
+    const context = acquireContext({ ...drawing, opaque });
     const drawableOf = (picture) => picture.handle ?? uploads.get(picture);
     drawOnCanvas(context, drawing.layers, { drawableOf, createContext });
+    // A canvas draws lazily, and would keep its sources in memory until it is read.
+    context.getImageData(0, 0, 1, 1);
     uploads.forEach((upload) => upload.close());
-    return context.canvas;
-}
-
-export async function draw(drawing) {
-    const { width, height, opaque } = drawing;
-    return { width, height, opaque, handle: (await canvasOf(drawing)).transferToImageBitmap() };
+    return { ...pick(drawing, 'width', 'height', 'opaque'), handle: context.canvas };
 }
 
 /** A handle's pixels. `allocate(width, height)` may supply the bitmap. */
@@ -45,7 +37,8 @@ export async function read({ width, height, opaque, handle }, allocate) {
     const { data } = context.getImageData(0, 0, width, height);
     // Frees the canvas now, not at the next garbage collection.
     context.canvas.width = 0;
-    return { width, height, opaque, data };
+    return { ...wrapPixels(data, width, height), opaque };
 }
 
-export const release = ({ handle }) => handle.close();
+export const release = ({ handle }) =>
+    handle instanceof ImageBitmap ? handle.close() : releaseCanvas(handle);

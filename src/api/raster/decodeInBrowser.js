@@ -1,5 +1,6 @@
 import jpegSamples from '../../engine/formats/jpegSamples.js';
 import omitColorTags from '../../engine/formats/omitColorTags.js';
+import { TURNS } from '../../engine/formats/orientations.js';
 import { IDENTITY } from '../../engine/geometry.js';
 import { draw } from './canvasPictures.js';
 import decodeScaledJpeg, { canDecodeScaled } from './decodeScaledJpeg.js';
@@ -19,7 +20,8 @@ async function decodeOpaque(bytes, { format, orientation, isSrgb }) {
     if (orientation === 1 && isSrgb) return picture;
 
     // So far the handle only carries both as notes, which an encoder would pass on or drop.
-    const layers = [{ type: 'picture', picture, matrix: IDENTITY }];
+    const isTransposed = TURNS[orientation].rot90 % 2 === 1;
+    const layers = [{ type: 'picture', picture: { ...picture, isTransposed }, matrix: IDENTITY }];
     return draw({ width, height, opaque: true, layers }).finally(() => handle.close());
 }
 

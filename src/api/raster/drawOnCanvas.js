@@ -3,6 +3,7 @@ import { doublingFor, drawAveraged, drawShrunk, halved } from './areaAveraging.j
 
 // Level text up to this size snaps to whole pixels, so a preview would differ from the file.
 const LARGEST_SNAPPED_TEXT = 256;
+const COLUMN_WIDTH = 256;
 
 function setFont(context, { fonts, size }) {
     context.font = `${size}px ${fonts.map((name) => `"${name}"`).join(', ')}`;
@@ -16,6 +17,20 @@ function write(context, layer) {
     context.fillText(layer.text, 0, 0);
 }
 
+/** A quarter turn reads down the source's columns, which stay in the CPU cache only if short. */
+function drawInColumns(context, image, matrix) {
+    for (let left = 0; left < context.canvas.width; left += COLUMN_WIDTH) {
+        context.save();
+        context.resetTransform();
+        context.beginPath();
+        context.rect(left, 0, COLUMN_WIDTH, context.canvas.height);
+        context.clip();
+        context.setTransform(...matrix);
+        context.drawImage(image, 0, 0);
+        context.restore();
+    }
+}
+
 const PAINTERS = {
     picture(context, layer, canvases) {
         const { picture, smooth = true, quick, blur, matrix } = layer;
@@ -26,7 +41,9 @@ const PAINTERS = {
         context.imageSmoothingEnabled = smooth && !onlyMoves;
         context.imageSmoothingQuality = quick ? 'low' : 'high';
         if (blur) context.filter = `blur(${blur}px)`;
-        context.drawImage(canvases.drawableOf(picture), 0, 0);
+        const image = canvases.drawableOf(picture);
+        if (matrix[0] === 0 || picture.isTransposed) drawInColumns(context, image, matrix);
+        else context.drawImage(image, 0, 0);
     },
 
     fill(context, { color, width, height }) {

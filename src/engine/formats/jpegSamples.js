@@ -1,3 +1,5 @@
+import { wrapPixels } from '../bitmap.js';
+
 import UTIF from 'utif2';
 
 /**
@@ -9,5 +11,5 @@ export default function jpegSamples(bytes, { inksAreInverted }) {
     decoder.parse(bytes);
     const { width, height } = decoder;
     const data = decoder.getData({ width, height, isSourcePDF: !inksAreInverted });
-    return { width, height, data };
+    return wrapPixels(data, width, height);
 }

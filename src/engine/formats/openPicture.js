@@ -35,14 +35,17 @@ const withOpacityKnown = async (picture, job) =>
     isBitmap(picture) ? { ...picture, opaque: !(await hasClearPixel(picture, job)) } : picture;
 
 /**
- * A file's first picture, upright and in sRGB, with the facts of the file. The decoder may reduce
- * the picture to `minPixels` where that is faster; the facts keep the full size.
+ * A file's first picture, upright and in sRGB, with the facts of the file. Where that is faster,
+ * the decoder may reduce the picture: roughly to `minPixels`, or as far as cannot be seen when it
+ * is drawn at `getMaxScale(size)`. The facts keep the full size.
  */
-export default async function openPicture(source, job, { minPixels = Infinity } = {}) {
+export default async function openPicture(source, job, options = {}) {
+    const { minPixels = Infinity, getMaxScale = () => 1 } = options;
     const bytes = await job.readBytes(source);
     const stated = readHeader(bytes);
     checkPictureSize(stated, job.limits);
-    const header = { ...stated, isSrgb: isSrgb(stated), minPixels };
+    const maxScale = getMaxScale(factsOf(stated));
+    const header = { ...stated, isSrgb: isSrgb(stated), minPixels, maxScale };
 
     const { needsConverting, needsTurning, isReduced, ...decoded } = await decode(
         bytes,

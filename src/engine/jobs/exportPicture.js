@@ -47,3 +47,6 @@ export default async function exportPicture({ source, pipeline, output, overOrig
     if (overOriginal) await checkReplacement(file.bytes, { ...output, width, height }, job);
     return { ...file, width, height, facts, flattened };
 }
+
+// Only the file outlives this job, so a batch can reuse its pixel buffers.
+exportPicture.isBatchJob = true;

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp.js';
+import { wrapPixels } from '../bitmap.js';
 import { findRunEnd, wholeWordsOf } from './byteMask.js';
 
 const PARTS = 16;
@@ -45,7 +46,7 @@ function createColumns({ width, height, data }, { total }) {
     const levels = new Uint8Array(width).fill(UNEVEN);
     const levelWords = wholeWordsOf(levels);
     const words = wholeWordsOf(data);
-    return { width, height, data, sums, slopes, levels, levelWords, words };
+    return { data, width, height, sums, slopes, levels, levelWords, words };
 }
 
 /** Moves every column's sum from row `y` to the next, and writes that row of `blurred`. */
@@ -77,7 +78,7 @@ function advanceColumns(columns, y, { span, near, far, total }, blurred) {
  */
 export default async function blurMask({ width, height, data }, reach, job) {
     const triangle = triangleOf(reach);
-    const across = { width, height, data: new Uint8Array(data) };
+    const across = wrapPixels(job.copyArray(data), width, height);
     const line = new Uint8Array(width + 3 * (triangle.span + 1));
     const lineWords = wholeWordsOf(line);
     await job.inBands(across, (top, bottom) => {
@@ -86,12 +87,12 @@ export default async function blurMask({ width, height, data }, reach, job) {
         }
     });
 
-    const blurred = across.data.slice();
+    const blurred = job.copyArray(across.data);
     const columns = createColumns(across, triangle);
     await job.inBands({ width, height: height + triangle.span }, (top, bottom) => {
         for (let y = top; y < bottom; y++) {
             advanceColumns(columns, y - triangle.span - 1, triangle, blurred);
         }
     });
-    return { width, height, data: blurred };
+    return wrapPixels(blurred, width, height);
 }

@@ -1,12 +1,9 @@
-import { wordsOf } from '../bitmap.js';
+import { wordsOf, wrapPixels } from '../bitmap.js';
 
 // A mask is `{ width, height, data }` with one byte of coverage a pixel.
 
-export const createMask = (width, height) => ({
-    width,
-    height,
-    data: new Uint8Array(width * height),
-});
+export const createMask = (width, height) =>
+    wrapPixels(new Uint8Array(width * height), width, height);
 
 export const wholeWordsOf = (bytes) =>
     new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
@@ -55,7 +52,12 @@ function copyAlpha(words, at, end, bytes, offset) {
 /** A bitmap's alpha, with `padding` clear pixels on every side. */
 export async function alphaMask(bitmap, padding, job) {
     const { width, height, opaque } = bitmap;
-    const mask = createMask(width + 2 * padding, height + 2 * padding);
+    const [maskWidth, maskHeight] = [width + 2 * padding, height + 2 * padding];
+    const mask = wrapPixels(
+        job.createArray(Uint8Array, maskWidth * maskHeight),
+        maskWidth,
+        maskHeight,
+    );
     const words = wordsOf(bitmap);
     await job.inBands(bitmap, (top, bottom) => {
         for (let y = top; y < bottom; y++) {

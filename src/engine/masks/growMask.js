@@ -1,3 +1,4 @@
+import { wrapPixels } from '../bitmap.js';
 import { createRunFinder, invertMask } from './byteMask.js';
 import { runsOfMask } from './findRuns.js';
 import { forEachRun } from './runs.js';
@@ -91,9 +92,9 @@ function createSweep({ width, height, data }, distance, step, grown) {
     const isNear = new Uint8Array(width);
     const createStack = () => new Float64Array(width + 1);
     return {
+        data,
         width,
         height,
-        data,
         distance,
         step,
         grown,
@@ -117,7 +118,7 @@ export default async function growMask(mask, distance, job, least = FAINTEST_SEE
         return invertMask(await growMask(await invertMask(mask, job), -distance, job, least), job);
     }
     const { width, height } = mask;
-    const data = new Uint8Array(mask.data);
+    const data = job.copyArray(mask.data);
     const seeds = await runsOfMask(mask, least, job);
     await forEachRun(seeds, job, (y, left, right) => {
         const end = y * width + right;
@@ -134,5 +135,5 @@ export default async function growMask(mask, distance, job, least = FAINTEST_SEE
             }
         });
     }
-    return { width, height, data };
+    return wrapPixels(data, width, height);
 }

@@ -25,7 +25,7 @@ export async function collectRuns({ width, height }, job, scanRow) {
             rows[y + 1] = count / 2;
         }
     });
-    return { width, height, rows, edges: edges.subarray(0, count) };
+    return { rows, edges: edges.subarray(0, count), width: width | 0, height: height | 0 };
 }
 
 /** Calls `visit(y, left, right, number)` for each run, in reading order. */

@@ -23,7 +23,9 @@ export default async function visibleBounds(bitmap, job) {
 
     function findVisibleColumn(y, start, end, step) {
         const rowStart = y * bitmap.width;
-        return findVisibleIndex(words, rowStart + start, rowStart + end, step) - rowStart;
+        return (
+            findVisibleIndex(words, (rowStart + start) | 0, (rowStart + end) | 0, step) - rowStart
+        );
     }
 
     async function findVisibleRow(start, end, step) {

@@ -7,10 +7,7 @@ import openArtwork from './openArtwork.js';
 // The rest of a job's progress is left for what it does with the artwork.
 const PROGRESS_SHARE = 0.7;
 
-const OPEN_STEP = {
-    stage: { name: 'open', apply: (artwork, pipeline, job) => openArtwork(job) },
-    inputs: [],
-};
+const OPEN_STEP = { stage: { name: 'open' }, inputs: [] };
 
 /** The stages in use, each with everything that its result depends on. */
 function listSteps(pipeline, upTo, job) {
@@ -25,7 +22,7 @@ function listSteps(pipeline, upTo, job) {
 }
 
 async function openForDraft(draftPixels, job) {
-    const artwork = await openArtwork(job, draftPixels);
+    const artwork = await openArtwork(job, { minPixels: draftPixels });
     if (artwork.scale < 1) return artwork;
     // The decoder could not reduce it, so the full-size pass can reuse it.
     return job.remember(OPEN_STEP.stage.name, OPEN_STEP.inputs, () => artwork);
@@ -36,9 +33,10 @@ async function openForDraft(draftPixels, job) {
  * result that is still good. Given `draftPixels`, that result is shrunk first, so the time does
  * not depend on the picture's size. `exact` tells whether size and facts are the full-size ones.
  * A caller that holds no picture may pass `discardsEarlierResults` to save memory.
+ * `getMaxScale` is passed to `openPicture`.
  */
 export default async function renderArtwork(pipeline, job, options = {}) {
-    const { upTo, draftPixels = Infinity, discardsEarlierResults } = options;
+    const { upTo, draftPixels = Infinity, discardsEarlierResults, getMaxScale } = options;
     const steps = listSteps(pipeline, upTo, job);
     const cached = steps.map(({ stage, inputs }) => job.recall(stage.name, inputs));
     const start = Math.max(0, findLastIndex(cached));
@@ -58,7 +56,7 @@ export default async function renderArtwork(pipeline, job, options = {}) {
     const isDraft = draftPixels < Infinity;
     let artwork = isDraft
         ? await job.remember(`${base.stage.name} at ${draftPixels}`, base.inputs, createDraftBase)
-        : await run(start, null, base.stage.name, base.inputs);
+        : await job.remember(base.stage.name, base.inputs, () => openArtwork(job, { getMaxScale }));
 
     for (let index = start + 1; index < steps.length; index++) {
         const { stage, inputs } = steps[index];

@@ -1,4 +1,5 @@
 import { LAYOUT_STAGES } from '../stages/layoutStages.js';
+import getMaxOutputScale from './getMaxOutputScale.js';
 import renderArtwork from './renderArtwork.js';
 import { sceneOf } from './scene.js';
 
@@ -6,8 +7,10 @@ import { sceneOf } from './scene.js';
 export default async function renderScene(pipeline, job, { draftPixels = Infinity } = {}) {
     // Backdrop blur reads the results of earlier stages again.
     const discardsEarlierResults = !pipeline.backdrop.blur.on;
+    // A cached picture must stay whole, for whatever the next edit does with it.
+    const getMaxScale = (size) => (job.isCached ? 1 : getMaxOutputScale(size, pipeline));
     let scene = sceneOf(
-        await renderArtwork(pipeline, job, { draftPixels, discardsEarlierResults }),
+        await renderArtwork(pipeline, job, { draftPixels, discardsEarlierResults, getMaxScale }),
     );
     for (const layOut of LAYOUT_STAGES) scene = await layOut(scene, pipeline, job, draftPixels);
     const quick = draftPixels < Infinity;

@@ -64,7 +64,8 @@ function layerFor(scene, pipeline, job, draftPixels) {
     const radius = blur.on ? blur.radius * zoom : 0;
     if (fill === 'color') return fillLayer(scene, [color]);
     if (fill === 'gradient') return fillLayer(scene, [c1, c2], gradientEnds(scene, angle));
-    if (fill === 'image') return imageUri && coverLayer(scene, imageUri, radius, job, draftPixels);
+    if (fill === 'image')
+        return imageUri && coverLayer(scene, imageUri, radius, job.getSharedJob(), draftPixels);
     const hasOwn = blur.on && isInUse(pipeline, 'bg') && !scene.facts.alreadyCutOut;
     return hasOwn && ownBackgroundLayer(scene, pipeline, radius, job, draftPixels);
 }

@@ -7,7 +7,9 @@ import visibleBounds from '../masks/visibleBounds.js';
 import { cropped, withFacts } from '../render/artwork.js';
 
 async function trimByAlpha(artwork, bitmap, job) {
-    const bounds = await visibleBounds(bitmap, job);
+    // At full size, the bounds that an earlier stage recorded are exact.
+    const recordedBounds = artwork.scale === 1 && artwork.facts.visibleRect;
+    const bounds = recordedBounds || (await visibleBounds(bitmap, job));
     if (!bounds) return null;
     const measured = getVisibleRect(artwork) ? artwork : await measureVisibleRect(artwork, job);
     return withFacts(await cropped(measured, bounds, job), { isTrimmedByAlpha: true });

@@ -78,7 +78,7 @@ function tilesOver(scene, size, margin) {
 export default async function watermark(scene, { text }, job, draftPixels) {
     if (!hasWatermark(text.watermark)) return scene;
     const { sizePct, margin, position, tiled } = text.watermark;
-    const mark = await markOf(text.watermark, job, draftPixels);
+    const mark = await markOf(text.watermark, job.getSharedJob(), draftPixels);
     if (mark.width <= 0 || mark.height <= 0) return scene;
 
     const largestInset = Math.floor(Math.min(scene.width, scene.height) * LARGEST_INSET_SHARE);

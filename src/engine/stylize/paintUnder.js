@@ -51,18 +51,18 @@ export default function paintUnder(bitmap, origin, { mask, cover, dx, dy, rgba }
         (_, value) => red | (green << 8) | (blue << 16) | (Math.round((value * alpha) / 255) << 24),
     );
     const painter = {
-        width: bitmap.width,
         words: wordsOf(bitmap),
+        width: bitmap.width,
         tints,
         coat: mask.data,
         cover: cover.data,
         endOfCoat: createRunFinder(mask.data),
         endOfCover: createRunFinder(cover.data),
-        shift: dy * mask.width + dx,
+        shift: (dy * mask.width + dx) | 0,
     };
     return job.inBands(bitmap, (top, bottom) => {
         for (let y = top; y < bottom; y++) {
-            paintRow(painter, y, (y + origin.y) * cover.width + origin.x);
+            paintRow(painter, y, ((y + origin.y) * cover.width + origin.x) | 0);
         }
     });
 }

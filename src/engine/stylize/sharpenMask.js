@@ -1,3 +1,4 @@
+import { wrapPixels } from '../bitmap.js';
 import { createRunFinder } from '../masks/byteMask.js';
 import { FAINTEST_SEED } from '../masks/growMask.js';
 
@@ -64,7 +65,7 @@ export default async function sharpenMask(mask, outlineWidth, job) {
     const rings = SEARCH_RADII.filter((radius) => radius <= maxRadius).map((radius) =>
         getRingOffsets(radius, width),
     );
-    const sharpened = data.slice();
+    const sharpened = job.copyArray(data);
     const findRunEnd = createRunFinder(data);
     await job.inBands(mask, (top, bottom) => {
         const end = bottom * width;
@@ -73,5 +74,5 @@ export default async function sharpenMask(mask, outlineWidth, job) {
             else sharpened[index] = sharpenPixel(mask, index, rings);
         }
     });
-    return { width, height, data: sharpened };
+    return wrapPixels(sharpened, width, height);
 }

@@ -1,3 +1,4 @@
+import { wrapPixels } from '../bitmap.js';
 import barriersFrom from './barriersFrom.js';
 import { createColorModel, paletteOf } from './colorModel.js';
 import grabCut, { CERTAIN } from './grabCut.js';
@@ -91,7 +92,7 @@ export default async function findInBox(photo, { box, marks, keepEnclosed }, job
         );
     }
 
-    const guess = { width, height, data: new Uint8Array(marks.length) };
+    const guess = wrapPixels(new Uint8Array(marks.length), width, height);
     const leanings = new Float32Array(marks.length);
     await forEachPixel(marks, 8, job, (mark, at) => {
         leanings[at] = leaningAt(at);

@@ -1,3 +1,5 @@
+import { wrapPixels } from '../bitmap.js';
+
 // Opposite directions are paired, so `direction ^ 1` is the way back.
 export const DIRECTIONS = [
     [1, 0],
@@ -185,6 +187,10 @@ export default function createMinimumCut({ width, height }, links, job) {
                 position = advance(wave, position);
             }
         }
-        return { width, height, data: new Uint8Array(sides).map((side) => (side === 1 ? 255 : 0)) };
+        return wrapPixels(
+            new Uint8Array(sides).map((side) => (side === 1 ? 255 : 0)),
+            width,
+            height,
+        );
     };
 }

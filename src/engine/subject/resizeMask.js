@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp.js';
+import { wrapPixels } from '../bitmap.js';
 import { rectOf } from '../geometry.js';
 
 /** Returns the centers of `count` equal parts of a span, as coordinates clamped to `limit` pixels. */
@@ -28,5 +29,5 @@ export default async function resizeMask(mask, { width, height }, job, region = 
             }
         }
     });
-    return { width, height, data };
+    return wrapPixels(data, width, height);
 }

@@ -39,7 +39,7 @@ export default async function findEdgeBand(grid, { kept, color }, reach, job) {
     const neighbors = createNeighborTable(grid);
     const cells = createPixelList();
     // While the band grows, a cell's state is the number of steps that it has left.
-    const states = new Uint8Array(from.length);
+    const states = job.createArray(Uint8Array, from.length);
     const climbLimit = maxClimbContrast ** 2;
     const context = { from, to, cells, states, neighbors, red, green, blue, inward, climbLimit };
 

@@ -7,7 +7,7 @@ import { wordOf } from '../colorWords.js';
 /** A cell for each pixel, on the pictures' own memory. */
 export function pixelGrid({ source, cut }) {
     const { width, height } = source;
-    return { width, height, cellSide: 1, from: wordsOf(source), to: wordsOf(cut) };
+    return { from: wordsOf(source), to: wordsOf(cut), width, height, cellSide: 1 };
 }
 
 /** The mean of two words, in all four bytes at once. */
@@ -18,8 +18,8 @@ export async function coarseGrid({ source, kept: { rows, edges }, color }, cellS
     const width = Math.ceil(source.width / cellSide);
     const height = Math.ceil(source.height / cellSide);
     const words = wordsOf(source);
-    const from = new Int32Array(width * height).fill(wordOf(...color));
-    const to = new Int32Array(width * height);
+    const from = job.createArray(Int32Array, width * height).fill(wordOf(...color));
+    const to = job.createArray(Int32Array, width * height);
     const near = cellSide >> 2;
     const center = cellSide >> 1;
     const far = cellSide - 1 - near;
@@ -46,5 +46,5 @@ export async function coarseGrid({ source, kept: { rows, edges }, color }, cellS
     await job.inBands({ width, height }, (top, bottom) => {
         for (let row = top; row < bottom; row++) sampleRow(row);
     });
-    return { width, height, cellSide, from, to };
+    return { from, to, width, height, cellSide };
 }

@@ -7,7 +7,7 @@ export function createNeighborTable({ width, height }) {
             moves(sides >> 2).flatMap((dy) => moves(sides).map((dx) => dy * width + dx)),
         ).slice(1),
     );
-    return { width, lastRow: (height - 1) * width, bySidesTouched };
+    return { bySidesTouched, width, lastRow: (height - 1) * width };
 }
 
 /** What to add to a pixel's `index` to reach each of its neighbors. */

@@ -53,6 +53,6 @@ export default async function unmixSoft(hardCut, { spread, noise, grain }, job) 
     // Beside a faint color, such as a shadow's, nothing within the tolerance comes back.
     const unmixer = createUnmixer(hardCut, { noise, grain, minContrast: 2 * distance });
     const { width, height } = hardCut.source;
-    const context = { width, height, grid, band, mixModel, unmixer };
+    const context = { grid, band, mixModel, unmixer, width, height };
     await walk(band.cells, job, unmixCell, { weight: side, context });
 }

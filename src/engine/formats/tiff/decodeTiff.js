@@ -28,7 +28,7 @@ async function fillChannels({ data, width, height }, channels, layout, job) {
     const { blocks, blockWidth, blockHeight, samples, planes } = layout;
     const [across, perPlane] = [Math.ceil(width / blockWidth), blocks.length / planes];
     const samplesOf = createSampleReader(layout);
-    const step = samples / planes;
+    const step = (samples / planes) | 0;
 
     for (const [index, stored] of blocks.entries()) {
         const [plane, place] = [Math.floor(index / perPlane), index % perPlane];
