@@ -5,6 +5,10 @@ import KisscutError from './KisscutError.js';
 
 // A job holds about four copies of its picture at its peak.
 const WORKING_BYTES_A_PIXEL = 16;
+// Starting and warming up an engine takes longer than this many jobs of a closed item take to stop.
+const COLD_START_JOB_COUNT = 4;
+
+const getLoad = ({ isStarted, jobs }) => (isStarted ? jobs : COLD_START_JOB_COUNT);
 
 /**
  * Several engines as one. An open item stays with the engine that has its cache; any other job
@@ -18,6 +22,7 @@ export default function createEnginePool(engines, budgetBytes) {
     const homeOf = (id) => lanes.find(({ openIds }) => openIds.has(id));
 
     async function runOn(lane, bytes, ...job) {
+        lane.isStarted = true;
         lane.jobs++;
         bytesInUse += bytes;
         try {
@@ -70,7 +75,7 @@ export default function createEnginePool(engines, budgetBytes) {
                 : runWhenFree(name, request, options);
         },
         open(id) {
-            const lane = homeOf(id) ?? minBy(lanes, 'jobs');
+            const lane = homeOf(id) ?? minBy(lanes, getLoad);
             lane.openIds.add(id);
             lane.engine.open(id);
         },

@@ -86,8 +86,8 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
                 return value;
             },
 
-            /** Whether later jobs can reuse this one's results. */
-            isCached: openIds.has(request.id),
+            /** Whether later jobs may reuse this one's results. */
+            isCached: !isPooled,
 
             /** A job for work that is the same for every item of a batch, and is done once. */
             getSharedJob: () =>

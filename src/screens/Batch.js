@@ -8,6 +8,7 @@ import BatchProgress from '../components/batch/BatchProgress.js';
 import BatchSummary from '../components/batch/BatchSummary.js';
 import ResultGrid from '../components/batch/ResultGrid.js';
 import useTouchUp from '../components/batch/useTouchUp.js';
+import Deferred from '../components/Deferred.js';
 import FlattenWarning from '../components/save/FlattenWarning.js';
 import { exampleName } from '../state/batch/namePattern.js';
 import useBatchEntries from '../state/batch/useBatchEntries.js';
@@ -44,7 +45,11 @@ export default function Batch({ navigation }) {
     return (
         <>
             <BatchFrame
-                options={<BatchOptions output={output} example={example} onChange={changeOutput} />}
+                options={
+                    <Deferred>
+                        <BatchOptions output={output} example={example} onChange={changeOutput} />
+                    </Deferred>
+                }
                 gist={gist.join(' · ')}
                 isLocked={isSaving}
                 actions={

@@ -27,7 +27,7 @@ function recordFrames() {
     document.addEventListener('load', onLoad, true);
 }
 
-/** Runs in a worker. Suspends every decode and encode until `self.resumeJobs()`. */
+/** Runs in a worker. Suspends the browser's decoders and encoders until `self.resumeJobs()`. */
 function suspendJobs() {
     const original = self.createImageBitmap;
     const resumed = new Promise((resolve) => (self.resumeJobs = resolve));
@@ -89,12 +89,14 @@ test("a canceled save does not become the next item's file", async ({ app, page 
     page.on('download', (download) => downloadNames.push(download.suggestedFilename()));
     await inWorkers(page, suspendJobs);
     await app.button('Save').click();
-    await app.button('Save As PNG').click();
+    await app.radio('JPEG').click();
+    await app.button('Save As JPEG').click();
     await waitForSuspendedJob(page);
     await app.button('Cancel').click();
     await app.button('Back').click();
     await page.getByRole('button', { name: /^b\.png/ }).click();
     await app.button('Save').click();
+    await app.radio('PNG').click();
     const download = app.downloadFrom(app.button('Save As PNG'));
     await resumeJobs(page);
 

@@ -149,6 +149,8 @@ function fillDisk() {
     };
 }
 
+const encodeJpeg = (bitmap) => sharpOf(bitmap).jpeg().toBuffer();
+
 const MISHAPS = {
     'a failing encoder': {
         message: "didn't come out right",
@@ -179,11 +181,11 @@ const MISHAPS = {
     },
     'a file that changed': {
         message: 'has changed since it was opened',
-        cause: ({ disk }) => disk.write('a.png', pngOf(grain(9, 9))),
+        cause: ({ disk }) => disk.write('a.jpg', encodeJpeg(grain(9, 9))),
     },
     'a file that is gone': {
         message: 'moved or deleted',
-        cause: ({ disk }) => rm(disk.pathOf('a.png')),
+        cause: ({ disk }) => rm(disk.pathOf('a.jpg')),
     },
 };
 
@@ -197,8 +199,8 @@ for (const [mishap, { message, cause, mayWrite = true }] of Object.entries(MISHA
             baseURL,
         }) => {
             const contents = async () => Promise.all((await disk.list()).map(disk.read));
-            await disk.write('a.png', original());
-            await app.drop(disk.pathOf('a.png'));
+            await disk.write('a.jpg', encodeJpeg(grain(30, 20)));
+            await app.drop(disk.pathOf('a.jpg'));
             await turnAndGoToSave(app);
             await page.getByText(/^20 × 30 px · /).waitFor();
             await cause?.({ page, disk, baseURL });

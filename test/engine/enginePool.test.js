@@ -45,3 +45,13 @@ test('a job that is canceled while it waits never starts', async () => {
     await first;
     expect(started()).toEqual(['a']);
 });
+
+test('an item opens on a busy engine rather than on one that has not started', () => {
+    const { pool, started } = setUp(2);
+    for (const id of ['a', 'b']) {
+        pool.open(id);
+        pool.run('job', { id });
+        pool.close(id);
+    }
+    expect(started()).toEqual(['ab', '']);
+});

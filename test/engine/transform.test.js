@@ -124,3 +124,9 @@ test('flipping a straightened picture mirrors what is seen', async () => {
     const saved = await savedWith(await scene(), afterActions(['flipH'], tilted));
     expect(difference(saved, mirrored).worstBlock).toBeLessThan(0.5);
 });
+
+test.each(Object.keys(ACTIONS))('%s is exact on a picture of several tiles', async (name) => {
+    const picture = bitmapOf(300, 270, (x, y) => [x % 256, y % 256, (x + y) >> 2]);
+    const actual = await savedWith(picture, afterActions([name]));
+    expect(difference(actual, await referenceAfter([name], picture)).overall).toBe(0);
+});

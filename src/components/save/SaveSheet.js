@@ -9,6 +9,7 @@ import useSaveActions from '../../state/saving/useSaveActions.js';
 import { useOutputOf, useSaving } from '../../state/SavingContext.js';
 import useFormFactor from '../../styles/useFormFactor.js';
 import Button from '../Button.js';
+import Deferred from '../Deferred.js';
 import FieldRow from '../FieldRow.js';
 import Notice from '../Notice.js';
 import Page from '../Page.js';
@@ -61,7 +62,7 @@ export default function SaveSheet({ item, onSaved }) {
     );
     const buttons = <SaveButtons item={item} format={output.format} actions={actions} />;
     const fields = (
-        <>
+        <Deferred>
             <OutputFields
                 output={output}
                 size={size}
@@ -95,7 +96,7 @@ export default function SaveSheet({ item, onSaved }) {
                     onChange={changing(setTypedName)}
                 />
             </DestinationField>
-        </>
+        </Deferred>
     );
 
     return isWide ? (

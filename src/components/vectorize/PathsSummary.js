@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { shortHex } from '../../engine/color.js';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import { layout, useTheme } from '../../styles/theme.js';
-import { fileSize } from '../../utilities/measures.js';
+import { fileSize, formatWithUnit } from '../../utilities/measures.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import Hint from '../Hint.js';
@@ -26,9 +26,7 @@ export default function PathsSummary({ result, isFresh }) {
     const showsBackground = Boolean(background) && !(sticker && background === WHITE);
 
     const formatLength = (pixels) =>
-        t(`units.${unit}`, {
-            value: inUnit(pixels * sticker.mmPerPixel, unit).toLocaleString(i18n.language),
-        });
+        formatWithUnit(inUnit(pixels * sticker.mmPerPixel, unit), unit, i18n);
 
     function getHeadline() {
         if (!result) return t('vectorize.tracing');

@@ -36,9 +36,10 @@ export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
             return running;
         }
 
-        const wait = latest.current ? SETTLE_MS : 0;
+        // The first export starts at once, and one after a change when the changes have settled.
+        if (!latest.current) start();
         latest.current = () => running ?? start();
-        const timer = setTimeout(latest.current, wait);
+        const timer = running ? null : setTimeout(latest.current, SETTLE_MS);
         show({ progress: 0 });
         return () => {
             clearTimeout(timer);
