@@ -145,7 +145,7 @@ function fillDisk() {
             await real.abort();
             throw new DOMException('No space left', 'QuotaExceededError');
         }
-        return this.name.endsWith('.png') ? new WritableStream({ write }) : real;
+        return /\.(png|jpg)$/.test(this.name) ? new WritableStream({ write }) : real;
     };
 }
 

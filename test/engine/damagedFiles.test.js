@@ -102,3 +102,12 @@ test('a TIFF page that names itself as the next is counted once', async () => {
     file.writeUInt32LE(page, page + 2 + file.readUInt16LE(page) * 12);
     expect(readHeader(file).pictureCount).toBe(1);
 });
+
+test.each([
+    ['a reserved marker', [0xff, 0x5a]],
+    ['a stray segment', [0xff, 0xe5, 0x00, 0x02, 0x12]],
+])('a JPEG with %s in its coded data is refused as damaged', async (name, damage) => {
+    const bytes = new Uint8Array(await photoIn('jpeg').toBuffer());
+    bytes.set(damage, bytes.length - 40);
+    expect(() => readHeader(bytes)).toThrow(expect.objectContaining({ code: 'open.damaged' }));
+});

@@ -21,11 +21,9 @@ const MAPS_IN_XMP = /hdrgm:|GDepth:|GImage:|GCamera:MicroVideo|Container:Directo
 const MULTI_PICTURE = { list: 0xb002, entrySize: 16, preview: 1, frame: 2 };
 
 function headerSegments(bytes, isStartOnly) {
-    // Only a file with something else at its end needs the walk through its coded picture.
-    const needsWalk = !isStartOnly && !(bytes.at(-2) === 0xff && bytes.at(-1) === END_OF_IMAGE);
     const segments = [];
     for (const segment of jpegSegments(bytes)) {
-        if (segment.marker === START_OF_SCAN && !needsWalk) break;
+        if (segment.marker === START_OF_SCAN && isStartOnly) break;
         segments.push(segment);
     }
     return segments;
