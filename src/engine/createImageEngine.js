@@ -116,7 +116,7 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
     }
 
     async function runJob(name, request, options) {
-        const isPooled = JOBS[name].isBatchJob && !openIds.has(request.id);
+        const isPooled = JOBS[name].canUsePool && !openIds.has(request.id);
         if (isPooled) {
             endBatch.cancel();
             openIds.add(BATCH_ID);

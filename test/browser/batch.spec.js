@@ -165,20 +165,24 @@ test.describe('on a phone', () => {
         const names = times(20, (at) => `${at}.jpg`);
         await app.open(
             ...names.map((name) => ({ ...picture, name })),
-            presetFile({ resize: { on: true, w: 3000, h: 2000 }, output: { format: 'jpeg' } }),
+            presetFile({ resize: { on: true, w: 4500, h: 3000 }, output: { format: 'jpeg' } }),
         );
         await app.button('More actions').click();
         await app.button('Save all').click();
-        await app.button('Save 20 files').click();
 
-        const cancelOnceUnderWay = () =>
-            app.button('Cancel').evaluate(async (button) => {
-                while (!/\b[1-9]\d* of 20 done/.test(button.parentNode.textContent)) {
-                    await new Promise(requestAnimationFrame);
-                }
-                button.click();
+        // Runs in the page, so that the batch cannot finish while Playwright looks for Cancel.
+        const startAndCancel = () =>
+            app.button('Save 20 files').evaluate(async (saveButton) => {
+                const isCancelAfterProgress = ({ textContent, parentNode }) =>
+                    textContent.endsWith('Cancel') &&
+                    /\b[1-9]\d* of 20 done/.test(parentNode.textContent);
+                const findCancelButton = () =>
+                    [...document.querySelectorAll('[role=button]')].find(isCancelAfterProgress);
+                saveButton.click();
+                while (!findCancelButton()) await new Promise(requestAnimationFrame);
+                findCancelButton().click();
             });
-        const first = await zipFrom(app, { click: cancelOnceUnderWay });
+        const first = await zipFrom(app, { click: startAndCancel });
         for (const bytes of Object.values(first)) await sharp(bytes).resize(8).toBuffer();
         const left = names.length - Object.keys(first).length;
         await expect(page.getByRole('dialog')).toContainText(`${left} pictures are left`);

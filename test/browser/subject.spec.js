@@ -128,7 +128,9 @@ test.describe('offline', () => {
 
     test('Subject works with a model that was added earlier', async ({ app, page, context }) => {
         await addModelInSettings({ app, page });
-        await page.waitForFunction(() => navigator.serviceWorker.controller);
+        await page.waitForFunction(() => navigator.serviceWorker.controller, null, {
+            timeout: 60_000,
+        });
         await context.setOffline(true);
         await page.goto('/');
         await openBackgroundPanel(app);

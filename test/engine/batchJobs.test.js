@@ -34,6 +34,7 @@ test.each([
     ['no stage', {}, 1],
     ['Resize', RESIZE, 0.25],
     ['Resize without the aspect lock', { ...RESIZE, 'resize.lock': false }, 0.5],
+    ['Resize with hard edges', { ...RESIZE, 'resize.hardEdges': true }, 1],
     ['Fit to frame', FRAME, 0.25],
     ['Resize after Auto-trim', { ...RESIZE, 'trim.auto': true }, 1],
     ['Fit to frame after Auto-trim', { ...FRAME, 'trim.auto': true }, 1],

@@ -5,6 +5,7 @@ const IDLE_TIMEOUT_MS = 1000;
 // The first drawing on a new canvas takes six times as long as a later one, because of page
 // faults. Photos from one camera and the frames of a drag share a size, so one canvas is kept.
 let spareContext = null;
+const opaqueContexts = new WeakSet();
 
 function replaceSpareContext(context) {
     // Frees the pixels now, not at the next garbage collection.
@@ -15,11 +16,12 @@ function replaceSpareContext(context) {
 const scheduleDrop = debounce(() => replaceSpareContext(null), IDLE_TIMEOUT_MS);
 
 // In main memory: results are read back or encoded, and are the same on every graphics card.
-export const createContext = ({ width, height, opaque }) =>
-    new OffscreenCanvas(width, height).getContext('2d', {
-        alpha: !opaque,
-        willReadFrequently: true,
-    });
+export function createContext({ width, height, opaque }) {
+    const options = { alpha: !opaque, willReadFrequently: true };
+    const context = new OffscreenCanvas(width, height).getContext('2d', options);
+    if (opaque) opaqueContexts.add(context);
+    return context;
+}
 
 /** Like `createContext`, but takes the spare one if it matches. */
 export function acquireContext({ width, height, opaque }) {
@@ -27,7 +29,7 @@ export function acquireContext({ width, height, opaque }) {
     const isMatch =
         context?.canvas.width === width &&
         context.canvas.height === height &&
-        context.getContextAttributes().alpha === !opaque;
+        opaqueContexts.has(context) === Boolean(opaque);
     if (!isMatch) {
         replaceSpareContext(null);
         return createContext({ width, height, opaque });

@@ -1,6 +1,5 @@
-import { wrapPixels } from '../bitmap.js';
-
 import UTIF from 'utif2';
+import { wrapPixels } from '../bitmap.js';
 
 /**
  * A JPEG's samples as they are coded, one after another for each pixel. Unlike a system's

@@ -49,4 +49,4 @@ export default async function exportPicture({ source, pipeline, output, overOrig
 }
 
 // Only the file outlives this job, so a batch can reuse its pixel buffers.
-exportPicture.isBatchJob = true;
+exportPicture.canUsePool = true;

@@ -13,7 +13,8 @@ import {
 /**
  * Artwork is what the pixel stages hand each other.
  * - `width`, `height`: its full size.
- * - `picture`: its pixels, at `scale` times that size. Only a draft has a scale below 1.
+ * - `picture`: its pixels, at `scale` times that size. The scale is below 1 in a draft, and where a
+ *   batch decodes a picture at a reduced size.
  * - `placement`: the matrix from pixels of the opened picture to the full size.
  * - `facts`: what the stages found out, for the panels and the batch's flags.
  */

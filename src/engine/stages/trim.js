@@ -7,7 +7,7 @@ import visibleBounds from '../masks/visibleBounds.js';
 import { cropped, withFacts } from '../render/artwork.js';
 
 async function trimByAlpha(artwork, bitmap, job) {
-    // At full size, the bounds that an earlier stage recorded are exact.
+    // At full size, the bounds that `bg` or `split` recorded are exact, and nothing has moved since.
     const recordedBounds = artwork.scale === 1 && artwork.facts.visibleRect;
     const bounds = recordedBounds || (await visibleBounds(bitmap, job));
     if (!bounds) return null;

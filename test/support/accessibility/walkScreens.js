@@ -212,9 +212,13 @@ async function walkQueue(driver, visit) {
 
     await driver.runEditorAction('batch.title');
     await page.getByText(t('batch.checked')).waitFor();
+    const namePatternField = findControl('textbox', 'batch.namePattern');
+    const optionsToggle = page.getByRole('button', { name: t('batch.options') });
+    await namePatternField.or(optionsToggle).waitFor();
     await visit('batch');
-    if (await findControl('textbox', 'batch.namePattern').isHidden()) {
-        await page.getByRole('button', { name: t('batch.options') }).click();
+    if (await optionsToggle.isVisible()) {
+        await optionsToggle.click();
+        await namePatternField.waitFor();
         await visit('batch options');
     }
     await clickButton('batch.save', { count: 2 });

@@ -10,7 +10,8 @@ function measureDepths(weights) {
 
     // Branches are created in ascending order too, so the lightest node heads one of two queues.
     function takeLightestNode() {
-        const isLeaf = nextLeaf < leafCount && !(nodeWeights[nextBranch] < nodeWeights[nextLeaf]);
+        const branchWeight = nodeWeights[nextBranch] ?? Infinity;
+        const isLeaf = nextLeaf < leafCount && nodeWeights[nextLeaf] <= branchWeight;
         return isLeaf ? nextLeaf++ : nextBranch++;
     }
 

@@ -29,6 +29,7 @@ function writeShortLiterals(writer, { entries }, { pixels, channelCount }, start
         const green = entries[(pixel >> 8) & 255];
         const blue = entries[(pixel >> 16) & 255];
         const alpha = entries[pixel >>> 24] & alphaMask;
+        // The low byte of an entry is its length, so that of the sum is the total length.
         const total = (count + red + green + blue + alpha) & 255;
         if (total > 31) break;
         // A shift uses only the low five bits of its count, which in an entry are the length.
