@@ -22,7 +22,8 @@ export default function Batch({ navigation }) {
     const [output, changeOutput] = useBatchOutput();
     const { progress, answerFlatten, summary, failures, ...batch } = useBatchSave();
     const isSaving = Boolean(progress);
-    const entries = useBatchEntries(failures, isSaving);
+    // Behind the summary, reviews would slow down the browser's download of the ZIP.
+    const entries = useBatchEntries(failures, isSaving || Boolean(summary));
     const openTouchUp = useTouchUp(batch.isRunning);
     const isFocused = useIsFocused();
 

@@ -8,10 +8,10 @@ import { createBatchEntries, getBatchItems } from './batchEntries.js';
 const RENDER_INTERVAL_MS = 250;
 
 /**
- * The batch screen's entries (see batchEntries.js). While the screen is focused and not `isSaving`,
+ * The batch screen's entries (see batchEntries.js). While the screen is focused and not `isPaused`,
  * every item is reviewed.
  */
-export default function useBatchEntries(failures, isSaving) {
+export default function useBatchEntries(failures, isPaused) {
     const queue = useQueueStore();
     const reviewer = useReviewer();
     const isFocused = useIsFocused();
@@ -30,8 +30,8 @@ export default function useBatchEntries(failures, isSaving) {
     }, [queue, reviewer, isFocused]);
 
     useEffect(() => {
-        if (isFocused) reviewer.setScope(isSaving ? 'none' : 'all');
-    }, [reviewer, isFocused, isSaving]);
+        if (isFocused) reviewer.setScope(isPaused ? 'none' : 'all');
+    }, [reviewer, isFocused, isPaused]);
 
     return createBatchEntries(getBatchItems(queue.getState()), reviewer.getReviews(), failures);
 }
