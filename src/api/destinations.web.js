@@ -7,8 +7,6 @@ import openZipSink from './zip/openZipSink.js';
 const singleDownloads = {
     async write({ name, bytes, type }) {
         download(new Blob([bytes], { type }), name);
-        // Creating the Blob copied the file, so the next screen renders in a task of its own.
-        await new Promise((resolve) => setTimeout(resolve));
         return name;
     },
     async close() {},

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import { isBitmap, wrapPixels } from '../../engine/bitmap.js';
-import { acquireContext, createContext, releaseCanvas } from './canvasPool.js';
+import { acquireContext, createContext, freeContext, releaseCanvas } from './canvasPool.js';
 import drawOnCanvas from './drawOnCanvas.js';
 import readFrame from './readFrame.js';
 
@@ -18,9 +18,15 @@ export async function draw(drawing) {
     const opaque = drawing.opaque && !drawing.layers.some(({ type }) => type === 'text');
     const context = acquireContext({ ...drawing, opaque });
     const drawableOf = (picture) => picture.handle ?? uploads.get(picture);
-    drawOnCanvas(context, drawing.layers, { drawableOf, createContext });
+    const scratchContexts = [];
+    function createScratchContext(size) {
+        scratchContexts.push(createContext(size));
+        return scratchContexts.at(-1);
+    }
+    drawOnCanvas(context, drawing.layers, { drawableOf, createContext: createScratchContext });
     // A canvas draws lazily, and would keep its sources in memory until it is read.
     context.getImageData(0, 0, 1, 1);
+    scratchContexts.forEach(freeContext);
     uploads.forEach((upload) => upload.close());
     return { ...pick(drawing, 'width', 'height', 'opaque'), handle: context.canvas };
 }
@@ -35,8 +41,7 @@ export async function read({ width, height, opaque, handle }, allocate) {
     const context = createContext({ width, height });
     context.drawImage(handle, 0, 0);
     const { data } = context.getImageData(0, 0, width, height);
-    // Frees the canvas now, not at the next garbage collection.
-    context.canvas.width = 0;
+    freeContext(context);
     return { ...wrapPixels(data, width, height), opaque };
 }
 

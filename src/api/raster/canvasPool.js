@@ -7,9 +7,13 @@ const IDLE_TIMEOUT_MS = 1000;
 let spareContext = null;
 const opaqueContexts = new WeakSet();
 
+/** Frees the pixels now, not at the next garbage collection. */
+export function freeContext({ canvas }) {
+    canvas.width = 0;
+}
+
 function replaceSpareContext(context) {
-    // Frees the pixels now, not at the next garbage collection.
-    if (spareContext) spareContext.canvas.width = 0;
+    if (spareContext) freeContext(spareContext);
     spareContext = context;
 }
 

@@ -16,6 +16,8 @@ import useSaveAttempt from './useSaveAttempt.js';
 // A directory sink stays open and is reused by subsequent saves.
 const isDirectorySink = (sink) => 'folderName' in sink;
 
+const waitForNextTask = () => new Promise((resolve) => setTimeout(resolve));
+
 /** The ways to save one item as `output` under the base name `nameOf(size)`, and their state. */
 export default function useSaveActions(item, { output, nameOf, onSaved }) {
     const { clipboard, destinations, limits } = useServices();
@@ -32,10 +34,13 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
     const { attempt, failure, ...state } = useSaveAttempt();
     const [overwriteProgress, setOverwriteProgress] = useState(null);
 
-    function finish(savedName) {
+    /** Writing the file, showing the next item and leaving the screen are too much for one task. */
+    async function finish(savedName) {
+        await waitForNextTask();
+        dispatch({ type: 'saved', id: item.id });
+        await waitForNextTask();
         notify({ text: t('save.saved', { name: savedName }), tone: 'success', topic: 'saved' });
         onSaved();
-        dispatch({ type: 'saved', id: item.id });
         finishIfDone();
     }
 
@@ -56,7 +61,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
                 notify({ text: t('save.fallback', { format: t(`formats.${output.format}`) }) });
             }
             // A share sheet never tells whether it was dismissed, so the item stays unsaved.
-            if (!sink.isUnconfirmed) finish(savedName);
+            if (!sink.isUnconfirmed) await finish(savedName);
         });
 
     const saveOverOriginal = () =>
@@ -71,7 +76,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
             const onProgress = (progress) => signal.aborted || setOverwriteProgress(progress);
             const exporting = runJob('exportPicture', item.id, request, { signal, onProgress });
             await replace((await approved(exporting)).bytes);
-            finish(item.name);
+            await finish(item.name);
         }).finally(() => setOverwriteProgress(null));
 
     function copy() {
