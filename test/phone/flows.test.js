@@ -95,7 +95,8 @@ describe('saving', () => {
             80, 120,
         ]);
         await waitFor(() => expect(liveImages.size).toBe(0));
-        expect(cachedFiles().filter(({ name }) => name.startsWith('preview.'))).toEqual([]);
+        const listPreviews = () => cachedFiles().filter(({ name }) => name.startsWith('preview.'));
+        await waitFor(() => expect(listPreviews()).toHaveLength(0));
     });
 
     it('offers Files when Photos is refused', async () => {
