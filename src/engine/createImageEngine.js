@@ -121,6 +121,7 @@ export default function createImageEngine({ raster, readBytes, pause, limits }) 
             endBatch.cancel();
             openIds.add(BATCH_ID);
         }
+        if (JOBS[name].keepsPreviousResults) sharedCache.resumePreviousRound();
         try {
             const job = createJob(request, options, isPooled);
             await job.breathe();

@@ -44,5 +44,10 @@ export default function createStageCache(budgetBytes) {
         round++;
     }
 
-    return { find, add, prune, pictures };
+    /** Makes the next job count as part of the previous one, whose results then stay. */
+    function resumePreviousRound() {
+        round--;
+    }
+
+    return { find, add, prune, pictures, resumePreviousRound };
 }

@@ -30,3 +30,6 @@ export default async function findTiles({ pipeline }, job) {
         return { ...(await searchSheet(sheet, pipeline, job)), placement: sheet.placement };
     });
 }
+
+// It follows every preview, and must not evict the stage results that Save is about to use.
+findTiles.keepsPreviousResults = true;
