@@ -11,6 +11,8 @@ export default function useFrame(id, request, delayMs = 0) {
     const { engine } = useServices();
     const runJob = useItemJobs();
     const [answer, setAnswer] = useState({});
+    // A frame that arrives just before the unmount never renders, and must be dismissed too.
+    const [unrenderedUris] = useState(() => new Set());
 
     const isAnswered = answer.id === id && answer.request === request;
 
@@ -21,8 +23,9 @@ export default function useFrame(id, request, delayMs = 0) {
         const timer = setTimeout(async () => {
             try {
                 const frame = await runJob('preview', id, request, { signal });
-                if (signal.aborted) engine.dismiss(frame.uri);
-                else setAnswer({ id, request, frame });
+                if (signal.aborted) return engine.dismiss(frame.uri);
+                unrenderedUris.add(frame.uri);
+                setAnswer({ id, request, frame });
             } catch (error) {
                 if (!isCanceled(error)) setAnswer({ id, request, error });
             }
@@ -31,10 +34,19 @@ export default function useFrame(id, request, delayMs = 0) {
             clearTimeout(timer);
             controller.abort();
         };
-    }, [engine, runJob, id, request, isAnswered, delayMs]);
+    }, [engine, runJob, id, request, isAnswered, delayMs, unrenderedUris]);
 
     const uri = answer.frame?.uri;
-    useEffect(() => () => uri && engine.dismiss(uri), [engine, uri]);
+    useEffect(() => {
+        if (!uri) return;
+        unrenderedUris.delete(uri);
+        return () => engine.dismiss(uri);
+    }, [engine, unrenderedUris, uri]);
+
+    useEffect(
+        () => () => unrenderedUris.forEach((unused) => engine.dismiss(unused)),
+        [engine, unrenderedUris],
+    );
 
     return answer.id === id ? answer : {};
 }
