@@ -67,7 +67,7 @@ export function improveMatch(match, matchIndex, band, start, rowEnd) {
                 match.length = length;
             }
         }
-        // The row above often has the longest match, so it is always the last candidate.
+        // The row above often has the longest match, so it ends a search that uses its full depth.
         source = depth === searchDepth - 1 ? start - width : previousPairs[source];
     }
 }
