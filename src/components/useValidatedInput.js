@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { SELECT_ON_FOCUS_PROPS } from '../utilities/focus';
 
 /**
  * Props for an Input that changes a value while the user types. `parse` gives the value in a
@@ -39,7 +40,7 @@ export default function useValidatedInput({ value, text, parse, message, onChang
             value: field.value,
             invalid: fieldState.invalid,
             autoCorrect: false,
-            selectTextOnFocus: true,
+            ...SELECT_ON_FOCUS_PROPS,
             returnKeyType: 'done',
             onChangeText,
             onBlur: finish,

@@ -13,6 +13,8 @@ export function moveFocus(view) {
     if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }
 
+export const SELECT_ON_FOCUS_PROPS = { selectTextOnFocus: true };
+
 const scheduleFocus = (viewRef) => setTimeout(() => moveFocus(viewRef?.current), TRANSITION_MS);
 
 export function recordPress(controlRef) {

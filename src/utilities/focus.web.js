@@ -18,6 +18,9 @@ export function moveFocus(element) {
     element.focus({ preventScroll: true });
 }
 
+// react-native-web's `selectTextOnFocus` selects from a timer, which can fire between keystrokes.
+export const SELECT_ON_FOCUS_PROPS = { onFocus: ({ target }) => target.select() };
+
 // A browser focuses the pressed control by itself.
 export function recordPress() {}
 

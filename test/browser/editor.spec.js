@@ -54,6 +54,18 @@ test('a number out of range is rejected beside its field and changes nothing', a
     await expect(app.field('Straighten value')).toHaveValue('2.5°');
 });
 
+test('a number field keeps the digits typed while timers are delayed', async ({ app, page }) => {
+    await page.clock.install();
+    await app.open(samplePath('logo.png'));
+    // A busy browser delivers key events before timers that are already due.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await app.field('Straighten value').click();
+    await page.keyboard.type('1');
+    await page.clock.runFor(1);
+    await page.keyboard.type('2');
+    await expect(app.field('Straighten value')).toHaveValue('12');
+});
+
 test('zooming in by wheel shows the true pixels of a large picture', async ({ app, page }) => {
     const checks = bitmapOf(2000, 1500, (x, y) => ((x + y) % 2 ? [0, 0, 0] : [255, 255, 255]));
     await app.open(fileOf('checks.png', checks));
