@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReportError } from '../state/NoticeContext.js';
@@ -16,7 +16,8 @@ export default function DropZone() {
     const report = useReportError();
     const [isHovering, setHovering] = useState(false);
 
-    useEffect(
+    // Before the first paint: without a listener, the browser opens a dropped file itself.
+    useLayoutEffect(
         () => incoming.subscribe({ onHover: setHovering, onArrive: receive, onError: report }),
         [incoming, receive, report],
     );
