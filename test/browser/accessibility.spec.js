@@ -35,45 +35,49 @@ async function setFontScale(page, fontScale) {
     await waitForPaint(page);
 }
 
-async function findTextFaults(page) {
-    const fileNames = Object.values(FILE_NAMES);
-    const atDefaultSize = [
-        ...(await page.evaluate(findClippedText, fileNames)),
-        ...(await page.evaluate(findBrokenWords)),
-        ...(await page.evaluate(findLabelMismatches, CONTROLS)),
-    ];
+// Layout that depends on measured sizes settles a few frames after a change, so `audit` is polled.
+const expectNoFindings = (audit) => expect.poll(audit).toEqual([]);
+
+async function auditText(page) {
+    const findClipped = () => page.evaluate(findClippedText, Object.values(FILE_NAMES));
+    await expectNoFindings(findClipped);
+    await expectNoFindings(() => page.evaluate(findBrokenWords));
+    await expectNoFindings(() => page.evaluate(findLabelMismatches, CONTROLS));
     await setFontScale(page, 2);
-    const atDoubleSize = await page.evaluate(findClippedText, fileNames);
+    await test.step('at 200%', () => expectNoFindings(findClipped));
     await setFontScale(page, 1);
-    return [...atDefaultSize, ...atDoubleSize.map((finding) => `${finding} at 200%`)];
 }
 
-/** Runs `auditScreen` on every screen, panel and dialog, and returns all that it finds. */
-async function auditAllScreens(walkOptions, auditScreen) {
-    const findings = [];
-    await walkScreens(walkOptions, async (screenName) => {
-        findings.push(...(await auditScreen()).map((finding) => `${screenName}: ${finding}`));
-    });
-    return findings;
-}
+/** Runs `auditScreen` on every screen, panel and dialog. */
+const auditAllScreens = (walkOptions, auditScreen) =>
+    walkScreens(walkOptions, (screenName) => test.step(screenName, auditScreen));
 
 test.describe.configure({ timeout: 300_000 });
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-for (const [windowName, windowOptions, colorScheme] of [
-    ['desktop', SCREENS.desktop, 'light'],
-    ['360 px', SMALL_PHONE, 'dark'],
+for (const [windowName, windowOptions] of [
+    ['desktop', SCREENS.desktop],
+    ['360 px', SMALL_PHONE],
 ]) {
-    test.describe(`${windowName}, ${colorScheme}`, () => {
-        test.use({ ...windowOptions, colorScheme });
+    test.describe(`${windowName}, light`, () => {
+        test.use({ ...windowOptions, colorScheme: 'light' });
 
         test('every screen passes the axe, target size and text audits', async ({ page, app }) => {
-            const findings = await auditAllScreens({ page, app }, async () => [
-                ...(await findAxeViolations(page)),
-                ...(await page.evaluate(findSmallTargets, CONTROLS)),
-                ...(await findTextFaults(page)),
-            ]);
-            expect(findings).toEqual([]);
+            await auditAllScreens({ page, app }, async () => {
+                await expectNoFindings(() => findAxeViolations(page));
+                await expectNoFindings(() => page.evaluate(findSmallTargets, CONTROLS));
+                await auditText(page);
+            });
+        });
+    });
+
+    test.describe(`${windowName}, dark`, () => {
+        test.use({ ...windowOptions, colorScheme: 'dark' });
+
+        test('every screen passes the axe audit', async ({ page, app }) => {
+            await auditAllScreens({ page, app }, () =>
+                expectNoFindings(() => findAxeViolations(page)),
+            );
         });
     });
 }
@@ -83,10 +87,7 @@ for (const language of ['de', 'ru', 'ja']) {
         test.use({ ...SMALL_PHONE, locale: language });
 
         test('every screen passes the text audits', async ({ page, app }) => {
-            const findings = await auditAllScreens({ page, app, language }, () =>
-                findTextFaults(page),
-            );
-            expect(findings).toEqual([]);
+            await auditAllScreens({ page, app, language }, () => auditText(page));
         });
     });
 }
