@@ -31,7 +31,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-    testTimeout: 60_000,
+    testTimeout: 180_000,
     // By default Jest leaves one core idle, which is half of a small CI machine.
     maxWorkers: '100%',
     projects: [

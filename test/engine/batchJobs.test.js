@@ -24,9 +24,10 @@ function setUpEngine() {
 }
 
 test('the items of a batch share one decoded watermark', async () => {
-    const { exportItem, getDecodedHeaders } = setUpEngine();
+    const { engine, getDecodedHeaders } = setUpEngine();
     const changes = { 'text.watermark.kind': 'image', 'text.watermark.imageUri': 'watermark' };
-    await Promise.all(['a', 'b', 'c'].map((id) => exportItem(id, changes)));
+    const request = { ...(await requestFor(PHOTO, changes)), output: { format: 'png' } };
+    await Promise.all(['a', 'b', 'c'].map((id) => engine.run('exportPicture', { ...request, id })));
     expect(getDecodedHeaders().filter(({ width }) => width === WATERMARK.width)).toHaveLength(1);
 });
 

@@ -23,6 +23,7 @@ const waitForAnnouncement = (text) =>
     );
 
 beforeEach(async () => {
+    AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
     await app.start();
     await app.open(itemOf('ramp.png', picture));
 });

@@ -7,7 +7,8 @@ import { isAndroid, phone } from '../../standIns/phone/phone.js';
 import { decodeWithSharp, pngOf } from '../pictures.js';
 import updateLayout from './updateLayout.js';
 
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, Babel compiles a screen's lazily loaded modules inside the first wait.
+configure({ asyncUtilTimeout: 60_000 });
 Dimensions.set({ window: { width: 390, height: 800, scale: 1, fontScale: 1 } });
 
 /** Something to choose in a picker, from a bitmap. */
@@ -98,6 +99,7 @@ export const app = {
         await press('button', 'Save');
         await press('button', 'Save As PNG');
         await waitFor(() => expect(phone.library.length).toBe(before + 1));
+        await waitFor(() => expect(screen.queryByRole('heading', { name: 'Save' })).toBeNull());
         return decodeWithSharp(Buffer.from(phone.library.at(-1).bytes));
     },
 };
