@@ -1,5 +1,6 @@
 import get from 'lodash/get.js';
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
 import { SETTINGS } from './settings.js';
 
 function withValue(branch, [key, ...rest], value) {
@@ -26,6 +27,12 @@ export const resetOf = (stages) =>
     Object.fromEntries(pathsOf(stages).map((path) => [path, SETTINGS[path].initial]));
 
 export const DEFAULT_PIPELINE = withChanges({}, resetOf(STAGE_NAMES));
+
+/** Like `resetOf`, but a tile gets back the crop and background color that it was split with. */
+export function getResetChanges({ split: { tile } }, stages) {
+    const tileValues = { ...tile, 'split.tile': tile };
+    return mapValues(resetOf(stages), (initial, path) => tileValues[path] ?? initial);
+}
 
 export const hasBand = (band) => band.text.trim() !== '';
 

@@ -131,6 +131,8 @@ export const SETTINGS = {
     'split.leastGap': ofOnePicture(number(8, 1, 200)),
     'split.joinDistance': ofOnePicture(number(0, 0, 200)),
     'split.piece': ofOnePicture(optional('piece')),
+    // The changes that made the picture a tile of a sheet.
+    'split.tile': ofOnePicture(optional('changes')),
 
     'output.format': choice([...PICTURE_FORMATS, 'svg'], null),
     'output.quality': number(null, 1, 100),

@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { expect, test } from '../support/browserTest.js';
 import { samplePath } from '../support/driveApp.js';
-import { decodeWithSharp, pixelAt } from '../support/pictures.js';
+import { decodeWithSharp, pixelAt, sizeOf } from '../support/pictures.js';
 
 const rowsOf = (page) => page.getByRole('button', { name: /^sheet/ });
 
@@ -37,6 +37,19 @@ test('a tile is left out by keyboard, and the others are numbered on', async ({ 
     const [star, sheet] = await Promise.all([bytes, samplePath('sheet.png')].map(decodeWithSharp));
     expect(name).toBe('sheet-01.png');
     expect(pixelAt(star, star.width / 2, star.height / 2)).toEqual(pixelAt(sheet, 890, 330));
+});
+
+test('Reset on a tile keeps its crop', async ({ app }) => {
+    await app.open(samplePath('sheet.png'));
+    await app.stage('Split');
+    await app.button('Split into 4 files').click();
+    await expect(app.preview).toHaveAccessibleName('Preview of sheet-01.png');
+    const tileSize = await app.shownSize();
+
+    await app.stage('Trim/Transform');
+    await app.button('Rotate right').click();
+    await app.button('Reset').click();
+    expect(sizeOf(await app.savedPixels())).toEqual(tileSize);
 });
 
 test('Undo after a split removes the tiles and reopens the sheet', async ({ app, page }) => {

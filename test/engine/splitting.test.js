@@ -183,6 +183,19 @@ describe('a tile', () => {
         expect(red).toEqual(bitmapOf(30, 30, () => [255, 0, 0]));
     });
 
+    test.each([
+        ['white', PAPER],
+        ['clear', ''],
+    ])('of a %s sheet keeps its own edge under Auto-trim', async (name, ground) => {
+        const cards = [10, 60].map(
+            (x) => `<rect x="${x}" y="10" width="30" height="30" fill="red"/>
+                <rect x="${x + 10}" y="20" width="10" height="10" fill="gold"/>`,
+        );
+        const sheet = await drawShapes(100, 50, ground + cards.join(''));
+        const [card] = await savedTiles(sheet, 'gaps', { 'trim.auto': true });
+        expect(sizeOf(card)).toEqual([30, 30]);
+    });
+
     test("keeps the sheet's strokes", async () => {
         const rings = [40, 120].map(
             (x) =>

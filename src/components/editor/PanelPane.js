@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { resetOf, withChanges } from '../../engine/pipeline.js';
+import { getResetChanges, withChanges } from '../../engine/pipeline.js';
 import { useCurrentItem, useEdit, usePipeline } from '../../state/QueueContext.js';
 import { useWorkbench } from '../../state/WorkbenchContext.js';
 import { toFontSize } from '../../styles/fontScale';
@@ -24,8 +24,10 @@ export default function PanelPane({ style }) {
     );
     const editableId = useCurrentItem((item) => item.file && !item.error && item.id);
     const hasFailed = useCurrentItem((item) => Boolean(item.error));
-    const defaults = resetOf(stages);
-    const isUntouched = usePipeline((pipeline) => withChanges(pipeline, defaults) === pipeline);
+    const getDefaults = (pipeline) => getResetChanges(pipeline, stages);
+    const isUntouched = usePipeline(
+        (pipeline) => withChanges(pipeline, getDefaults(pipeline)) === pipeline,
+    );
     const isRoomy = ['tablet', 'desktop'].includes(useFormFactor());
     const titleId = useId();
     const title = t(`panels.${id}`);
@@ -36,7 +38,6 @@ export default function PanelPane({ style }) {
                 key={id}
                 role="tabpanel"
                 aria-labelledby={titleId}
-
                 contentContainerStyle={styles.content}
             >
                 <View style={[layout.wrap, styles.head]}>
@@ -52,7 +53,7 @@ export default function PanelPane({ style }) {
                         kind="link"
                         label={t('common.reset')}
                         disabled={isUntouched}
-                        onPress={() => edit(defaults)}
+                        onPress={() => edit(getDefaults)}
                     />
                 </View>
                 {editableId && <Panel key={editableId} />}

@@ -7,10 +7,10 @@ export default function tilePipeline(pipeline, size, found, { neighbors, ...rect
     const sheet = seenCrop(size, pipeline.transform);
     const seen = { ...rect, x: sheet.x + rect.x, y: sheet.y + rect.y };
     const placement = chain(found.placement, translation(-rect.x, -rect.y));
-    return withChanges(pipeline, {
-        ...resetOf(['split']),
+    const tile = {
         'transform.crop': storedCrop(size, pipeline.transform, seen),
         'bg.detectedColor': found.color,
         'split.piece': neighbors ? { neighbors, placement, color: found.color } : null,
-    });
+    };
+    return withChanges(pipeline, { ...resetOf(['split']), ...tile, 'split.tile': tile });
 }

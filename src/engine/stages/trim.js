@@ -1,3 +1,4 @@
+import { hexToRgba } from '../color.js';
 import readBorder from '../cutout/readBorder.js';
 import { rectOf } from '../geometry.js';
 import { getVisibleRect, measureVisibleRect, attachVisibleRect } from '../layout/visibleRect.js';
@@ -22,16 +23,29 @@ async function trimByColor(artwork, bitmap, color, tolerance, job) {
     return attachVisibleRect(trimmed, rectOf(trimmed));
 }
 
+// A tile is cropped tight, so its own border is artwork.
+const getSheetColor = ({ bg, split }) => split.tile && bg.detectedColor;
+
+/** The RGB color to trim away, or null to trim by alpha. */
+function findEdgeColor(artwork, bitmap, sheetColor) {
+    const border = readBorder(artwork, bitmap);
+    if (border.clearShare > 0) return null;
+    if (!sheetColor) return border.color;
+    const [red, green, blue, alpha] = hexToRgba(sheetColor);
+    return alpha > 0 ? [red, green, blue] : null;
+}
+
 export default {
     name: 'trim',
 
-    async apply(artwork, { trim }, job) {
+    inputs: (pipeline) => [pipeline.trim, getSheetColor(pipeline)],
+
+    async apply(artwork, pipeline, job) {
         const bitmap = await job.pixelsOf(artwork.picture);
-        const { color, clearShare } = readBorder(artwork, bitmap);
-        const trimmed =
-            clearShare > 0
-                ? await trimByAlpha(artwork, bitmap, job)
-                : await trimByColor(artwork, bitmap, color, trim.tolerance, job);
+        const color = findEdgeColor(artwork, bitmap, getSheetColor(pipeline));
+        const trimmed = color
+            ? await trimByColor(artwork, bitmap, color, pipeline.trim.tolerance, job)
+            : await trimByAlpha(artwork, bitmap, job);
         return trimmed ?? withFacts(artwork, { trimWouldEmpty: true });
     },
 };
