@@ -4,25 +4,34 @@ import { PixelRatio } from 'react-native';
 import { DEFAULT_PIPELINE } from '../engine/pipeline.js';
 import { useReportError } from './NoticeContext.js';
 import presetPictures from './presets/presetPictures.js';
+import { useQueueStore } from './QueueContext.js';
 import { useServices } from './ServicesContext.js';
 
-/** The ways to choose a backdrop or watermark. `onKept` gets the id of the app's own copy. */
-export function usePictureChoices(onKept) {
+/** The ways to choose a backdrop or watermark. The setting at `path` gets the id of the app's copy. */
+export function usePictureChoices(path) {
     const services = useServices();
     const { files, photos } = services;
+    const { dispatch, getState } = useQueueStore();
     const report = useReportError();
     const { t } = useTranslation();
+    const [isCopying, setCopying] = useState(false);
 
     async function keep(pick) {
         if (!pick) return;
+        // The user may open another item while a large photo is being copied.
+        const { currentId } = getState();
+        setCopying(true);
         try {
-            onKept(await presetPictures(services).keep(await files.readBytes(pick.source)));
+            const copyId = await presetPictures(services).keep(await files.readBytes(pick.source));
+            dispatch({ type: 'edit', id: currentId, changes: { [path]: copyId } });
         } catch (error) {
             report(error, t('queue.couldNotOpen', { name: pick.name }));
         }
+        setCopying(false);
     }
 
     return {
+        isCopying,
         fromFiles: () => files.pickOne('image/*').then(keep, report),
         fromPhotos: photos.pickOne && (() => photos.pickOne().then(keep, report)),
     };

@@ -1,5 +1,6 @@
 import { rm, writeFile } from 'node:fs/promises';
 import { expect, test } from '../support/browserTest.js';
+import { cameraFile, PRIVATE_TEXTS, tagsOf, textsIn } from '../support/cameraFiles.js';
 import driveApp, { fileOf } from '../support/driveApp.js';
 import { presetFile, presetText } from '../support/driveBatch.js';
 import { bitmapOf, pixelAt, pngOf } from '../support/pictures.js';
@@ -94,6 +95,43 @@ test('a watermark picture outlives its file, a restart and a move', async ({
     await fresh.open(fileOf('photo.png', WHITE));
     expect(await fresh.savedPixels()).toEqual(stamped);
     await freshPage.close();
+});
+
+test.describe('an exported preset with a camera photo as its backdrop', () => {
+    test.beforeEach(async ({ app }) => {
+        await app.open(fileOf('photo.png', WHITE));
+        await app.stage('Backdrop');
+        await app.radio('Image').click();
+        const photo = fileOf('home.jpg', await cameraFile('jpeg'));
+        await app.chooseWith(app.button('Choose an image'), [photo]);
+        await app.button('Change the image').waitFor();
+    });
+
+    async function exportPreset(app) {
+        await savePreset(app, 'Home');
+        await app.button('Presets').click();
+        return (await app.downloadFrom(app.button('Export all'))).bytes;
+    }
+
+    const readImageUri = (bytes) => JSON.parse(bytes).presets[0].pipeline.backdrop.imageUri;
+
+    test('carries no location', async ({ app }) => {
+        const [, base64] = readImageUri(await exportPreset(app)).split(',');
+        const backdrop = Buffer.from(base64, 'base64');
+        expect([tagsOf(backdrop).gps, textsIn(backdrop, PRIVATE_TEXTS)]).toEqual([undefined, []]);
+    });
+
+    test('leaves the photo out once the fill is a color', async ({ app }) => {
+        await app.radio('Color').click();
+        expect(readImageUri(await exportPreset(app))).toBeNull();
+    });
+
+    test('is recognized when it is imported again', async ({ app, page }) => {
+        const file = fileOf('home.json', await exportPreset(app));
+        await app.chooseWith(app.button('Import'), [file]);
+        await page.getByText('Imported 1 preset').waitFor();
+        await expect(page.getByRole('group', { name: /^Home/ })).toHaveCount(1);
+    });
 });
 
 test('the watermark template stamps the typed text and keeps it as a preset', async ({

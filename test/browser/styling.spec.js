@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browserTest.js';
 import differenceAtScale from '../support/differenceAtScale.js';
 import { fileOf, samplePath } from '../support/driveApp.js';
+import { svgOf } from '../support/pictureFiles.js';
 import { bitmapOf, decodeWithSharp, drawShapes, pixelAt, sizeOf } from '../support/pictures.js';
 import { boundsWhere, isMostly, pixelsWhere } from '../support/pixelSearch.js';
 
@@ -66,6 +67,19 @@ test('chosen pictures become the backdrop and the watermark', async ({ app, page
         { x: 0, y: 0, width: 200, height: 120 },
     ]);
     expect(pixelAt(saved, 0, 0)).toEqual([0, 0, 255, 255]);
+});
+
+test('a small SVG stays sharp as a large watermark', async ({ app }) => {
+    await app.open(fileOf('white.png', plain(1000, 1000, [255, 255, 255])));
+    await app.stage('Text');
+    await app.radio('Image').click();
+    const logo = svgOf('width="20" height="20"', '<rect width="10" height="20"/>');
+    await app.chooseWith(app.button('Choose an image'), [fileOf('logo.svg', logo)]);
+    await app.type('Opacity value', 100);
+    await app.type('Watermark size value', 100);
+
+    const saved = await app.savedPixels();
+    expect([497, 502].map((x) => pixelAt(saved, x, 500)[0])).toEqual([0, 255]);
 });
 
 test('a typed margin may lie beyond the end of its slider', async ({ app }) => {

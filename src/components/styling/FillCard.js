@@ -28,9 +28,7 @@ export default function FillCard() {
                     />
                 </>
             )}
-            {fill === 'image' && (
-                <Setting path="backdrop.imageUri" as={PictureField} flows={false} />
-            )}
+            {fill === 'image' && <PictureField path="backdrop.imageUri" />}
         </Card>
     );
 }

@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePipeline } from '../../state/QueueContext.js';
 import { useKeptPictureUri, usePictureChoices } from '../../state/useKeptPicture.js';
-import { layout } from '../../styles/theme.js';
+import { layout, useTheme } from '../../styles/theme.js';
 import Button from '../Button.js';
 import PictureBox from '../PictureBox.js';
 import useMenu from '../useMenu.js';
 
 const SIDE = 56;
 
-/** A picture that the app keeps its own copy of. The value is that copy's id. */
-export default function PictureField({ value, onChange }) {
+/** The control for the picture setting at `path`, whose value is the id of the app's own copy. */
+export default function PictureField({ path }) {
     const { t } = useTranslation();
     const showMenu = useMenu();
+    const theme = useTheme();
+    const value = usePipeline(path);
     const uri = useKeptPictureUri(value, SIDE);
-    const { fromFiles, fromPhotos } = usePictureChoices(onChange);
+    const { isCopying, fromFiles, fromPhotos } = usePictureChoices(path);
     const askWhere = () =>
         showMenu([
             { label: t('start.photos'), onPress: fromPhotos },
@@ -29,6 +32,9 @@ export default function PictureField({ value, onChange }) {
                 onPress={fromPhotos ? askWhere : fromFiles}
                 style={layout.fill}
             />
+            {isCopying && (
+                <ActivityIndicator aria-label={t('fields.openingImage')} color={theme.accent} />
+            )}
         </View>
     );
 }

@@ -31,7 +31,7 @@ export default function WatermarkCard() {
                     placeholder={t('text.watermark.placeholder')}
                 />
             ) : (
-                <Setting path="text.watermark.imageUri" as={PictureField} flows={false} />
+                <PictureField path="text.watermark.imageUri" />
             )}
             {hasMark && isText && (
                 <>

@@ -37,15 +37,16 @@ const withOpacityKnown = async (picture, job) =>
 /**
  * A file's first picture, upright and in sRGB, with the facts of the file. Where that is faster,
  * the decoder may reduce the picture: roughly to `minPixels`, or as far as cannot be seen when it
- * is drawn at `getMaxScale(size)`. The facts keep the full size.
+ * is drawn at `getMaxScale(size)`. The facts keep the full size. An SVG is enlarged until its
+ * longer side is `minSvgSide`.
  */
 export default async function openPicture(source, job, options = {}) {
-    const { minPixels = Infinity, getMaxScale = () => 1 } = options;
+    const { minPixels = Infinity, getMaxScale = () => 1, minSvgSide = 0 } = options;
     const bytes = await job.readBytes(source);
     const stated = readHeader(bytes);
     checkPictureSize(stated, job.limits);
     const maxScale = getMaxScale(factsOf(stated));
-    const header = { ...stated, isSrgb: isSrgb(stated), minPixels, maxScale };
+    const header = { ...stated, isSrgb: isSrgb(stated), minPixels, maxScale, minSvgSide };
 
     const { needsConverting, needsTurning, isReduced, ...decoded } = await decode(
         bytes,

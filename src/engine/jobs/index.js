@@ -9,5 +9,6 @@ export { default as prepareDraft } from './prepareDraft.js';
 export { default as preview } from './preview.js';
 export { default as previewPaths } from './previewPaths.js';
 export { default as proposeBox } from './proposeBox.js';
+export { default as reencodePicture } from './reencodePicture.js';
 export { default as refineSubject } from './refineSubject.js';
 export { default as sampleSubject } from './sampleSubject.js';

@@ -34,6 +34,15 @@ export const withoutSubject = (look) =>
 
 const PICTURE_PATHS = Object.keys(SETTINGS).filter((path) => SETTINGS[path].type === 'picture');
 
+/** Drops a picture that the panel no longer shows, so that no export shares it unnoticed. */
+export function withoutUnusedPictures(pipeline) {
+    const { backdrop, text } = pipeline;
+    return withChanges(pipeline, {
+        ...(backdrop.fill !== 'image' && { 'backdrop.imageUri': null }),
+        ...(text.watermark.kind !== 'image' && { 'text.watermark.imageUri': null }),
+    });
+}
+
 /** The look with `await convert(picture, path)` in place of its watermark and backdrop pictures. */
 export async function mapPictures(look, convert) {
     const changes = {};

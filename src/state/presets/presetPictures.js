@@ -14,11 +14,12 @@ export default function presetPictures({ privateFiles, files, engine, storage })
     }
 
     return {
-        /** The id of a picture with these bytes. One that is imported again is not copied again. */
+        /** The id of a re-encoded copy of `bytes`. One that is imported again is not copied again. */
         async keep(bytes) {
-            const id = (await findCopy(bytes)) ?? (await privateFiles.add(bytes, PREFIX));
-            await inspect(id);
-            return id;
+            const exportedId = await findCopy(bytes);
+            if (exportedId) return exportedId;
+            const copy = await engine.run('reencodePicture', { id: PREFIX, bytes });
+            return (await findCopy(copy.bytes)) ?? privateFiles.add(copy.bytes, PREFIX);
         },
 
         read: async (id) => ({ ...(await inspect(id)), bytes: await files.readBytes(id) }),

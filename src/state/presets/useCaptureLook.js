@@ -1,7 +1,7 @@
 import { useQueueStore } from '../QueueContext.js';
 import { currentItem } from '../queueReducer.js';
 import { useOutputOf } from '../SavingContext.js';
-import { lookOf } from './look.js';
+import { lookOf, withoutUnusedPictures } from './look.js';
 
 /** Returns `captureLook(stages)`: the open item's look, with the output that Save would use. */
 export default function useCaptureLook() {
@@ -9,6 +9,6 @@ export default function useCaptureLook() {
     const outputOf = useOutputOf();
     return function captureLook(stages) {
         const { pipeline } = currentItem(getState());
-        return lookOf({ ...pipeline, output: outputOf(pipeline) }, stages);
+        return lookOf({ ...withoutUnusedPictures(pipeline), output: outputOf(pipeline) }, stages);
     };
 }
