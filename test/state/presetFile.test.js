@@ -79,6 +79,12 @@ describe('a preset file', () => {
         expect(await read(text)).toEqual(await read(TEXT));
     });
 
+    test('reads a thousands separator in a setting that also takes decimals', async () => {
+        const presets = [{ name: 'Wide', pipeline: { canvas: { w: '2,000' } } }];
+        const [{ pipeline }] = await read(JSON.stringify({ presets }));
+        expect(pipeline.canvas.w).toBe(2000);
+    });
+
     test.each([
         ['frame.w', 20000, 'frame.w must be a number from 1 to 16384.'],
         ['frame.h', [900], 'frame.h must be a number'],
@@ -98,6 +104,7 @@ describe('a preset file', () => {
         [sampleWith('version', 2), 'version must be'],
         [sampleWith('presets.0.name', 'x'.repeat(41)), 'name must have 1 to 40 characters'],
         [sampleWith('presets.0.stages', ['sparkle']), 'stages must be one of these'],
+        [sampleWith('presets.0.output', { format: 'png' }), 'output must be inside pipeline'],
         [sampleWith('presets', []), 'holds no presets'],
         [TEXT.slice(0, 90), 'is not valid JSON'],
     ])('refuses a wrong outline (%#)', async (text, message) => {

@@ -9,11 +9,18 @@ import FieldError from '../FieldError.js';
 import Hint from '../Hint.js';
 import Input from '../Input.js';
 
+const MAX_LENGTH = SETTINGS['output.namePattern'].maxLength;
+
+const appendPart = (pattern, part) =>
+    `${pattern}${/(^|[\s_.-])$/.test(pattern) ? '' : '-'}{${part}}`;
+
+const canAppendPart = (pattern, part) =>
+    !pattern.includes(`{${part}}`) && appendPart(pattern, part).length <= MAX_LENGTH;
+
 export default function NamePatternField({ value, example, onChange }) {
     const { t } = useTranslation();
     const label = t('batch.namePattern');
     const unknown = unknownPartOf(value);
-    const append = (part) => onChange(`${value}${/(^|[\s_.-])$/.test(value) ? '' : '-'}{${part}}`);
 
     return (
         <Card title={label}>
@@ -21,7 +28,7 @@ export default function NamePatternField({ value, example, onChange }) {
                 label={label}
                 value={value}
                 invalid={Boolean(unknown)}
-                maxLength={SETTINGS['output.namePattern'].maxLength}
+                maxLength={MAX_LENGTH}
                 autoCapitalize="none"
                 autoCorrect={false}
                 onChangeText={onChange}
@@ -34,8 +41,8 @@ export default function NamePatternField({ value, example, onChange }) {
                         kind="link"
                         icon="plus"
                         label={t(`batch.nameParts.${part}`)}
-                        disabled={value.includes(`{${part}}`)}
-                        onPress={() => append(part)}
+                        disabled={!canAppendPart(value, part)}
+                        onPress={() => onChange(appendPart(value, part))}
                         style={styles.part}
                     />
                 ))}

@@ -28,7 +28,7 @@ export const wrongField = (field, problem, details) =>
 const READERS = {
     toggle: (value) => ({ true: true, false: false })[oneOf(['true', 'false'], String(value))],
     number(value, { min, max, step }) {
-        const number = isText(value) ? parseNumber(value, { allowsThousands: step === 1 }) : value;
+        const number = isText(value) ? parseNumber(value, { allowsThousands: max >= 1000 }) : value;
         if (Number.isFinite(number) && number >= min && number <= max) {
             return snapToStep(number, step);
         }
@@ -74,6 +74,8 @@ export default function readPreset(given) {
     if (!isText(given?.name) || !hasNameLength(given.name)) {
         throw new KisscutError('preset.name', { max: LONGEST_NAME });
     }
+    const misplacedStage = LOOK_STAGES.find((stage) => stage in given);
+    if (misplacedStage) throw wrongField(misplacedStage, 'misplaced');
     const settings = Object.fromEntries(readBranch(given.pipeline, DEFAULT_PIPELINE, []));
     const stages = readStages(given.stages ?? Object.keys(given.pipeline));
     return { name: tidyName(given.name), ...lookOf(withChanges({}, settings), stages) };
