@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import getUnitFactor from '../utilities/getUnitFactor.js';
 import { formatWithUnit } from '../utilities/measures.js';
 import parseNumber, { snapToStep } from '../utilities/parseNumber.js';
 import FieldRow from './FieldRow.js';
@@ -26,10 +27,16 @@ export default function NumberField(props) {
         text: value === null ? '' : formatWithUnit(value, unit, i18n),
         message: props.message ?? t('fields.numberRange', range),
         parse(typed) {
-            const number = parseNumber(typed, { allowsThousands: max >= 1000 });
+            const number =
+                parseNumber(typed, { allowsThousands: max >= 1000 }) * getUnitFactor(typed, unit);
             return number >= min && number <= max ? snapToStep(number, step) : null;
         },
     });
+
+    const hasWrongUnit = Number.isNaN(getUnitFactor(inputProps.value, unit));
+    const message = hasWrongUnit
+        ? t('fields.wrongUnit', { example: formatWithUnit(value ?? min, unit, i18n) })
+        : error;
 
     function stepByKey(event) {
         if (!(event.key in STEPS_BY_KEY)) return;
@@ -40,7 +47,7 @@ export default function NumberField(props) {
     }
 
     return (
-        <FieldRow label={label} error={error} controlsWidth={props.controlsWidth}>
+        <FieldRow label={label} error={message} controlsWidth={props.controlsWidth}>
             {children}
             <Input
                 {...inputProps}

@@ -23,6 +23,12 @@ test('with the aspect lock on, a width of 400 makes 1000×500 200 high', async (
     expect(sizeOf(await app.savedPixels())).toEqual([400, 200]);
 });
 
+test('a percentage is not taken for a width in pixels', async ({ app, page }) => {
+    await openResize(app);
+    await app.type('Width', '50%');
+    await expect(page.getByRole('alert')).toContainText('Enter a value like 1000 px');
+});
+
 test('an absolute canvas starts from the resized picture and keeps a ratio', async ({ app }) => {
     await openResize(app);
     await app.type('Height', 100);

@@ -1,4 +1,5 @@
 import { normalizeHex } from '../../src/engine/color.js';
+import getUnitFactor from '../../src/utilities/getUnitFactor.js';
 import parseNumber from '../../src/utilities/parseNumber.js';
 
 test.each([
@@ -26,6 +27,20 @@ test.each([
 
 test('three decimals are decimals where thousands are out of range', () => {
     expect(parseNumber('1.125', { allowsThousands: false })).toBe(1.125);
+});
+
+test.each([
+    ['8', 'mm', 1],
+    ['8 cm', 'mm', 10],
+    ['８ＣＭ', 'mm', 10],
+    ['6"', 'mm', 25.4],
+    ['6 дюйм.', 'in', 1],
+    ['2 MB', 'kb', 1000],
+    ['10%', undefined, 1],
+    ['50%', 'px', NaN],
+    ['10 cm', 'px', NaN],
+])('the factor from "%s" to %s is %d', (typed, fieldUnit, expected) => {
+    expect(getUnitFactor(typed, fieldUnit)).toBe(expected);
 });
 
 test.each([
