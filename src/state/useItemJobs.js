@@ -14,7 +14,7 @@ export default function useItemJobs() {
     const engine = useSubjectMasks();
     const { dispatch, getState } = useQueueStore();
     const report = useReportError();
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
 
     return useCallback(
         async (name, id, request = {}, options = {}) => {
@@ -38,7 +38,7 @@ export default function useItemJobs() {
                 const pixels = width * height;
                 return await engine.run(
                     name,
-                    { id, source, pipeline, pixels, ...request },
+                    { id, source, pipeline, pixels, language: i18n.language, ...request },
                     options,
                 );
             } catch (error) {
@@ -53,6 +53,6 @@ export default function useItemJobs() {
                 throw error;
             }
         },
-        [engine, dispatch, getState, report, t],
+        [engine, dispatch, getState, report, t, i18n],
     );
 }

@@ -143,3 +143,14 @@ describe('watermark', () => {
         expect(raster.loadFont.mock.calls).toEqual([['dm-sans']]);
     });
 });
+
+test.each([
+    ['ja', 'noto-sans-jp'],
+    ['en', 'noto-sans-sc'],
+])('with the language %s, text of kanji alone falls back to %s', async (language, expected) => {
+    const raster = { ...nodeRaster, loadFont: jest.fn(nodeRaster.loadFont) };
+    const request = await requestFor(green(200, 10), title('産地直送'));
+    const output = { format: 'png' };
+    await createNodeEngine({ raster }).run('exportPicture', { ...request, language, output });
+    expect(raster.loadFont).toHaveBeenNthCalledWith(2, expected);
+});
