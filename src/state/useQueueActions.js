@@ -11,8 +11,23 @@ export default function useQueueActions() {
     const notify = useNotify();
     const { t } = useTranslation();
 
-    return useMemo(
-        () => ({
+    return useMemo(() => {
+        /** Empties the queue, and shows `notice` with an action that restores it. */
+        function clearQueue(notice, actionLabel) {
+            const { items, currentId } = getState();
+            function restoreItems() {
+                dispatch({ type: 'add', items, at: 0 });
+                dispatch({ type: 'select', id: currentId });
+            }
+            dispatch({ type: 'clear' });
+            notify({
+                ...notice,
+                topic: 'removed',
+                action: { label: actionLabel, onPress: restoreItems },
+            });
+        }
+
+        return {
             /** Adds picks in their order; `placing` is `{ at, select }` as in the reducer. */
             addPicks(picks, placing) {
                 const room = Math.max(0, MOST_ITEMS - getState().items.length);
@@ -42,26 +57,15 @@ export default function useQueueActions() {
             },
 
             removeAll() {
-                const { items, currentId } = getState();
-                dispatch({ type: 'clear' });
-                function restoreItems() {
-                    dispatch({ type: 'add', items, at: 0 });
-                    dispatch({ type: 'select', id: currentId });
-                }
-                notify({
-                    text: t('queue.closedAll', { count: items.length }),
-                    topic: 'removed',
-                    action: { label: t('common.undo'), onPress: restoreItems },
-                });
+                const text = t('queue.closedAll', { count: getState().items.length });
+                clearQueue({ text }, t('common.undo'));
             },
 
             /** Returns to Start once nothing is left to save. */
             finishIfDone() {
                 if (getState().items.some(awaitsSave)) return;
-                dispatch({ type: 'clear' });
-                notify({ text: t('queue.allDone'), tone: 'success' });
+                clearQueue({ text: t('queue.allDone'), tone: 'success' }, t('queue.reopen'));
             },
-        }),
-        [dispatch, getState, notify, t],
-    );
+        };
+    }, [dispatch, getState, notify, t]);
 }

@@ -58,6 +58,23 @@ test('an original is replaced in its own format, never edited twice, and can be 
     expect(await disk.list()).toEqual(['a.jpg', 'b.png']);
 });
 
+test('the only picture can be reopened after All done, and its original restored', async ({
+    app,
+    page,
+    disk,
+}) => {
+    await disk.write('a.png', original());
+    await app.drop(disk.pathOf('a.png'));
+    await turnAndGoToSave(app);
+    await app.button('Save Over Original').click();
+    await app.button('Reopen').click();
+    await app.button('Undo').click();
+    await app.button('Save').click();
+    await app.button('Save Over Original').click();
+    await page.getByText('All done').waitFor();
+    expect(await decodeWithSharp(await disk.read('a.png'))).toEqual(grain(30, 20));
+});
+
 test('a lossless WebP stays lossless when it is overwritten', async ({ app, page, disk }) => {
     const webp = await sharpOf(grain(30, 20)).webp({ lossless: true }).toBuffer();
     await disk.write('a.webp', webp);
