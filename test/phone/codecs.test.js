@@ -6,6 +6,7 @@ import writeTiff, { shorts } from '../../src/engine/formats/writers/writeTiff.js
 import imageManipulator from '../standIns/phone/imageManipulator.js';
 import kisscutDevice from '../standIns/phone/kisscutDevice.js';
 import { isAndroid, phone } from '../standIns/phone/phone.js';
+import { grain } from '../support/cameraFiles.js';
 import { save } from '../support/phone/rasterTrials.js';
 import { withJpegSegment } from '../support/pictureFiles.js';
 import {
@@ -69,6 +70,22 @@ it('refuses a JPEG whose pixels cannot be decoded', async () => {
     // The scan's first component now refers to Huffman tables that do not exist.
     jpeg[jpeg.indexOf(Buffer.of(0xff, 0xda)) + 6] = 0x33;
     await expect(save(jpeg)).rejects.toMatchObject({ code: 'open.damaged' });
+});
+
+it.each([3, 4])('refuses a PNG of %i channels with damaged pixel data', async (channelCount) => {
+    const image = sharpOf(grain(60, 40));
+    const png = await (channelCount === 3 ? image.removeAlpha() : image).png().toBuffer();
+    png.fill(7, png.length >> 1, (png.length >> 1) + 200);
+    await expect(save(png)).rejects.toMatchObject({ code: 'open.damaged' });
+});
+
+it('refuses a transparent GIF whose pixels cannot be decoded', async () => {
+    const gif = await sharpOf(grain(60, 40, (x) => (x < 30 ? 255 : 0)))
+        .gif()
+        .toBuffer();
+    const descriptorOffset = gif.indexOf(Buffer.of(0x2c, 0, 0, 0, 0, 60, 0, 40, 0));
+    gif.fill(0xff, descriptorOffset + 12, descriptorOffset + 40);
+    await expect(save(gif)).rejects.toMatchObject({ code: 'open.damaged' });
 });
 
 it('applies the orientation of a CMYK JPEG that has no profile', async () => {

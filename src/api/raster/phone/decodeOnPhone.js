@@ -7,12 +7,14 @@ import { uprightSize } from '../../../engine/formats/orientations.js';
 import readHeader from '../../../engine/formats/readHeader.js';
 import { scaledSize } from '../../../engine/geometry.js';
 import KisscutError from '../../../engine/KisscutError.js';
+import visibleBounds from '../../../engine/masks/visibleBounds.js';
 import pause from '../../phone/pause.js';
 import gamutFilter from './gamutFilter.js';
 import manipulate from './manipulate.js';
 import { recipeOfFile } from './recipes.js';
 import restoreHalfClearColors from './restoreHalfClearColors.js';
 import { dataOf, disposing, paintedImage, read, readFirstAlpha, release } from './skiaImages.js';
+import verifyPngChecksums from './verifyPngChecksums.js';
 
 const SKIA_READS = ['png', 'jpeg', 'webp', 'gif', 'bmp'];
 const systemReadsHeic = () => Platform.OS === 'ios' || Platform.Version >= 28;
@@ -41,12 +43,16 @@ const decodeWithSkia = (bytes, header) =>
     });
 
 async function decodeInSrgb(bytes, header) {
+    const pacer = createPacer(pause);
+    const isPng = header.format === 'png';
+    if (isPng) await verifyPngChecksums(bytes, pacer);
     const { picture, needsConverting } = await decodeWithSkia(bytes, header);
     if (picture.opaque && !needsConverting) return picture;
 
     const bitmap = await read(picture).finally(() => release(picture));
-    const pacer = createPacer(pause);
-    if (header.format === 'png') await restoreHalfClearColors(bitmap, bytes, pacer);
+    // Without a checksum, a blank result is the only sign of a failed decode.
+    if (!isPng && !(await visibleBounds(bitmap, pacer))) throw new KisscutError('open.damaged');
+    if (isPng) await restoreHalfClearColors(bitmap, bytes, pacer);
     if (needsConverting) await convertToSrgb(bitmap, header, { ...pacer, raster: {} });
     return bitmap;
 }
