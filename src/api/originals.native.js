@@ -33,6 +33,15 @@ async function overwriteDocument(document, bytes) {
     if (!(await hasLength(document, bytes.length))) throw new KisscutError('save.refused');
 }
 
+async function restoreDocument(document, originalBytes) {
+    try {
+        const isIntact = isEqual(await document.bytes(), originalBytes);
+        if (!isIntact) await overwriteDocument(document, originalBytes);
+    } catch {
+        throw new KisscutError('save.interrupted');
+    }
+}
+
 const androidDocuments = {
     read: async (uri) => new File(uri).bytes(),
 
@@ -47,8 +56,7 @@ const androidDocuments = {
         try {
             await overwriteDocument(document, bytes);
         } catch (error) {
-            const isIntact = isEqual(await document.bytes(), originalBytes);
-            if (!isIntact) await overwriteDocument(document, originalBytes);
+            await restoreDocument(document, originalBytes);
             discard(backup);
             throw error;
         }

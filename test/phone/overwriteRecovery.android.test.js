@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { originals } from '../../src/api/services.js';
 import { filesUnder, storeDocument, storeFile } from '../standIns/phone/fileSystem.js';
@@ -35,9 +35,21 @@ test('an overwrite that damages the original leaves a backup of it', async () =>
         write.call(this, Uint8Array.of(0));
         throw new Error('The provider disconnected');
     });
-    await expect(overwriteOriginal()).rejects.toThrow();
+    await expect(overwriteOriginal()).rejects.toMatchObject({ code: 'save.interrupted' });
     writeSpy.mockRestore();
     expect(listBackups()).toEqual([ORIGINAL]);
+});
+
+test('a backup that cannot be written whole is deleted', async () => {
+    const { write } = File.prototype;
+    const writeSpy = jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
+        if (!this.uri.startsWith(backupDirectory.uri)) return write.call(this, bytes);
+        write.call(this, bytes.subarray(0, 1));
+        throw new Error('No space left on device');
+    });
+    await expect(overwriteOriginal()).rejects.toMatchObject({ code: 'save.diskFull' });
+    writeSpy.mockRestore();
+    expect(listBackups()).toEqual([]);
 });
 
 describe('a backup from an earlier launch', () => {
@@ -56,8 +68,10 @@ describe('a backup from an earlier launch', () => {
         expect(screen.getByText(/Saving over my photo.png was interrupted/)).toBeOnTheScreen();
     });
 
-    test('is deleted after it has been saved', async () => {
+    test('is deleted once it is saved and Reopen is dismissed', async () => {
         await app.savedPixels();
+        await screen.findByText('All done');
+        fireEvent.press(screen.getAllByRole('button', { name: 'Dismiss' }).at(-1));
         await waitFor(() => expect(listBackups()).toEqual([]));
     });
 });

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { unzipSync } from 'fflate';
 import {
     clipboard,
@@ -49,6 +50,19 @@ describe('picking', () => {
         for (const { source } of [await photos.pickOne(), await files.pickOne('image/*')]) {
             expect(textOf(await files.readBytes(source))).toBe('original');
         }
+    });
+
+    it('names a full disk as the cause of a failed copy', async () => {
+        phone.chooses = [png('a.png')];
+        const copySpy = isAndroid
+            ? jest.spyOn(File.prototype, 'copy')
+            : jest.spyOn(kisscutDevice, 'download');
+        copySpy.mockRejectedValueOnce(
+            isAndroid ? new Error('write failed: ENOSPC') : { code: 'ERR_DISK_FULL' },
+        );
+        await expect(arrived(files.pickPictures())).rejects.toMatchObject({
+            code: 'save.diskFull',
+        });
     });
 
     it('reads the start of a bundled sample, and says when a file is gone', async () => {

@@ -2,10 +2,14 @@ import { File } from 'expo-file-system';
 import uniqueId from 'lodash/uniqueId.js';
 import KisscutError from '../../engine/KisscutError.js';
 import deviceModule from './deviceModule.js';
+import { findWriteErrorCode } from './explainWriteFailure.js';
 import { filledScratchFile } from './scratch.js';
 
-export function explainDownloadFailure({ code }) {
-    throw new KisscutError(code === 'ERR_OFFLINE' ? 'open.offline' : 'open.download');
+const CODES_BY_NATIVE_CODE = { ERR_OFFLINE: 'open.offline', ERR_MISSING_FILE: 'open.unreadable' };
+
+export function explainDownloadFailure(error) {
+    if (findWriteErrorCode(error) === 'save.diskFull') throw new KisscutError('save.diskFull');
+    throw new KisscutError(CODES_BY_NATIVE_CODE[error.code] ?? 'open.download');
 }
 
 /** A pick whose source will be the private copy that `copyTo(file, options)` makes. */

@@ -8,9 +8,11 @@ const ERROR_PATTERNS = {
     'save.gone': /ERR_MISSING_FILE|ENOENT|FileNotFound|no such file|n.t exist/i,
 };
 
+export const findWriteErrorCode = ({ code, message }) =>
+    findKey(ERROR_PATTERNS, (pattern) => pattern.test(`${code} ${message}`));
+
 /** Rethrows a native file error as a KisscutError, if its cause is known. */
 export default function explainWriteFailure(error) {
-    const description = `${error.code} ${error.message}`;
-    const code = findKey(ERROR_PATTERNS, (pattern) => pattern.test(description));
+    const code = findWriteErrorCode(error);
     throw code ? new KisscutError(code) : error;
 }

@@ -1,5 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
-import { createUniqueFile } from './scratch.js';
+import { createUniqueFile, discard } from './scratch.js';
 
 // Unlike the scratch directory, this one is not cleared at launch.
 const backupDirectory = new Directory(Paths.document, 'overwriteBackups');
@@ -13,7 +13,13 @@ export const isBackup = (uri) => uri.startsWith(backupDirectory.uri);
 export function createBackup(fileName, bytes) {
     const backup = createUniqueFile(backupDirectory, fileName);
     knownDirectoryNames.add(backup.parentDirectory.name);
-    backup.write(bytes);
+    try {
+        backup.write(bytes);
+    } catch (error) {
+        // A partial backup would be offered as the good copy at the next launch.
+        discard(backup);
+        throw error;
+    }
     return backup;
 }
 
