@@ -12,6 +12,8 @@ function useToolGestures({ toViewer, onStart, onMove, onEnd, onCancel, onHover }
         .withTestId('tool')
         .minDistance(0)
         .onBegin((event) => {
+            // On iOS, two fingers that land together reach `onTouchesDown` before this.
+            if (event.numberOfPointers > 1) return;
             lastPoint.set(toFramePoint(toViewer, event));
             onStart(lastPoint.get());
         })
