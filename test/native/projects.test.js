@@ -87,6 +87,10 @@ describe('the generated projects', () => {
         expect(manifestOf('main')).toContain('android:allowBackup="false"');
     });
 
+    it("keep Android's activity when the text size changes", () => {
+        expect(manifestOf('main')).toMatch(/android:configChanges="[^"]*fontScale/);
+    });
+
     it('ask on iOS only for photos, in words of our own', () => {
         const plist = read(project, 'ios/Kisscut/Info.plist');
         const reasons = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(\w+)/g)];
