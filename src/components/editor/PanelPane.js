@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useDeferredValue, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getResetChanges, withChanges } from '../../engine/pipeline.js';
@@ -8,6 +8,7 @@ import { toFontSize } from '../../styles/fontScale';
 import { layout, themedStyles } from '../../styles/theme.js';
 import useFormFactor from '../../styles/useFormFactor.js';
 import Button from '../Button.js';
+import Deferred from '../Deferred.js';
 import FormScrollView from '../FormScrollView.js';
 import Hint from '../Hint.js';
 import Label from '../Label.js';
@@ -23,6 +24,8 @@ export default function PanelPane({ style }) {
         PANELS.find((panel) => panel.id === state.panel),
     );
     const editableId = useCurrentItem((item) => item.file && !item.error && item.id);
+    // A newly opened picture is drawn first. Its controls follow in slices that do not block input.
+    const showsPanel = useDeferredValue(Boolean(editableId), false);
     const hasFailed = useCurrentItem((item) => Boolean(item.error));
     const getDefaults = (pipeline) => getResetChanges(pipeline, stages);
     const isUntouched = usePipeline(
@@ -34,36 +37,38 @@ export default function PanelPane({ style }) {
 
     return (
         <View role="region" aria-label={title} style={style}>
-            <FormScrollView
-                key={id}
-                role="tabpanel"
-                aria-labelledby={titleId}
-                contentContainerStyle={styles.content}
-            >
-                <View style={[layout.wrap, styles.head]}>
-                    <Label
-                        id={titleId}
-                        kind="title"
-                        aria-level={2}
-                        style={[layout.grow, styles.title]}
-                    >
-                        {title}
-                    </Label>
-                    <Button
-                        kind="link"
-                        label={t('common.reset')}
-                        disabled={isUntouched}
-                        onPress={() => edit(getDefaults)}
-                    />
-                </View>
-                {editableId && <Panel key={editableId} />}
-                {hasFailed && <Hint>{t('editor.nothingToEdit')}</Hint>}
-            </FormScrollView>
-            {isRoomy && (
-                <View style={styles.footer}>
-                    <SavePresetButton />
-                </View>
-            )}
+            <Deferred>
+                <FormScrollView
+                    key={id}
+                    role="tabpanel"
+                    aria-labelledby={titleId}
+                    contentContainerStyle={styles.content}
+                >
+                    <View style={[layout.wrap, styles.head]}>
+                        <Label
+                            id={titleId}
+                            kind="title"
+                            aria-level={2}
+                            style={[layout.grow, styles.title]}
+                        >
+                            {title}
+                        </Label>
+                        <Button
+                            kind="link"
+                            label={t('common.reset')}
+                            disabled={isUntouched}
+                            onPress={() => edit(getDefaults)}
+                        />
+                    </View>
+                    {showsPanel && editableId && <Panel key={editableId} />}
+                    {hasFailed && <Hint>{t('editor.nothingToEdit')}</Hint>}
+                </FormScrollView>
+                {isRoomy && (
+                    <View style={styles.footer}>
+                        <SavePresetButton />
+                    </View>
+                )}
+            </Deferred>
         </View>
     );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout, themedStyles } from '../../styles/theme.js';
+import Deferred from '../Deferred.js';
 import ApplyToAllButton from '../presets/ApplyToAllButton.js';
 import AddButton from './AddButton.js';
 import QueueHeading from './QueueHeading.js';
@@ -11,12 +12,14 @@ export default function QueuePane({ style, onSelected }) {
     const styles = useStyles();
     return (
         <View role="region" aria-label={t('queue.title')} style={style}>
-            <QueueHeading hasReviewButton style={styles.heading} />
-            <QueueList onSelected={onSelected} />
-            <View style={[layout.row, styles.foot]}>
-                <ApplyToAllButton style={layout.fill} />
-                <AddButton />
-            </View>
+            <Deferred>
+                <QueueHeading hasReviewButton style={styles.heading} />
+                <QueueList onSelected={onSelected} />
+                <View style={[layout.row, styles.foot]}>
+                    <ApplyToAllButton style={layout.fill} />
+                    <AddButton />
+                </View>
+            </Deferred>
         </View>
     );
 }
