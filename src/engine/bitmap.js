@@ -18,6 +18,9 @@ export const isBitmap = (picture) => 'data' in picture;
 /** The same memory with one number a pixel: red in the lowest byte, alpha in the highest. */
 export const wordsOf = ({ data }) => new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 
+/** The mean of two words, rounded down, in all four bytes at once. */
+export const averageBytes = (a, b) => ((a & b) + (((a ^ b) & 0xfefefefe) >>> 1)) | 0;
+
 /** A copy of a rectangle, bit for bit. What lies outside the bitmap comes out clear. */
 export async function cropBitmap(bitmap, rect, job) {
     const left = Math.max(0, rect.x);

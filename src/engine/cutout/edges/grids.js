@@ -1,4 +1,4 @@
-import { wordsOf } from '../../bitmap.js';
+import { averageBytes, wordsOf } from '../../bitmap.js';
 import { wordOf } from '../colorWords.js';
 
 // A grid lays square cells over a hard cut. `from` has each cell's color in the source, as a word,
@@ -9,9 +9,6 @@ export function pixelGrid({ source, cut }) {
     const { width, height } = source;
     return { from: wordsOf(source), to: wordsOf(cut), width, height, cellSide: 1 };
 }
-
-/** The mean of two words, in all four bytes at once. */
-const meanOf = (a, b) => ((a & b) + (((a ^ b) & 0xfefefefe) >>> 1)) | 0;
 
 /** Larger cells. One is kept if its center is, and then has the mean of four of its pixels. */
 export async function coarseGrid({ source, kept: { rows, edges }, color }, cellSide, job) {
@@ -35,9 +32,9 @@ export async function coarseGrid({ source, kept: { rows, edges }, color }, cellS
             for (let column = first; column < end; column++) {
                 const left = Math.min(column * cellSide + near, lastColumn);
                 const right = Math.min(column * cellSide + far, lastColumn);
-                from[row * width + column] = to[row * width + column] = meanOf(
-                    meanOf(words[top + left], words[top + right]),
-                    meanOf(words[bottom + left], words[bottom + right]),
+                from[row * width + column] = to[row * width + column] = averageBytes(
+                    averageBytes(words[top + left], words[top + right]),
+                    averageBytes(words[bottom + left], words[bottom + right]),
                 );
             }
         }

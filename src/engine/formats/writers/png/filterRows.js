@@ -1,12 +1,11 @@
-import { wordsOf } from '../../../bitmap.js';
+import { averageBytes, wordsOf } from '../../../bitmap.js';
 
 export const FILTER = { none: 0, up: 2, average: 3 };
 
 const HIGH_BITS = 0x80808080 | 0;
 
-// Both work on the four bytes of a word at once, with no carry between them.
+// Works on the four bytes of a word at once, with no carry between them.
 const subtractBytes = (a, b) => ((a | HIGH_BITS) - (b & ~HIGH_BITS)) ^ ((a ^ ~b) & HIGH_BITS);
-const averageBytes = (a, b) => ((a & b) + (((a ^ b) & 0xfefefefe) >>> 1)) | 0;
 
 const ROW_FILTERS = {
     [FILTER.none]: (row, rowAbove, output) => output.set(row),
