@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createInstance } from 'i18next';
 import sharp from 'sharp';
+import { SCREENS } from '../chromium.js';
 import { fileOf, samplePath } from '../driveApp.js';
 import injectRenderError from '../injectRenderError.js';
 
@@ -31,6 +32,7 @@ function createDriver(page, app, t) {
     const findControl = (role, key, values) =>
         page.getByRole(role, { name: t(key, values), exact: true }).first();
     const dialog = page.getByRole('dialog');
+    const isSmallWindow = page.viewportSize().width <= SCREENS.phone.viewport.width;
     const clickButton = (key, values) => findControl('button', key, values).click();
 
     return {
@@ -53,7 +55,7 @@ function createDriver(page, app, t) {
         /** Small windows keep most of the Editor's actions in a menu. */
         async runEditorAction(key) {
             await page.getByRole('tablist').waitFor();
-            if (await findControl('button', key).isHidden()) await clickButton('editor.menu');
+            if (isSmallWindow) await clickButton('editor.menu');
             await clickButton(key);
         },
 
@@ -61,7 +63,7 @@ function createDriver(page, app, t) {
         async showQueue() {
             const toggle = page.getByRole('banner').getByRole('button', { expanded: false });
             const queue = findControl('region', 'queue.title');
-            if (await queue.isHidden()) await toggle.click();
+            if (isSmallWindow && (await queue.isHidden())) await toggle.click();
             return queue;
         },
     };
