@@ -28,7 +28,7 @@ export const resetOf = (stages) =>
 
 export const DEFAULT_PIPELINE = withChanges({}, resetOf(STAGE_NAMES));
 
-/** Like `resetOf`, but a tile gets back the crop and background color that it was split with. */
+/** Like `resetOf`, but a tile gets back the transform and background color that it was split with. */
 export function getResetChanges({ split: { tile } }, stages) {
     const tileValues = { ...tile, 'split.tile': tile };
     return mapValues(resetOf(stages), (initial, path) => tileValues[path] ?? initial);

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import { seenCrop, seenFrame, storedCrop } from '../engine/transform/transformGeometry.js';
 import { fitRatio } from '../utilities/dragRect.js';
 import { useCurrentItem, useEdit, usePipeline } from './QueueContext.js';
@@ -12,18 +13,20 @@ export default function useCrop() {
     const transform = usePipeline('transform');
     const [options, changeOptions] = useToolOptions('crop', { ratioName: 'free' });
     const frame = seenFrame(file, transform);
+    const { defaultCrop } = frame;
     const rect = seenCrop(file, transform);
 
     const ratioOf = (name) =>
-        name === 'original' ? frame.width / frame.height : FIXED_RATIOS[name];
+        name === 'original' ? defaultCrop.width / defaultCrop.height : FIXED_RATIOS[name];
     // After a turn, an undo or a change of picture, the chosen ratio may no longer be the crop's.
     const chosen = ratioOf(options.ratioName);
     const holds = Math.abs(rect.width - rect.height * chosen) <= Math.max(1, chosen);
     const ratioName = holds ? options.ratioName : 'free';
 
-    function setRect(to) {
-        const isWhole = to.width === frame.width && to.height === frame.height;
-        edit({ 'transform.crop': isWhole ? null : storedCrop(file, transform, to) });
+    function setRect(drawn) {
+        const fitted = seenCrop(file, { ...transform, crop: storedCrop(file, transform, drawn) });
+        const crop = isEqual(drawn, defaultCrop) ? null : storedCrop(file, transform, fitted);
+        edit({ 'transform.crop': crop });
     }
 
     return {
@@ -32,7 +35,7 @@ export default function useCrop() {
         ratio: ratioOf(ratioName),
         isCropped: transform.crop !== null,
         setRect,
-        remove: () => setRect(frame),
+        remove: () => setRect(defaultCrop),
         chooseRatio(name) {
             changeOptions({ ratioName: name });
             if (name !== 'free') setRect(fitRatio(rect, ratioOf(name), frame));

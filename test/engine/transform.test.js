@@ -96,10 +96,40 @@ test('a crop stays on the same artwork through straightening', async () => {
     expect(pixelAt(saved, 15, 3)).toEqual([0, 136, 255, 255]);
 });
 
+test('a crop in a corner stays on the same artwork through straightening', async () => {
+    const shapes =
+        '<rect width="400" height="200" fill="#08f"/><circle cx="20" cy="20" r="4" fill="red"/>';
+    const saved = await savedWith(await drawShapes(400, 200, shapes), {
+        'transform.crop': { x: 5, y: 5, width: 30, height: 30 },
+        'transform.angle': 12,
+    });
+    expect(pixelAt(saved, 15, 15)).toEqual([255, 0, 0, 255]);
+});
+
+test('no straightened crop holds a clear corner', async () => {
+    const picture = await scene();
+    const anyTransform = fc.record({
+        'transform.rot90': fc.nat(3),
+        'transform.angle': fc.integer({ min: -45, max: 45 }),
+        'transform.crop': fc.record({
+            x: fc.nat(60),
+            y: fc.nat(20),
+            width: fc.integer({ min: 1, max: 140 }),
+            height: fc.integer({ min: 1, max: 80 }),
+        }),
+    });
+    const property = fc.asyncProperty(anyTransform, async (changes) => {
+        const { data } = await savedWith(picture, changes);
+        expect(data.filter((byte, index) => index % 4 === 3 && byte < 255)).toHaveLength(0);
+    });
+    await fc.assert(property, SEEDED);
+});
+
 test('a crop drawn on a turned and straightened picture comes back as drawn', () => {
     const size = { width: 301, height: 200 };
     const { transform } = afterActions(['right', 'flipH'], { 'transform.angle': 7.3 });
-    const drawn = { x: 11, y: 40, width: 61, height: 90 };
+    const { x, y } = seenCrop(size, transform);
+    const drawn = { x: x + 11, y: y + 40, width: 61, height: 90 };
     const crop = storedCrop(size, transform, drawn);
     expect(seenCrop(size, { ...transform, crop })).toEqual(drawn);
 });

@@ -22,10 +22,13 @@ import { toViewerRect } from './toolGeometry.js';
 
 const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, -1], ArrowDown: [0, 1] };
 
-/** A shared value that follows `rect`, and that a drag moves ahead of it. */
-function useLiveRect({ x, y, width, height }) {
+/** A shared value that a drag moves ahead of `rect`. It returns to `rect` when `dragCount` changes. */
+function useLiveRect({ x, y, width, height }, dragCount) {
     const liveRect = useSharedValue({ x, y, width, height });
-    useEffect(() => liveRect.set({ x, y, width, height }), [liveRect, x, y, width, height]);
+    useEffect(
+        () => liveRect.set({ x, y, width, height }),
+        [liveRect, x, y, width, height, dragCount],
+    );
     return liveRect;
 }
 
@@ -34,7 +37,8 @@ export default function RectEditor({ frame, viewer, toViewer, zoom, ...props }) 
     const { label, rect, ratio, showsGrid, showsLoupe, onChange } = props;
     const { t } = useTranslation();
     const [activeGrip, setActiveGrip] = useState(WHOLE);
-    const liveRect = useLiveRect(rect);
+    const [dragCount, setDragCount] = useState(0);
+    const liveRect = useLiveRect(rect, dragCount);
     const isResizing = useSharedValue(false);
     const loupePoint = useSharedValue(null);
     const viewerRect = useDerivedValue(() => toViewerRect(toViewer, liveRect.get()));
@@ -45,6 +49,7 @@ export default function RectEditor({ frame, viewer, toViewer, zoom, ...props }) 
 
     function commitDrag(draggedRect, grip) {
         setActiveGrip(grip);
+        setDragCount((count) => count + 1);
         if (!isEqual(draggedRect, rect)) onChange(draggedRect);
     }
 

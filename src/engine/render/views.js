@@ -17,7 +17,11 @@ export const VIEWS = {
     traceable: traceableView,
 
     uncropped: (pipeline, job, options) =>
-        VIEWS.uncut(withChanges(pipeline, { 'transform.crop': null }), job, options),
+        VIEWS.uncut(
+            withChanges(pipeline, { 'transform.crop': null, 'transform.keepWhole': true }),
+            job,
+            options,
+        ),
 
     /** The cut-out over a faint copy of what was removed; its size never changes under a brush. */
     async cutOverUncut(pipeline, job, options) {

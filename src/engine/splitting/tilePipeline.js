@@ -1,3 +1,4 @@
+import mapKeys from 'lodash/mapKeys.js';
 import { chain, translation } from '../geometry.js';
 import { resetOf, withChanges } from '../pipeline.js';
 import { seenCrop, storedCrop } from '../transform/transformGeometry.js';
@@ -8,6 +9,7 @@ export default function tilePipeline(pipeline, size, found, { neighbors, ...rect
     const seen = { ...rect, x: sheet.x + rect.x, y: sheet.y + rect.y };
     const placement = chain(found.placement, translation(-rect.x, -rect.y));
     const tile = {
+        ...mapKeys(pipeline.transform, (value, key) => `transform.${key}`),
         'transform.crop': storedCrop(size, pipeline.transform, seen),
         'bg.detectedColor': found.color,
         'split.piece': neighbors ? { neighbors, placement, color: found.color } : null,

@@ -6,9 +6,14 @@ import {
     mapRect,
     rectOf,
     rotation,
+    scaledSize,
+    scaleToFit,
     scaling,
     translation,
 } from '../geometry.js';
+
+// Rounding a crop's position moves it by less than this many pixels.
+const ROUNDING_INSET = 1;
 
 const centerOf = ({ x = 0, y = 0, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
@@ -30,40 +35,76 @@ export function orientation(size, transform) {
     return { ...result, matrix: aroundCenters(chain(turn, flip), size, result) };
 }
 
-function straightenedSize(size, { angle, keepWhole }) {
-    const bounds = mapRect(rotation(angle), size);
-    if (keepWhole) return { width: Math.ceil(bounds.width), height: Math.ceil(bounds.height) };
-    const fit = Math.min(size.width / bounds.width, size.height / bounds.height);
+/** The largest size of `shape`'s ratio, up to `shape`, that fits upright in a tilted `area`. */
+function inscribeSize(shape, area, angle) {
+    const fit = Math.min(1, scaleToFit(mapRect(rotation(angle), shape), area));
     return {
-        width: Math.max(1, Math.floor(size.width * fit)),
-        height: Math.max(1, Math.floor(size.height * fit)),
+        width: Math.max(1, Math.floor(shape.width * fit)),
+        height: Math.max(1, Math.floor(shape.height * fit)),
     };
 }
 
-/** The picture as it is seen before cropping: its size, and the matrix from the opened picture. */
+/**
+ * The whole picture as it is seen: its size, the `matrix` from the opened picture, and the
+ * `defaultCrop` that applies while the user has drawn none.
+ */
 export function seenFrame(size, transform) {
+    const { angle, keepWhole } = transform;
     const upright = orientation(size, transform);
-    if (transform.angle === 0) return upright;
-    const result = straightenedSize(upright, transform);
-    const tilt = aroundCenters(rotation(transform.angle), upright, result);
-    return { ...result, matrix: chain(upright.matrix, tilt) };
+    if (angle === 0) return { ...upright, defaultCrop: rectOf(upright) };
+
+    const bounds = mapRect(rotation(angle), upright);
+    const whole = { width: Math.ceil(bounds.width), height: Math.ceil(bounds.height) };
+    const kept = keepWhole ? whole : inscribeSize(upright, upright, angle);
+    const x = Math.floor((whole.width - kept.width) / 2);
+    const y = Math.floor((whole.height - kept.height) / 2);
+    const tilt = aroundCenters(rotation(angle), upright, kept);
+    const matrix = chain(upright.matrix, tilt, translation(x, y));
+    return { ...whole, matrix, defaultCrop: { x, y, ...kept } };
+}
+
+const placeInFrame = (center, { width, height }, frame) => ({
+    x: clamp(Math.round(center.x - width / 2), 0, frame.width - width),
+    y: clamp(Math.round(center.y - height / 2), 0, frame.height - height),
+    width,
+    height,
+});
+
+/** Moves, and if necessary shrinks, a `rect` of `frame` so that it holds no clear corner. */
+function fitInsidePicture(rect, frame, size, transform) {
+    const toOpened = invert(frame.matrix);
+    const opened = mapRect(toOpened, rect);
+    const gaps = [
+        opened.x,
+        opened.y,
+        size.width - opened.x - opened.width,
+        size.height - opened.y - opened.height,
+    ];
+    if (gaps.every((gap) => gap >= 0)) return rect;
+
+    const area = {
+        width: size.width - 2 * ROUNDING_INSET,
+        height: size.height - 2 * ROUNDING_INSET,
+    };
+    const fitted = inscribeSize(rect, turned(area, transform), transform.angle);
+    const span = mapRect(toOpened, fitted);
+    const [minX, minY] = [span.width / 2 + ROUNDING_INSET, span.height / 2 + ROUNDING_INSET];
+    const center = mapPoint(frame.matrix, {
+        x: clamp(centerOf(opened).x, minX, size.width - minX),
+        y: clamp(centerOf(opened).y, minY, size.height - minY),
+    });
+    return placeInFrame(center, fitted, frame);
 }
 
 /** The stored crop in whole pixels of the seen frame. It stays upright around the same point. */
 export function seenCrop(size, transform) {
+    const { crop, angle, keepWhole } = transform;
     const frame = seenFrame(size, transform);
-    if (!transform.crop) return rectOf(frame);
-    const center = mapPoint(frame.matrix, centerOf(transform.crop));
-    const wanted = turned(transform.crop, transform);
-    const fit = Math.min(1, frame.width / wanted.width, frame.height / wanted.height);
-    const width = Math.max(1, Math.round(wanted.width * fit));
-    const height = Math.max(1, Math.round(wanted.height * fit));
-    return {
-        x: clamp(Math.round(center.x - width / 2), 0, frame.width - width),
-        y: clamp(Math.round(center.y - height / 2), 0, frame.height - height),
-        width,
-        height,
-    };
+    if (!crop) return frame.defaultCrop;
+    const cropSize = turned(crop, transform);
+    const fitted = scaledSize(cropSize, Math.min(1, scaleToFit(cropSize, frame)));
+    const rect = placeInFrame(mapPoint(frame.matrix, centerOf(crop)), fitted, frame);
+    return angle === 0 || keepWhole ? rect : fitInsidePicture(rect, frame, size, transform);
 }
 
 /** The crop to store for a rectangle of the seen frame. */
