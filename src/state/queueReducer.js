@@ -32,6 +32,15 @@ const mapItems = (queue, change) => ({ ...queue, items: queue.items.map(change) 
 const mapItem = (queue, id, change) =>
     mapItems(queue, (item) => (item.id === id ? change(item) : item));
 
+const isMirrored = ({ transform }) => transform.flipH !== transform.flipV;
+
+/** A preset's flip carries no angle, so the item's own straightening is mirrored with it. */
+function applyChanges({ pipeline }, changes) {
+    const changed = withChanges(pipeline, changes);
+    if (isMirrored(changed) === isMirrored(pipeline)) return changed;
+    return withChanges(pipeline, { 'transform.angle': 0 - pipeline.transform.angle, ...changes });
+}
+
 function movedOnFrom(queue, id) {
     if (id !== queue.currentId) return queue;
     return { ...queue, currentId: nextToSave(queue.items, currentIndex(queue))?.id ?? id };
@@ -87,15 +96,13 @@ const ACTIONS = {
     savedAll,
 
     edit: (queue, { id = queue.currentId, changes, gesture }) =>
-        mapItem(queue, id, (item) =>
-            edited(item, withChanges(item.pipeline, changes), { gesture }),
-        ),
+        mapItem(queue, id, (item) => edited(item, applyChanges(item, changes), { gesture })),
 
     editAll: (queue, { changes, group }) =>
         mapItems(queue, (item) => {
             // A sheet that has been split stays out of the batch.
             if (item.status === 'split' && item.id !== queue.currentId) return item;
-            const pipeline = withChanges(item.pipeline, changes);
+            const pipeline = applyChanges(item, changes);
             // The open item takes the step even if it is unchanged: Undo is pressed there.
             return edited(item, item.id === queue.currentId ? { ...pipeline } : pipeline, {
                 group,
@@ -105,9 +112,7 @@ const ACTIONS = {
     editItems(queue, { ids, changes, group }) {
         const editedIds = new Set(ids);
         return mapItems(queue, (item) =>
-            editedIds.has(item.id)
-                ? edited(item, withChanges(item.pipeline, changes), { group })
-                : item,
+            editedIds.has(item.id) ? edited(item, applyChanges(item, changes), { group }) : item,
         );
     },
 

@@ -85,3 +85,11 @@ describe('undo and redo', () => {
         expect(tolerances(after(...actions, undo, redo))).toEqual([20, 20, 20]);
     });
 });
+
+test('a flip applied to all keeps a straightened item level', () => {
+    const { items } = after(
+        { type: 'edit', id: 'b', changes: { 'transform.angle': -6 } },
+        { type: 'editAll', changes: { 'transform.flipH': true }, group: 'all' },
+    );
+    expect(items.map(({ pipeline }) => pipeline.transform.angle)).toEqual([0, 6, 0]);
+});
