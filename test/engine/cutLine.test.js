@@ -38,6 +38,12 @@ test('each piece gets its own line until they meet, and dust gets none', async (
     expect([await linesAt(1), await linesAt(4)]).toEqual([2, 1]);
 });
 
+test('with Corners, the line runs around the rounded picture and not around its motifs', async () => {
+    const motifs = '<circle cx="70" cy="150" r="20"/><circle cx="230" cy="150" r="20"/>';
+    const svg = textOf(await sticker(BLUE_BACKGROUND + motifs, { 'stylize.corners.on': true }));
+    expect(commandsOf(svg).match(/M/g)).toHaveLength(1);
+});
+
 test('the SVG holds the very picture, at the size that its density gives', async () => {
     const svg = textOf(
         await sticker(RING, { 'vectorize.cutLine.widthMm': null, 'output.dpi': 300 }),

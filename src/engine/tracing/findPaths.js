@@ -1,3 +1,4 @@
+import { isShapedByStyle } from '../cutLine/findBleedColor.js';
 import stickerLayout from '../cutLine/stickerLayout.js';
 import traceCutLine from '../cutLine/traceCutLine.js';
 import KisscutError from '../KisscutError.js';
@@ -36,7 +37,7 @@ export async function findCutLine(pipeline, output, job) {
     const artwork = await renderTraceable(pipeline, job);
     const layout = stickerLayout(artwork, pipeline.vectorize.cutLine, output);
     const outlines = await traced(pipeline, layout, job, (background) =>
-        traceCutLine(artwork, background, layout, pipeline, job),
+        traceCutLine(artwork, isShapedByStyle(pipeline) ? null : background, layout, pipeline, job),
     );
     return { artwork, layout, outlines };
 }
