@@ -235,6 +235,12 @@ describe('by shape', () => {
         expect(countPixels(blue, isRed)).toBe(0);
     });
 
+    test('the Remove brush also clears where a neighbor was', async () => {
+        const stroke = { points: [100, 100], radius: 6, erase: false, remove: true };
+        const [red] = await savedTiles(await packed(), 'shape', {}, { 'bg.protectMask': [stroke] });
+        expect(pixelAt(red, 90, 90)[3]).toBe(0);
+    });
+
     test('a piece inside an open outline belongs to that outline', async () => {
         const shapes = `<path d="M20 110V20H110V110" fill="none" stroke="black" stroke-width="8"/>
             <circle cx="65" cy="65" r="15"/><circle cx="170" cy="70" r="40"/>`;

@@ -1,5 +1,6 @@
 import { wordsOf } from '../bitmap.js';
 import { hexToRgba } from '../color.js';
+import { withAlpha } from '../cutout/colorWords.js';
 import { openedToPicture } from '../cutout/readBorder.js';
 import { chain, invert, translation } from '../geometry.js';
 import { measureVisibleRect } from '../layout/visibleRect.js';
@@ -31,7 +32,8 @@ export default {
                     const row = b * x + d * y + f;
                     const isOutside = column < 0 || row < 0 || column >= width || row >= height;
                     if (isOutside || isNeighbor[(row | 0) * width + (column | 0)]) {
-                        words[at] = cleared;
+                        // A pixel that the Remove brush has cleared stays clear.
+                        words[at] = withAlpha(cleared, Math.min(cleared >>> 24, words[at] >>> 24));
                     }
                 }
             }
