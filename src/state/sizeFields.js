@@ -5,6 +5,7 @@ import mapValues from 'lodash/mapValues.js';
 import round from 'lodash/round.js';
 import { scaledSize } from '../engine/geometry.js';
 import { heightFor, shapeOfRatio, sizeAfterCanvas, widthFor } from '../engine/layout/sizes.js';
+import { DEFAULT_PIPELINE } from '../engine/pipeline.js';
 import { MAX_SIDE } from '../engine/settings.js';
 
 const longerSide = ({ width, height }) => Math.max(width, height);
@@ -13,6 +14,10 @@ export const sideChanges = (stage, { width, height }) => ({
     [`${stage}.w`]: width,
     [`${stage}.h`]: height,
 });
+
+/** Whether the 'resize' or 'canvas' `stage` has never been given a size. */
+export const hasDefaultSides = (stage, { w, h }) =>
+    w === DEFAULT_PIPELINE[stage].w && h === DEFAULT_PIPELINE[stage].h;
 
 /** A size as it is, or as large as it may be. */
 export const startingSides = (size) => scaledSize(size, Math.min(1, MAX_SIDE / longerSide(size)));
@@ -40,9 +45,10 @@ export function rangeOfSide(side, { shape, percentOf }) {
 function canvasSides(before, after, size) {
     const present = sizeAfterCanvas(size, before);
     if (after.mode === 'abs') {
-        const sides = before.on
-            ? present
-            : sizeAfterCanvas(size, { ...after, mode: 'rel', w: 100, h: 100 });
+        const sides =
+            before.on || !hasDefaultSides('canvas', before)
+                ? present
+                : sizeAfterCanvas(size, { ...after, mode: 'rel', w: 100, h: 100 });
         const isReshaped = after.ratio && after.ratio !== before.ratio;
         return startingSides(
             isReshaped ? linkedSides('width', sides.width, shapeOfRatio(after.ratio)) : sides,

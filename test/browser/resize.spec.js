@@ -23,6 +23,14 @@ test('with the aspect lock on, a width of 400 makes 1000×500 200 high', async (
     expect(sizeOf(await app.savedPixels())).toEqual([400, 200]);
 });
 
+test('a typed width survives switching Resize off and on', async ({ app }) => {
+    await openResize(app);
+    await app.type('Width', 400);
+    await app.toggle('Resize').click();
+    await app.toggle('Resize').click();
+    await expect(app.field('Width')).toHaveValue('400 px');
+});
+
 test('a percentage is not taken for a width in pixels', async ({ app, page }) => {
     await openResize(app);
     await app.type('Width', '50%');

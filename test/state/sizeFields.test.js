@@ -10,6 +10,7 @@ test.each([
     [{ w: 120 }, { mode: 'abs' }, [1200, 500]],
     [{ ratio: '1:1' }, { mode: 'abs' }, [1000, 1000]],
     [{ on: false, mode: 'abs' }, { on: true }, [1000, 500]],
+    [{ on: false, mode: 'abs', w: 900, h: 900 }, { on: true }, [900, 900]],
     [{ mode: 'abs', w: 333, h: 1000 }, { mode: 'rel' }, [33.3, 200]],
     [{ mode: 'abs', w: 1600, h: 50 }, { ratio: '16:9' }, [1600, 900]],
     [{ mode: 'abs', w: 16000, h: 50 }, { ratio: '1:2' }, [8192, 16384]],
