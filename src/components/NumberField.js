@@ -27,8 +27,8 @@ export default function NumberField(props) {
         text: value === null ? '' : formatWithUnit(value, unit, i18n),
         message: props.message ?? t('fields.numberRange', range),
         parse(typed) {
-            const number =
-                parseNumber(typed, { allowsThousands: max >= 1000 }) * getUnitFactor(typed, unit);
+            const factor = getUnitFactor(typed, unit);
+            const number = factor * parseNumber(typed, { allowsThousands: max / factor >= 1000 });
             return number >= min && number <= max ? snapToStep(number, step) : null;
         },
     });

@@ -3,30 +3,30 @@ import { KILOBYTE } from '../engine/formats/outputFormats.js';
 
 // `size` is in the smallest unit of that `dimension`.
 const UNITS = {
-    px: { dimension: 'pixels', size: 1, pattern: /^(px|pix|píx|пикс)/ },
-    percent: { dimension: 'ratio', size: 1, pattern: /^%$/ },
-    degrees: { dimension: 'angle', size: 1, pattern: /^°$/ },
-    mm: { dimension: 'length', size: 1, pattern: /^(mm|мм|毫米)$/ },
-    cm: { dimension: 'length', size: 10, pattern: /^(cm|см|厘米)$/ },
+    px: { dimension: 'pixels', size: 1, pattern: /^(px?$|p[ií]x|пикс|ピクセル|픽셀|像素)/ },
+    percent: { dimension: 'ratio', size: 1, pattern: /^(%|percent|prozent|проц)/ },
+    degrees: { dimension: 'angle', size: 1, pattern: /^([°o]$|deg|gra[du]|град|度|도)/ },
+    mm: { dimension: 'length', size: 1, pattern: /^(mm|mill?[ií]m|мм|ミリ|毫米)/ },
+    cm: { dimension: 'length', size: 10, pattern: /^(cm|[cz]ent[ií]m|см|センチ|厘米)/ },
     in: {
         dimension: 'length',
         size: MM_AN_INCH,
-        pattern: /^("|in|inch(es)?|zoll|pol?|дюйм.*|英寸)$/,
+        pattern: /^("|in|zoll|pol?$|дюйм|インチ|인치|英寸)/,
     },
-    kb: { dimension: 'bytes', size: 1, pattern: /^(kb|ko|кб)$/ },
-    mb: { dimension: 'bytes', size: KILOBYTE, pattern: /^(mb|mo|мб)$/ },
+    kb: { dimension: 'bytes', size: 1, pattern: /^(k[bo]?|кб)$/ },
+    mb: { dimension: 'bytes', size: KILOBYTE, pattern: /^(m[bo]|мб)$/ },
 };
 
-const UNIT_SUFFIX = /([\p{L}%°"]+)[.\s]*$/u;
+const UNIT_SUFFIX = /\d\s*([\p{L}%°"]+)[.\s]*$/u;
 
 /**
- * The factor that converts the number in `typed` to `fieldUnit`, or NaN if its unit measures
- * something else. It is 1 where either unit is missing or unknown.
+ * The factor that converts the number in `typed` to `fieldUnit`, or NaN if its unit is unknown or
+ * measures something else. It is 1 where either unit is missing.
  */
 export default function getUnitFactor(typed, fieldUnit) {
-    const [, suffix = ''] = UNIT_SUFFIX.exec(typed.normalize('NFKC').toLowerCase()) ?? [];
-    const source = Object.values(UNITS).find(({ pattern }) => pattern.test(suffix));
+    const suffix = UNIT_SUFFIX.exec(typed.normalize('NFKC').toLowerCase())?.[1];
     const target = UNITS[fieldUnit];
-    if (!source || !target) return 1;
-    return source.dimension === target.dimension ? source.size / target.size : NaN;
+    if (!suffix || !target) return 1;
+    const source = Object.values(UNITS).find(({ pattern }) => pattern.test(suffix));
+    return source?.dimension === target.dimension ? source.size / target.size : NaN;
 }

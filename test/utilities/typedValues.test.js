@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { normalizeHex } from '../../src/engine/color.js';
 import getUnitFactor from '../../src/utilities/getUnitFactor.js';
 import parseNumber from '../../src/utilities/parseNumber.js';
@@ -37,11 +38,23 @@ test.each([
     ['6 дюйм.', 'in', 1],
     ['2 MB', 'kb', 1000],
     ['10%', undefined, 1],
+    ['5 deg', 'degrees', 1],
+    ['2k', 'px', NaN],
     ['50%', 'px', NaN],
     ['10 cm', 'px', NaN],
 ])('the factor from "%s" to %s is %d', (typed, fieldUnit, expected) => {
     expect(getUnitFactor(typed, fieldUnit)).toBe(expected);
 });
+
+test.each(readdirSync('src/locales').filter((name) => name.endsWith('.json')))(
+    'a field accepts every unit as %s shows it',
+    (fileName) => {
+        const { units } = JSON.parse(readFileSync(`src/locales/${fileName}`));
+        const isRefused = (unit) =>
+            getUnitFactor(units[unit].replace('{{value}}', '5'), unit) !== 1;
+        expect(Object.keys(units).filter(isRefused)).toEqual([]);
+    },
+);
 
 test.each([
     ['fff', '#FFFFFFFF'],
