@@ -5,20 +5,26 @@ export const hasKeyboard = true;
 
 export const COMMAND_KEY = /Mac|iP/.test(navigator.platform) ? '⌘' : 'Ctrl';
 
-const belongsElsewhere = ({ target }) => Boolean(target.closest?.('input, textarea, [aria-modal]'));
+// A field has no use for these, and the browser would save or replace the page.
+const FILE_BINDINGS = ['$mod+s', '$mod+o'];
 
 /** Runs `{ '$mod+z': undo }` while enabled, unless the keys go to a field or a dialog. */
 export function useShortcuts(actions, enabled) {
     const bindings = Object.keys(actions).join(' ');
-    const act = useEffectEvent((keys, event) => {
-        if (event.defaultPrevented || belongsElsewhere(event)) return;
+    const runAction = useEffectEvent((keys, event) => {
+        if (event.defaultPrevented || event.target.closest?.('[aria-modal]')) return;
+        if (event.target.closest?.('input, textarea') && !FILE_BINDINGS.includes(keys)) return;
         event.preventDefault();
         actions[keys](event);
     });
     useEffect(() => {
         if (!enabled) return;
-        const handlers = bindings.split(' ').map((keys) => [keys, (event) => act(keys, event)]);
-        return tinykeys(window, Object.fromEntries(handlers));
+        const subscriptions = bindings.split(' ').map((keys) => {
+            // TextInput stops its key events from bubbling.
+            const options = { capture: FILE_BINDINGS.includes(keys) };
+            return tinykeys(window, { [keys]: (event) => runAction(keys, event) }, options);
+        });
+        return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     }, [bindings, enabled]);
 }
 

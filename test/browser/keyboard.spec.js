@@ -155,6 +155,11 @@ test.describe('in the Editor', () => {
         await expect(app.button('Save As JPEG')).toBeFocused();
     });
 
+    test('Ctrl+S opens Save while a field has focus', async ({ app }) => {
+        await app.field('Straighten value').press('ControlOrMeta+s');
+        await expect(app.button('Save As PNG')).toBeVisible();
+    });
+
     test('single-key shortcuts can be turned off', async ({ app, page }) => {
         await app.button('Keyboard shortcuts').click();
         await app.toggle('Single-key shortcuts').click();
