@@ -15,5 +15,11 @@ export default function Save({ navigation }) {
     // A write that has begun is finished, even if the user leaves meanwhile.
     const leave = () => navigation.isFocused() && navigation.goBack();
 
+    // Undo in a toast can remove the item.
+    const isRemoved = useQueue((queue) => queue.items.length > 0 && !itemById(queue, id));
+    useEffect(() => {
+        if (isRemoved) navigation.goBack();
+    }, [navigation, isRemoved]);
+
     return item ? <SaveSheet item={item} onSaved={leave} /> : null;
 }

@@ -1,8 +1,16 @@
 import mapValues from 'lodash/mapValues.js';
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import {
+    createContext,
+    useCallback,
+    useContext,
+    useEffect,
+    useMemo,
+    useRef,
+    useState,
+} from 'react';
 import { DEFAULT_PIPELINE } from '../engine/pipeline.js';
-import { useQueue } from './QueueContext.js';
-import { awaitsSave } from './queueReducer.js';
+import { useQueue, useQueueStore } from './QueueContext.js';
+import { awaitsSave, itemById } from './queueReducer.js';
 import useOriginalCopies from './saving/useOriginalCopies.js';
 import { useServices } from './ServicesContext.js';
 import { useSettings } from './SettingsContext.js';
@@ -36,19 +44,28 @@ export function SavingProvider({ children }) {
     const hasItems = useQueue(({ items }) => items.length > 0);
     const wouldLoseEdits = useQueue(({ items }) => items.some(hasUnsavedEdits));
     const keepCopy = useOriginalCopies();
+    const { getState } = useQueueStore();
     const [chosenOutput, setChosenOutput] = useState({});
+    const chosenForId = useRef(null);
     const [destination, chooseDestination] = useState({ kind: destinations.kinds[0] });
 
-    // A new queue starts from the defaults, and a new default counts at once.
-    useEffect(() => setChosenOutput({}), [hasItems, defaultFormat, defaultQuality]);
+    useEffect(() => setChosenOutput({}), [defaultFormat, defaultQuality]);
+
+    // A new queue starts from the defaults, and a reopened one keeps its choices.
+    useEffect(() => {
+        if (hasItems && !itemById(getState(), chosenForId.current)) setChosenOutput({});
+    }, [getState, hasItems]);
 
     useEffect(() => {
         if (wouldLoseEdits) return appWindow.askBeforeClosing();
     }, [appWindow, wouldLoseEdits]);
 
     const value = useMemo(() => {
-        const chooseOutput = (changes) => setChosenOutput((chosen) => ({ ...chosen, ...changes }));
+        function chooseOutput(changes) {
+            chosenForId.current = getState().currentId;
+            setChosenOutput((chosen) => ({ ...chosen, ...changes }));
+        }
         return { chosenOutput, chooseOutput, destination, chooseDestination, keepCopy };
-    }, [chosenOutput, destination, keepCopy]);
+    }, [getState, chosenOutput, destination, keepCopy]);
     return <SavingContext value={value}>{children}</SavingContext>;
 }

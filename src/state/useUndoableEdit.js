@@ -1,17 +1,17 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNotify } from './NoticeContext.js';
 import { useQueueStore } from './QueueContext.js';
 import { itemById } from './queueReducer.js';
+import useUndoOffer from './useUndoOffer.js';
 
 /**
  * Returns `applyEdit(action, text, id)`, which dispatches a queue `action` and shows `text` with
  * Undo. The undo step is the one that `action` adds to item `id`, by default the open item.
  */
 export default function useUndoableEdit() {
-    const { t } = useTranslation();
     const { dispatch, getState } = useQueueStore();
     const notify = useNotify();
+    const offerUndo = useUndoOffer();
 
     return useCallback(
         (action, text, id = getState().currentId) => {
@@ -19,10 +19,13 @@ export default function useUndoableEdit() {
             const previousStep = getLastStep();
             dispatch(action);
             const step = getLastStep();
-            const onPress = () => getLastStep() === step && dispatch({ type: 'undo', id });
-            const undo = step !== previousStep && { label: t('common.undo'), onPress };
-            notify({ text, topic: 'applied', action: undo });
+            const notice = { text, topic: 'applied' };
+            if (step === previousStep) return notify(notice);
+            offerUndo(notice, {
+                undo: () => dispatch({ type: 'undo', id }),
+                canUndo: () => getLastStep() === step,
+            });
         },
-        [t, dispatch, getState, notify],
+        [dispatch, getState, notify, offerUndo],
     );
 }

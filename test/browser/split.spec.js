@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import { expect, test } from '../support/browserTest.js';
-import { samplePath } from '../support/driveApp.js';
+import { fileOf, samplePath } from '../support/driveApp.js';
+import { presetFile } from '../support/driveBatch.js';
 import { decodeWithSharp, pixelAt, sizeOf } from '../support/pictures.js';
 
 const rowsOf = (page) => page.getByRole('button', { name: /^sheet/ });
@@ -37,6 +39,16 @@ test('a tile is left out by keyboard, and the others are numbered on', async ({ 
     const [star, sheet] = await Promise.all([bytes, samplePath('sheet.png')].map(decodeWithSharp));
     expect(name).toBe('sheet-01.png');
     expect(pixelAt(star, star.width / 2, star.height / 2)).toEqual(pixelAt(sheet, 890, 330));
+});
+
+test('the first tile has the number 01 in a single save', async ({ app }) => {
+    await app.open(
+        fileOf('sheet.png', await readFile(samplePath('sheet.png'))),
+        presetFile({ output: { namePattern: 'sku-{number}' } }),
+    );
+    await app.stage('Split');
+    await app.button('Split into 4 files').click();
+    expect((await app.save()).name).toBe('sku-01.png');
 });
 
 test('Reset on a tile keeps its crop', async ({ app }) => {

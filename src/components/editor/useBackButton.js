@@ -9,7 +9,7 @@ import useMenu from '../useMenu.js';
 
 /**
  * Handles Back in the Editor. It closes the queue pane (if `hideQueue` is given), else the active
- * tool, else the Editor: with Undo for one item, and after confirmation for several.
+ * tool, else the Editor: with Undo, and for several items only after confirmation.
  */
 export default function useBackButton(hideQueue) {
     const { t } = useTranslation();
@@ -17,7 +17,7 @@ export default function useBackButton(hideQueue) {
     const isRootScreen = useRoute().name === 'Editor';
     const queue = useQueueStore();
     const workbench = useWorkbenchStore();
-    const { removeCurrent } = useQueueActions();
+    const { removeAll, removeCurrent } = useQueueActions();
     const showMenu = useMenu();
 
     useBackHandler(() => {
@@ -26,7 +26,7 @@ export default function useBackButton(hideQueue) {
         const closeAll = {
             label: t('queue.closeAll'),
             destructive: true,
-            onPress: () => queue.dispatch({ type: 'clear' }),
+            onPress: removeAll,
         };
         if (hideQueue) hideQueue();
         else if (tool && tool !== panelDefaults.tool) workbench.dispatch(panelDefaults);

@@ -18,17 +18,21 @@ export default function PresetMenu({ preset }) {
     const [isRenaming, setRenaming] = useState(false);
     const hasOpenItem = useCurrentItem(Boolean);
     const captureLook = useCaptureLook();
-    const { id, name, stages } = preset;
-    const undo = { label: t('common.undo'), onPress: () => change({ type: 'add', preset }) };
+    const { id, name, stages, pipeline } = preset;
+    const createUndo = (action) => ({ label: t('common.undo'), onPress: () => change(action) });
 
     function updatePreset() {
-        change({ type: 'add', preset: { ...preset, ...captureLook(stages) } });
+        change({ type: 'update', id, look: captureLook(stages) });
+        const undo = createUndo({ type: 'update', id, look: { stages, pipeline } });
         notify({ text: t('presets.updated', { name }), action: undo });
     }
 
     function deletePreset() {
         change({ type: 'remove', id });
-        notify({ text: t('presets.deleted', { name }), action: undo });
+        notify({
+            text: t('presets.deleted', { name }),
+            action: createUndo({ type: 'add', preset }),
+        });
     }
 
     const entries = [

@@ -6,8 +6,8 @@ import { BRAND, layout, themedStyles } from '../../styles/theme.js';
 import Checkerboard from '../Checkerboard.js';
 import FrameImage from '../editor/FrameImage.js';
 
-function FittedResult({ itemId, area, isFlattened }) {
-    const frame = useResultFrame(itemId, area);
+function FittedResult({ item, area, isFlattened }) {
+    const frame = useResultFrame(item, area);
     if (!frame) return null;
     const size = scaledSize(frame, scaleToFit(frame, area));
     return (
@@ -19,7 +19,7 @@ function FittedResult({ itemId, area, isFlattened }) {
 }
 
 /** The result as large as it fits, on white if it `isFlattened`, below `children`. */
-export default function ResultPreview({ itemId, isFlattened, children }) {
+export default function ResultPreview({ item, isFlattened, children }) {
     const styles = useStyles();
     const [area, setArea] = useState(null);
     return (
@@ -31,7 +31,7 @@ export default function ResultPreview({ itemId, isFlattened, children }) {
                 style={[layout.fill, layout.center]}
             >
                 {area?.height > 0 && (
-                    <FittedResult itemId={itemId} area={area} isFlattened={isFlattened} />
+                    <FittedResult item={item} area={area} isFlattened={isFlattened} />
                 )}
             </View>
         </View>

@@ -8,8 +8,8 @@ const SIDE = 104;
 const MIN_TEXT_WIDTH = 150;
 
 /** The result as a thumbnail, with `children` beside it. */
-export default function ResultThumbnail({ itemId, children }) {
-    const frame = useResultFrame(itemId, { width: SIDE, height: SIDE });
+export default function ResultThumbnail({ item, children }) {
+    const frame = useResultFrame(item, { width: SIDE, height: SIDE });
     const fontScale = useFontScale();
     return (
         <View style={[layout.wrap, styles.row]}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { baseName, fileToWrite } from '../../engine/formats/fileNames.js';
 import { keepsTransparency } from '../../engine/formats/outputFormats.js';
+import { getBatchItems } from '../../state/batch/batchEntries.js';
 import { planNames } from '../../state/batch/namePattern.js';
 import { useQueueStore } from '../../state/QueueContext.js';
 import useSaveActions from '../../state/saving/useSaveActions.js';
@@ -29,7 +30,10 @@ export default function SaveSheet({ item, onSaved }) {
     const { dispatch, getState } = useQueueStore();
     const { chooseOutput, destination, chooseDestination } = useSaving();
     const output = useOutputOf()(item.pipeline);
-    const [plannedName] = useState(() => planNames(output.namePattern, getState().items));
+    const [plannedName] = useState(() => {
+        const items = item.status === 'split' ? getState().items : getBatchItems(getState());
+        return planNames(output.namePattern, items);
+    });
     const [typedName, setTypedName] = useState(null);
     const nameOf = (size) =>
         typedName === null ? plannedName(item.id, size) : baseName(typedName);
@@ -101,13 +105,13 @@ export default function SaveSheet({ item, onSaved }) {
 
     return isWide ? (
         <SidePanePage title={t('common.save')} fields={fields} actions={buttons}>
-            <ResultPreview itemId={item.id} isFlattened={!keepsTransparency(output.format)}>
+            <ResultPreview item={item} isFlattened={!keepsTransparency(output.format)}>
                 {summary}
             </ResultPreview>
         </SidePanePage>
     ) : (
         <Page title={t('common.save')} foot={buttons}>
-            <ResultThumbnail itemId={item.id}>{summary}</ResultThumbnail>
+            <ResultThumbnail item={item}>{summary}</ResultThumbnail>
             {fields}
             <SaveAllLink />
         </Page>

@@ -2,10 +2,10 @@ import difference from 'lodash/difference.js';
 import { useTranslation } from 'react-i18next';
 import { baseName } from '../../engine/formats/fileNames.js';
 import tilePipeline from '../../engine/splitting/tilePipeline.js';
-import { useNoticeStore, useNotify } from '../../state/NoticeContext.js';
 import { useQueueStore } from '../../state/QueueContext.js';
 import { currentIndex, currentItem } from '../../state/queueReducer.js';
 import useQueueActions from '../../state/useQueueActions.js';
+import useUndoOffer from '../../state/useUndoOffer.js';
 import { opening, useChangeWorkbench } from '../../state/WorkbenchContext.js';
 
 function createTilePicks({ name, source, sourceKind, file, pipeline }, searchResult, rects) {
@@ -26,33 +26,16 @@ function createTilePicks({ name, source, sourceKind, file, pipeline }, searchRes
 /** Returns `splitSheet(searchResult, rects)`, which queues tiles after the open item. */
 export default function useSplitting() {
     const { t } = useTranslation();
-    const { dispatch, getState, subscribe } = useQueueStore();
+    const { dispatch, getState } = useQueueStore();
     const { addPicks } = useQueueActions();
     const changeWorkbench = useChangeWorkbench();
-    const notify = useNotify();
-    const noticeStore = useNoticeStore();
+    const offerUndo = useUndoOffer();
 
     function undoSplit(sheet, tiles) {
         dispatch({ type: 'update', id: sheet.id, fields: { status: sheet.status } });
         dispatch({ type: 'select', id: sheet.id });
         tiles.forEach(({ id }) => dispatch({ type: 'remove', id }));
         changeWorkbench(opening({ id: 'split', tool: 'split' }));
-    }
-
-    /** Undo removes the tiles, so it is offered only until one of them is edited or saved. */
-    function offerUndo(sheet, tiles) {
-        const noticeId = `split-${tiles[0].id}`;
-        notify({
-            id: noticeId,
-            text: t('split.added', { count: tiles.length }),
-            tone: 'success',
-            action: { label: t('common.undo'), onPress: () => undoSplit(sheet, tiles) },
-        });
-        const unsubscribe = subscribe(() => {
-            if (difference(tiles, getState().items).length === 0) return;
-            unsubscribe();
-            noticeStore.dispatch({ dismiss: noticeId });
-        });
     }
 
     return function splitSheet(searchResult, rects) {
@@ -68,6 +51,11 @@ export default function useSplitting() {
 
         dispatch({ type: 'update', id: sheet.id, fields: { status: 'split' } });
         changeWorkbench(opening({ id: 'background' }));
-        offerUndo(sheet, tiles);
+        const notice = { text: t('split.added', { count: tiles.length }), tone: 'success' };
+        offerUndo(notice, {
+            undo: () => undoSplit(sheet, tiles),
+            // Undo removes the tiles, so it is offered only until one of them is edited or saved.
+            canUndo: () => difference(tiles, getState().items).length === 0,
+        });
     };
 }

@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
-import { useCallback, useMemo, useState } from 'react';
-import { useQueueStore } from '../QueueContext.js';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { usePipeline, useQueueStore } from '../QueueContext.js';
 import { useOutputOf, useSaving } from '../SavingContext.js';
 
 function findMostCommonOutput({ items }) {
@@ -19,8 +19,13 @@ export default function useBatchOutput() {
     const [itemOutput, setItemOutput] = useState(() => findMostCommonOutput(getState()));
     const [overrides, setOverrides] = useState({});
 
-    // A touch-up can apply another preset to all items.
-    useFocusEffect(useCallback(() => setItemOutput(findMostCommonOutput(getState())), [getState]));
+    // A touch-up can apply another preset to all items, and Undo in a toast can take one back.
+    const isFocused = useIsFocused();
+    const openOutputJson = usePipeline((pipeline) => JSON.stringify(pipeline.output));
+    useEffect(() => {
+        if (isFocused && getState().items.length > 0)
+            setItemOutput(findMostCommonOutput(getState()));
+    }, [getState, isFocused, openOutputJson]);
 
     const output = useMemo(
         () => ({ ...outputOf({ output: itemOutput }), ...overrides }),

@@ -35,6 +35,13 @@ const ACTIONS = {
         ),
     }),
 
+    update: (state, { id, look }) => ({
+        ...state,
+        presets: state.presets.map((preset) =>
+            preset.id === id ? { ...preset, ...look } : preset,
+        ),
+    }),
+
     remove: (state, { id }) => ({ ...state, presets: except(state.presets, id) }),
     used,
 

@@ -9,7 +9,7 @@ const SETTLE_MS = 200;
  * has nothing left to wait for. Gives `{ result, error, progress }`, the picture's `size` once it
  * is known, and `exported()`: the promise of that same result, which tries again after a failure.
  */
-export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
+export default function useExportAhead({ id, pipeline }, { format, quality, maxKb, dpi }) {
     const runJob = useItemJobs();
     const [state, setState] = useState({ progress: 0 });
     const latest = useRef(null);
@@ -22,7 +22,7 @@ export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
         let running = null;
 
         function start() {
-            const request = { output: { format, quality, maxKb, dpi } };
+            const request = { pipeline, output: { format, quality, maxKb, dpi } };
             const onProgress = (progress) => show({ progress });
             onProgress(0);
             running = runJob('exportPicture', id, request, { signal, onProgress });
@@ -45,7 +45,7 @@ export default function useExportAhead(id, { format, quality, maxKb, dpi }) {
             clearTimeout(timer);
             controller.abort();
         };
-    }, [runJob, id, format, quality, maxKb, dpi]);
+    }, [runJob, id, pipeline, format, quality, maxKb, dpi]);
 
     return { ...state, exported: useCallback(() => latest.current(), []) };
 }

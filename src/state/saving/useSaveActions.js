@@ -30,7 +30,7 @@ export default function useSaveActions(item, { output, nameOf, onSaved }) {
     const report = useReportError();
     const runJob = useItemJobs();
     const prepareOverwrite = useOverwrite();
-    const ahead = useExportAhead(item.id, output);
+    const ahead = useExportAhead(item, output);
     const { attempt, failure, ...state } = useSaveAttempt();
     const [overwriteProgress, setOverwriteProgress] = useState(null);
 
