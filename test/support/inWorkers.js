@@ -1,4 +1,8 @@
-/** Runs a function in each of a page's workers, to break something there. */
+/**
+ * Runs a function in each of a page's engine workers, to break something there. The ZIP worker is
+ * left out, because it can terminate during the call.
+ */
 export default function inWorkers(page, change) {
-    return Promise.all(page.workers().map((worker) => worker.evaluate(change)));
+    const engineWorkers = page.workers().filter((worker) => worker.url().includes('engineWorker'));
+    return Promise.all(engineWorkers.map((worker) => worker.evaluate(change)));
 }
