@@ -51,6 +51,11 @@ export const isWholePixelShift = ([a, b, c, d, e, f]) =>
 
 export const rectOf = ({ width, height }) => ({ x: 0, y: 0, width, height });
 
+export const centerOf = ({ x = 0, y = 0, width, height }) => ({
+    x: x + width / 2,
+    y: y + height / 2,
+});
+
 /** The whole pixels of an area that a rectangle, grown by `padding`, touches. May be empty. */
 export function pixelsTouched(rect, area, padding = 0) {
     const x = Math.max(0, Math.floor(rect.x - padding));
@@ -58,6 +63,21 @@ export function pixelsTouched(rect, area, padding = 0) {
     const right = Math.min(area.width, Math.ceil(rect.x + rect.width + padding));
     const bottom = Math.min(area.height, Math.ceil(rect.y + rect.height + padding));
     return { x, y, width: Math.max(0, right - x), height: Math.max(0, bottom - y) };
+}
+
+/** Like `pixelsTouched`, for a `region` that need not start at the origin. */
+export function clipToRegion(rect, region, padding) {
+    const { x = 0, y = 0 } = region;
+    const clipped = pixelsTouched(mapRect(translation(-x, -y), rect), region, padding);
+    return mapRect(translation(x, y), clipped);
+}
+
+export function unionRects(first, second) {
+    const x = Math.min(first.x, second.x);
+    const y = Math.min(first.y, second.y);
+    const right = Math.max(first.x + first.width, second.x + second.width);
+    const bottom = Math.max(first.y + first.height, second.y + second.height);
+    return { x, y, width: right - x, height: bottom - y };
 }
 
 export const scaleToFit = (size, box) => Math.min(box.width / size.width, box.height / size.height);

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import range from 'lodash/range.js';
+import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
+import { createBox, getBoxBounds, moveVisibleEdges } from '../../src/engine/subject/boxGeometry.js';
 import createMinimumCut, { DIRECTIONS } from '../../src/engine/subject/minimumCut.js';
 import { anyBitmap, SEEDED } from '../support/arbitraries.js';
 import { pacer, runJob } from '../support/nodeEngine.js';
-import { drawShapes, pixelAt, sizeOf } from '../support/pictures.js';
+import { drawShapes, pixelAt, sharpOf, sizeOf } from '../support/pictures.js';
 import {
     computeIoU,
     drawOnStripes,
@@ -87,6 +89,39 @@ test('a Protect stroke that leaves the box keeps nothing beyond its own end', as
 test('the box stays on its object through a quarter turn', async () => {
     const cutOut = await cutWithBox(RED_DISC + SECOND_DISC, DISC_BOX, { 'transform.rot90': 1 });
     expect(sizeOf(cutOut)).toEqual([120, 180]);
+    expect(await measureIoU(cutOut, RED_DISC)).toBeGreaterThan(0.98);
+});
+
+test('a close box keeps all of its object through straightening', async () => {
+    const bar = '<rect x="30" y="45" width="120" height="30" fill="#dc1e1e"/>';
+    const box = { x: 26, y: 41, width: 128, height: 38 };
+    const changes = { 'transform.angle': 20, 'transform.keepWhole': true };
+    const keptArea = sum(getAlphaChannel(await cutWithBox(bar, box, changes))) / 255;
+    expect(keptArea / (120 * 30)).toBeCloseTo(1, 1);
+});
+
+test('a box drawn on a mirrored and straightened picture comes back as drawn', () => {
+    const size = { width: 301, height: 200 };
+    const transform = { rot90: 1, flipH: true, flipV: false, angle: 7.3 };
+    const drawn = { x: 51, y: 60, width: 61, height: 90 };
+    expect(getBoxBounds(size, transform, createBox(size, transform, drawn))).toEqual(drawn);
+});
+
+test('moving one edge of a box keeps the edge that a crop hides', () => {
+    const bounds = { x: -40, y: 10, width: 100, height: 50 };
+    const visible = { ...bounds, x: 0, width: 60 };
+    const moved = { ...visible, width: 61 };
+    expect(moveVisibleEdges(bounds, visible, moved)).toEqual({ ...bounds, width: 101 });
+});
+
+test("a tile's background is its own, not the sheet's paper", async () => {
+    const margin = { left: 200, top: 50, right: 20, bottom: 50, background: 'white' };
+    const sheet = await sharpOf(await drawPhoto(RED_DISC))
+        .extend(margin)
+        .png()
+        .toBuffer();
+    const tile = { 'transform.crop': { x: 200, y: 50, width: 180, height: 120 } };
+    const cutOut = await exportCutOut(sheet, { ...tile, 'split.tile': tile, 'bg.mode': 'box' });
     expect(await measureIoU(cutOut, RED_DISC)).toBeGreaterThan(0.98);
 });
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mapRect, pixelsTouched, rectOf, translation } from '../../engine/geometry.js';
-import { seenCrop, storedCrop } from '../../engine/transform/transformGeometry.js';
+import { createBox, getBoxBounds, moveVisibleEdges } from '../../engine/subject/boxGeometry.js';
+import { seenCrop } from '../../engine/transform/transformGeometry.js';
 import { useReportError } from '../../state/NoticeContext.js';
 import { useCurrentItem, useEdit } from '../../state/QueueContext.js';
 import useItemJobs from '../../state/useItemJobs.js';
@@ -28,19 +29,23 @@ export default function BoxTool(overlay) {
     if (!box) return null;
 
     const crop = seenCrop(file, transform);
-    const seen = seenCrop(file, { ...transform, crop: box });
-    const rect = pixelsTouched(mapRect(translation(-crop.x, -crop.y), seen), overlay.frame);
-    function move(moved) {
-        const uncropped = mapRect(translation(crop.x, crop.y), moved);
-        edit({ 'bg.box': storedCrop(file, transform, uncropped) });
+    const bounds = mapRect(translation(-crop.x, -crop.y), getBoxBounds(file, transform, box));
+    const visible = pixelsTouched(bounds, overlay.frame);
+    const isVisible = visible.width > 0 && visible.height > 0;
+
+    // An edge that the crop hides stays where it is, or part of the subject would become background.
+    function changeBox(moved) {
+        const rect = isVisible ? moveVisibleEdges(bounds, visible, moved) : moved;
+        const uncropped = mapRect(translation(crop.x, crop.y), rect);
+        edit({ 'bg.box': createBox(file, transform, uncropped) });
     }
 
     return (
         <RectEditor
             {...overlay}
             label={t('subject.modes.box')}
-            rect={rect.width && rect.height ? rect : rectOf(overlay.frame)}
-            onChange={move}
+            rect={isVisible ? visible : rectOf(overlay.frame)}
+            onChange={changeBox}
         />
     );
 }

@@ -1,8 +1,9 @@
 import findLast from 'lodash/findLast.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCurrentItem, useEdit } from '../../state/QueueContext.js';
+import { useCurrentItem, useEdit, usePipeline } from '../../state/QueueContext.js';
 import useSubjectMasks, { useSubjectState } from '../../state/useSubjectMasks.js';
+import { useWorkbench } from '../../state/WorkbenchContext.js';
 import { layout, LIFT, RADIUS, themedStyles } from '../../styles/theme.js';
 import Button from '../Button.js';
 import Label from '../Label.js';
@@ -14,6 +15,8 @@ function getFallbackMode({ past }) {
     return findLast(modes, (mode) => mode === 'off' || mode === 'auto') ?? 'off';
 }
 
+const hasBoxEdits = ({ bg }) => bg.mode === 'box' && (bg.box !== null || bg.protectMask.length > 0);
+
 /** Floats over the picture while the open item's mask is computed, whichever panel is open. */
 export default function SubjectProgress() {
     const { t } = useTranslation();
@@ -23,7 +26,10 @@ export default function SubjectProgress() {
     const id = useCurrentItem((item) => item.id);
     const fallbackMode = useCurrentItem(getFallbackMode);
     const fraction = useSubjectState(({ progress }) => progress[id] ?? null);
-    if (fraction === null) return null;
+    const isToolActive = useWorkbench(({ tool }) => tool === 'box' || tool === 'brush');
+    const isBoxEdited = usePipeline(hasBoxEdits);
+    // Every drag starts a new search, and the next drag could land on Cancel.
+    if (fraction === null || (isToolActive && isBoxEdited)) return null;
 
     function cancelSearch() {
         masks.cancel(id);

@@ -1,7 +1,7 @@
 import paintMarks from '../cutout/paintMarks.js';
-import { chain, mapRect, pixelsTouched } from '../geometry.js';
+import { chain, mapRect, pixelsTouched, unionRects } from '../geometry.js';
 import blurMask from '../masks/blurMask.js';
-import { boxFrame } from '../subject/boxFrame.js';
+import { getBoxTransform } from '../subject/boxGeometry.js';
 import findInBox from '../subject/findInBox.js';
 import openSource from '../subject/openSource.js';
 import refineEdge from '../subject/refineEdge.js';
@@ -27,12 +27,14 @@ async function marksOn(photo, strokes, job) {
 
 /** The subject mask of Box mode. It covers the box and its surroundings. */
 export default async function cutBox(request, job) {
-    const { bg, transform } = request.pipeline;
-    const picture = await openSource(request.pipeline, job);
-    const upright = { ...boxFrame(transform), crop: bg.box ?? (await proposeBox(request, job)) };
+    const { bg } = request.pipeline;
+    const { picture, searchArea } = await openSource(request.pipeline, job);
+    const upright = getBoxTransform(bg.box ?? (await proposeBox(request, job)));
     const frame = seenFrame(picture, upright);
     const box = seenCrop(picture, upright);
-    const part = addBackgroundMargin(box, frame);
+    // The user can drag the box out of a tile.
+    const area = unionRects(box, pixelsTouched(mapRect(frame.matrix, searchArea), frame));
+    const part = addBackgroundMargin(box, area);
     const photoAt = (size) =>
         smallPhoto(picture, size, job, chain(frame.matrix, fitting(part, size)));
     job.report(0.2);

@@ -1,21 +1,22 @@
-import { invert, mapRect, pixelsTouched, rectOf, scaledSize } from '../geometry.js';
+import { clipToRegion, invert, mapRect, rectOf, scaledSize } from '../geometry.js';
 import { runsOfMask } from '../masks/findRuns.js';
 import { boundsOfRuns } from '../masks/runs.js';
 import findInBox from '../subject/findInBox.js';
 import openSource from '../subject/openSource.js';
-import smallPhoto, { cutSizeOf } from '../subject/smallPhoto.js';
+import smallPhoto, { cutSizeOf, fitting } from '../subject/smallPhoto.js';
 
 const PADDING = 0.05;
 
 /** A box around what stands out from the picture's border, in pixels of the opened picture. */
 export default async function proposeBox({ pipeline }, job) {
-    const picture = await openSource(pipeline, job);
+    const { picture, searchArea } = await openSource(pipeline, job);
     return job.remember('proposed box', [], async () => {
-        const photo = await smallPhoto(picture, scaledSize(cutSizeOf(picture, job), 0.5), job);
+        const size = scaledSize(cutSizeOf(searchArea, job), 0.5);
+        const photo = await smallPhoto(picture, size, job, fitting(searchArea, size));
         const noMarks = new Int8Array(photo.width * photo.height);
         const cut = await findInBox(photo, { box: rectOf(photo), marks: noMarks }, job);
         const found = boundsOfRuns(await runsOfMask(cut, 255, job)) ?? rectOf(photo);
         const box = mapRect(invert(photo.matrix), found);
-        return pixelsTouched(box, picture, PADDING * Math.max(box.width, box.height));
+        return clipToRegion(box, searchArea, PADDING * Math.max(box.width, box.height));
     });
 }

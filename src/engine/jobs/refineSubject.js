@@ -11,10 +11,10 @@ import smallPhoto, { addBackgroundMargin, fitting, matteSizeOf } from '../subjec
  * subject, so a small subject in a large photo gets the matte's whole resolution.
  */
 export default async function refineSubject({ pipeline, roughMask }, job) {
-    const picture = await openSource(pipeline, job);
+    const { picture, searchArea } = await openSource(pipeline, job);
     const normalized = await normalizeMask(roughMask, job);
     const maskRegion = addBackgroundMargin(await findSubjectBounds(normalized, job), normalized);
-    const toMask = fitting(picture, normalized);
+    const toMask = fitting(searchArea, normalized);
     const region = pixelsTouched(mapRect(invert(toMask), maskRegion), picture);
     const size = matteSizeOf(region, job);
     const photo = await smallPhoto(picture, size, job, fitting(region, size));

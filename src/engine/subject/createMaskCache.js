@@ -1,16 +1,13 @@
 import findLast from 'lodash/findLast.js';
 import pull from 'lodash/pull.js';
 import sumBy from 'lodash/sumBy.js';
-import { boxFrame } from './boxFrame.js';
 
 // Masks are compressed to some tens of kilobytes, so this holds those of a large batch.
 const MAX_BYTES = 64 * 2 ** 20;
 
 /** Serializes every setting of `pipeline` that the item's mask depends on. */
-export const getMaskKey = ({ bg, transform }) =>
-    bg.mode === 'box'
-        ? JSON.stringify([bg.box, bg.protectMask, bg.keepEnclosed, boxFrame(transform)])
-        : bg.mode;
+export const getMaskKey = ({ bg }) =>
+    bg.mode === 'box' ? JSON.stringify([bg.box, bg.protectMask, bg.keepEnclosed]) : bg.mode;
 
 /** Creates a least-recently-used cache of subject masks, by item and pipeline. */
 export default function createMaskCache() {

@@ -1,7 +1,7 @@
 import {
     chain,
+    clipToRegion,
     IDENTITY,
-    pixelsTouched,
     scaledSize,
     scaleWithin,
     scaling,
@@ -19,7 +19,7 @@ const MIN_MARGIN = 8;
 /** Returns the region of `area` that a mask covers: `bounds` and some background around them. */
 export function addBackgroundMargin(bounds, area) {
     const margin = MARGIN_FRACTION * Math.max(bounds.width, bounds.height);
-    return pixelsTouched(bounds, area, Math.max(MIN_MARGIN, margin));
+    return clipToRegion(bounds, area, Math.max(MIN_MARGIN, margin));
 }
 
 /** The size at which a part is told from its background. */

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import {
+    centerOf,
     chain,
     invert,
     mapPoint,
@@ -14,8 +15,6 @@ import {
 
 // Rounding a crop's position moves it by less than this many pixels.
 const ROUNDING_INSET = 1;
-
-const centerOf = ({ x = 0, y = 0, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
 const turned = ({ width, height }, { rot90 }) =>
     rot90 % 2 ? { width: height, height: width } : { width, height };
