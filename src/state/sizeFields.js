@@ -16,7 +16,7 @@ export const sideChanges = (stage, { width, height }) => ({
 });
 
 /** Whether the 'resize' or 'canvas' `stage` has never been given a size. */
-export const hasDefaultSides = (stage, { w, h }) =>
+const hasDefaultSides = (stage, { w, h }) =>
     w === DEFAULT_PIPELINE[stage].w && h === DEFAULT_PIPELINE[stage].h;
 
 /** A size as it is, or as large as it may be. */
@@ -40,6 +40,17 @@ export function rangeOfSide(side, { shape, percentOf }) {
         max: Math.min(MAX_SIDE, floor(MAX_SIDE * percentAPixel, 1)),
         step: 0.1,
     };
+}
+
+/** The changes that switch Resize `on` or off. It starts from `size` unless sides were typed. */
+export function getResizeChanges(resize, on, size) {
+    const { width, height } = startingSides(size);
+    const { w, h } = DEFAULT_PIPELINE.resize;
+    if (on && hasDefaultSides('resize', resize))
+        return { resize: { ...resize, on, w: width, h: height } };
+    if (!on && resize.w === width && resize.h === height)
+        return { resize: { ...resize, on, w, h } };
+    return { 'resize.on': on };
 }
 
 function canvasSides(before, after, size) {

@@ -1,5 +1,5 @@
-import { withChanges } from '../../src/engine/pipeline.js';
-import { canvasChanges, rangeOfSide } from '../../src/state/sizeFields.js';
+import { DEFAULT_PIPELINE, withChanges } from '../../src/engine/pipeline.js';
+import { canvasChanges, getResizeChanges, rangeOfSide } from '../../src/state/sizeFields.js';
 import parseRatio from '../../src/utilities/parseRatio.js';
 
 const SIZE = { width: 1000, height: 500 };
@@ -18,6 +18,14 @@ test.each([
     const canvas = { ...CANVAS, ...state };
     const after = withChanges({ canvas }, canvasChanges(canvas, changed, SIZE));
     expect(after.canvas).toEqual({ ...canvas, ...changed, w, h });
+});
+
+test('Resize with no typed side starts from the present size each time', () => {
+    const toggle = (pipeline, on, size) =>
+        withChanges(pipeline, getResizeChanges(pipeline.resize, on, size));
+    const switchedOff = toggle(toggle(DEFAULT_PIPELINE, true, SIZE), false, SIZE);
+    const { resize } = toggle(switchedOff, true, { width: 300, height: 200 });
+    expect(resize).toMatchObject({ on: true, w: 300, h: 200 });
 });
 
 test('a field refuses what would take either side past the limit', () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { sizeAfterResize } from '../../engine/layout/sizes.js';
 import { useEdit, usePipeline } from '../../state/QueueContext.js';
 import useEnteringSize from '../../state/useEnteringSize.js';
-import { hasDefaultSides, sideChanges, startingSides } from '../../state/sizeFields.js';
+import { getResizeChanges } from '../../state/sizeFields.js';
 import Hint from '../Hint.js';
 import Setting from '../panels/Setting.js';
 import EnlargementHint from './EnlargementHint.js';
@@ -17,16 +17,11 @@ export default function ResizeCard({ isReplaced }) {
     const { size, isEstimate } = useEnteringSize('resize');
     const result = sizeAfterResize(size, resize);
 
-    function setOn(on) {
-        const needsSides = on && hasDefaultSides('resize', resize);
-        edit({ 'resize.on': on, ...(needsSides && sideChanges('resize', startingSides(size))) });
-    }
-
     return (
         <SwitchCard
             path="resize.on"
             label={t('resize.resize')}
-            onChange={setOn}
+            onChange={(on) => edit(getResizeChanges(resize, on, size))}
             isReplaced={isReplaced}
             disabled={isEstimate && !resize.on}
         >
