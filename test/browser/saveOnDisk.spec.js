@@ -66,7 +66,8 @@ test('the only picture can be reopened after All done, and its original restored
     await disk.write('a.png', original());
     await app.drop(disk.pathOf('a.png'));
     await turnAndGoToSave(app);
-    await app.button('Save Over Original').click();
+    // A toast with an action does not time out while the keyboard is in use.
+    await app.button('Save Over Original').press('Enter');
     await app.button('Reopen').click();
     await app.button('Undo').click();
     await app.button('Save').click();

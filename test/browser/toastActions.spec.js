@@ -54,7 +54,7 @@ test.describe('after a batch in JPEG is done', () => {
         await app.button('Save all').click();
         await app.radio('JPEG').click();
         await zipFrom(app, app.button('Save 2 files'));
-        await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+        await pressByKeyboard(page.getByRole('dialog').getByRole('button', { name: 'Done' }));
     });
 
     test('the reopened queue keeps that format', async ({ app }) => {
