@@ -26,7 +26,8 @@ export function exampleName({ namePattern, format }, entries) {
         0,
         entries.findIndex(({ error }) => !error),
     );
-    const { size = { width: '…', height: '…' } } = entries[index];
+    // An SVG has the size of the traced artwork, which no review knows.
+    const size = (format !== 'svg' && entries[index].size) || { width: '…', height: '…' };
     const items = entries.map(({ item }) => item);
     return `${fillPattern(namePattern, items, index, size)}.${extensionOf(format)}`;
 }
