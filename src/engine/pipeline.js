@@ -28,6 +28,12 @@ export const resetOf = (stages) =>
 
 export const DEFAULT_PIPELINE = withChanges({}, resetOf(STAGE_NAMES));
 
+/** The crop that a tile was split with, or null for any other picture. */
+export const getTileCrop = ({ split }) => split.tile?.['transform.crop'] ?? null;
+
+/** A tile's background color. It is cropped tight, so its own border is artwork. */
+export const getSheetColor = ({ bg, split }) => split.tile && bg.detectedColor;
+
 /** Like `resetOf`, but a tile gets back the transform and background color that it was split with. */
 export function getResetChanges({ split: { tile } }, stages) {
     const tileValues = { ...tile, 'split.tile': tile };

@@ -108,5 +108,11 @@ export function fitRatio(rect, ratio, bounds) {
     const width = Math.max(1, Math.round(exactWidth));
     const height = Math.max(1, Math.round(exactWidth / ratio));
     const center = getGripPoint(rect, WHOLE);
-    return placeInside(bounds, center.x - width / 2, center.y - height / 2, width, height);
+    const { x: left = 0, y: top = 0 } = bounds;
+    return {
+        x: roundInto(center.x - width / 2, left, left + bounds.width - width),
+        y: roundInto(center.y - height / 2, top, top + bounds.height - height),
+        width,
+        height,
+    };
 }

@@ -43,6 +43,25 @@ test('a handle keeps the chosen ratio', async ({ app }) => {
     expect(pixelAt(saved, 0, 0)).toEqual([50, 0, 90, 255]);
 });
 
+test('on a straightened picture, a handle stops at the edge and moves no other', async ({
+    app,
+}) => {
+    const readEdge = async (name) =>
+        Number(await app.slider(`Crop, ${name} edge`).getAttribute('aria-valuenow'));
+    const readOtherEdges = () => Promise.all(['left', 'top', 'bottom'].map(readEdge));
+    await app.type('Straighten value', 10);
+    await expect.poll(app.shownSize).toEqual([215, 134]);
+    await app.slider('Crop, top edge').press('Shift+ArrowDown');
+    await app.slider('Crop, right edge').press('Shift+ArrowLeft');
+    const expected = await readOtherEdges();
+
+    for (let count = 0; count < 8; count++)
+        await app.slider('Crop, right edge').press('Shift+ArrowRight');
+    // The bottom right corner meets the picture's side at 107 + (100 − 37.5 sin 10°) / cos 10°.
+    expect(await readEdge('right')).toBe(201);
+    expect(await readOtherEdges()).toEqual(expected);
+});
+
 test.describe('on a phone', () => {
     test.use(SCREENS.phone);
 

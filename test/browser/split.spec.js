@@ -7,6 +7,13 @@ import { decodeWithSharp, pixelAt, sizeOf } from '../support/pictures.js';
 
 const rowsOf = (page) => page.getByRole('button', { name: /^sheet/ });
 
+async function splitSheet(app, ...otherFiles) {
+    await app.open(fileOf('sheet.png', await readFile(samplePath('sheet.png'))), ...otherFiles);
+    await app.stage('Split');
+    await app.button('Split into 4 files').click();
+    await expect(app.preview).toHaveAccessibleName('Preview of sheet-01.png');
+}
+
 test('a sheet of four adds four queue items, and Save all saves just those', async ({
     app,
     page,
@@ -42,20 +49,12 @@ test('a tile is left out by keyboard, and the others are numbered on', async ({ 
 });
 
 test('the first tile has the number 01 in a single save', async ({ app }) => {
-    await app.open(
-        fileOf('sheet.png', await readFile(samplePath('sheet.png'))),
-        presetFile({ output: { namePattern: 'sku-{number}' } }),
-    );
-    await app.stage('Split');
-    await app.button('Split into 4 files').click();
+    await splitSheet(app, presetFile({ output: { namePattern: 'sku-{number}' } }));
     expect((await app.save()).name).toBe('sku-01.png');
 });
 
 test('Reset on a tile keeps its crop', async ({ app }) => {
-    await app.open(samplePath('sheet.png'));
-    await app.stage('Split');
-    await app.button('Split into 4 files').click();
-    await expect(app.preview).toHaveAccessibleName('Preview of sheet-01.png');
+    await splitSheet(app);
     const tileSize = await app.shownSize();
 
     await app.stage('Trim/Transform');
@@ -64,19 +63,31 @@ test('Reset on a tile keeps its crop', async ({ app }) => {
     expect(sizeOf(await app.savedPixels())).toEqual(tileSize);
 });
 
+test('a crop ratio on a tile stays inside that tile', async ({ app }) => {
+    await splitSheet(app);
+    const side = Math.min(...(await app.shownSize()));
+    await app.stage('Trim/Transform');
+    await app.button('Adjust crop').click();
+    await app.radio('1:1').click();
+    expect(sizeOf(await app.savedPixels())).toEqual([side, side]);
+});
+
+test('a cleanly cut tile is not flagged', async ({ app, page }) => {
+    await splitSheet(app, presetFile({ bg: { mode: 'auto' } }));
+    await app.button('Save all').click();
+    const results = page.getByRole('region', { name: 'Results' });
+    await expect(rowsOf(results)).toHaveText(Array(4).fill(/Ready/));
+});
+
 test('Undo after a split removes the tiles and reopens the sheet', async ({ app, page }) => {
-    await app.open(samplePath('sheet.png'));
-    await app.stage('Split');
-    await app.button('Split into 4 files').click();
+    await splitSheet(app);
     await page.getByRole('button', { name: 'Undo', disabled: false }).click();
     await expect(rowsOf(page)).toHaveCount(1);
     await expect(app.button('Split into 4 files')).toBeEnabled();
 });
 
 test('editing a tile withdraws the Undo of the split', async ({ app, page }) => {
-    await app.open(samplePath('sheet.png'));
-    await app.stage('Split');
-    await app.button('Split into 4 files').click();
+    await splitSheet(app);
     const notice = page.getByRole('main').getByText('4 files added to the queue');
     await expect(notice).toBeVisible();
     await app.radio('Auto').click();

@@ -1,4 +1,5 @@
 import whyNotOverwrite from '../../src/state/saving/whyNotOverwrite.js';
+import { pipelineWith } from '../support/nodeEngine.js';
 
 const PLAIN_JPEG = { format: 'jpeg', pictureCount: 1, bitDepth: 8 };
 
@@ -9,7 +10,7 @@ const device = {
 
 test.each([
     [undefined, { name: 'a.JPEG' }, {}],
-    ['tile', { isTile: true }, {}],
+    ['tile', { pipeline: pipelineWith({ 'split.tile': {} }) }, {}],
     ['format', { name: 'a.gif' }, { format: 'gif' }],
     ['format', { name: 'a.heic' }, { format: 'heic' }],
     ['extension', {}, { format: 'png' }],
@@ -19,7 +20,13 @@ test.each([
     ['cmyk', {}, { isCmyk: true }],
     ['maps', {}, { hasExtraMaps: true }],
     ['access', { handle: undefined }, {}],
-])('the reason is %s for %j with %j', (reason, fields, file) => {
-    const item = { name: 'a.jpg', handle: {}, ...fields, file: { ...PLAIN_JPEG, ...file } };
+])('the reason is %s (case %#)', (reason, fields, file) => {
+    const item = {
+        name: 'a.jpg',
+        handle: {},
+        pipeline: pipelineWith(),
+        ...fields,
+        file: { ...PLAIN_JPEG, ...file },
+    };
     expect(whyNotOverwrite(item, device)).toBe(reason);
 });

@@ -18,7 +18,6 @@ function createTilePicks({ name, source, sourceKind, file, pipeline }, searchRes
         sourceKind,
         file,
         status: 'ready',
-        isTile: true,
         pipeline: tilePipeline(pipeline, file, searchResult, rect),
     }));
 }

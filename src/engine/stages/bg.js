@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import once from 'lodash/once.js';
 import adjustEdge from '../cutout/adjustEdge.js';
 import cutByColor from '../cutout/cutByColor.js';
@@ -8,6 +9,7 @@ import paintMarks from '../cutout/paintMarks.js';
 import { openedToPicture } from '../cutout/readBorder.js';
 import { clearSpecks, speckArea } from '../cutout/specks.js';
 import { measureVisibleRect } from '../layout/visibleRect.js';
+import { getSheetColor } from '../pipeline.js';
 import { withFacts } from '../render/artwork.js';
 import liftSubject from '../subject/liftSubject.js';
 
@@ -27,7 +29,8 @@ export default {
 
     inputs: ({ bg }, request) => [bg, request.subjectMask?.id],
 
-    async apply(artwork, { bg }, job) {
+    async apply(artwork, pipeline, job) {
+        const { bg } = pipeline;
         const { picture, scale } = artwork;
         const readSource = once(() => job.pixelsOf(picture));
         const marks = await paintMarks(bg.protectMask, openedToPicture(artwork), picture, job);
@@ -44,10 +47,11 @@ export default {
         if (isMarked) await applyMarks(cut, await readSource(), marks, job);
 
         const keptShare = await keptShareOf(cut, job);
+        const facts = getSheetColor(pipeline) ? omit(found.facts, 'borderShare') : found.facts;
         const result = withFacts(
             { ...artwork, picture: isMarked ? cut : { ...cut, clearOutside: found.area } },
             // A touch of the Remove brush alone is no cut-out that failed to remove enough.
-            { ...found.facts, ...((isCutting || keptShare === 0) && { keptShare }) },
+            { ...facts, ...((isCutting || keptShare === 0) && { keptShare }) },
         );
         return measureVisibleRect(result, job);
     },

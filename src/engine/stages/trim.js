@@ -5,6 +5,7 @@ import { getVisibleRect, measureVisibleRect, attachVisibleRect } from '../layout
 import { runsUnlike } from '../masks/findRuns.js';
 import { boundsOfRuns } from '../masks/runs.js';
 import visibleBounds from '../masks/visibleBounds.js';
+import { getSheetColor } from '../pipeline.js';
 import { cropped, withFacts } from '../render/artwork.js';
 
 async function trimByAlpha(artwork, bitmap, job) {
@@ -22,9 +23,6 @@ async function trimByColor(artwork, bitmap, color, tolerance, job) {
     const trimmed = await cropped(artwork, bounds, job);
     return attachVisibleRect(trimmed, rectOf(trimmed));
 }
-
-// A tile is cropped tight, so its own border is artwork.
-const getSheetColor = ({ bg, split }) => split.tile && bg.detectedColor;
 
 /** The RGB color to trim away, or null to trim by alpha. */
 function findEdgeColor(artwork, bitmap, sheetColor) {

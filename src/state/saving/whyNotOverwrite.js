@@ -5,7 +5,7 @@ import { canWrite } from '../../engine/formats/outputFormats.js';
 export default function whyNotOverwrite(item, { limits, originals }) {
     const { format, pictureCount, bitDepth, isCmyk, hasExtraMaps } = item.file;
     const reasons = {
-        tile: item.isTile,
+        tile: item.pipeline.split.tile,
         format: !canWrite(format, limits),
         extension: formatOfName(item.name) !== format,
         pictures: pictureCount > 1,
