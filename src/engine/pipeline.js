@@ -34,8 +34,8 @@ export const getTileCrop = ({ split }) => split.tile?.['transform.crop'] ?? null
 /** A tile's background color. It is cropped tight, so its own border is artwork. */
 export const getSheetColor = ({ bg, split }) => split.tile && bg.detectedColor;
 
-/** Like `resetOf`, but a tile gets back the transform and background color that it was split with. */
-export function getResetChanges({ split: { tile } }, stages) {
+/** Like `resetOf`, but a `tile` gets back the transform and background color it was split with. */
+export function getResetChanges(stages, tile) {
     const tileValues = { ...tile, 'split.tile': tile };
     return mapValues(resetOf(stages), (initial, path) => tileValues[path] ?? initial);
 }

@@ -27,10 +27,8 @@ export default function PanelPane({ style }) {
     // A newly opened picture is drawn first. Its controls follow in slices that do not block input.
     const showsPanel = useDeferredValue(Boolean(editableId), false);
     const hasFailed = useCurrentItem((item) => Boolean(item.error));
-    const getDefaults = (pipeline) => getResetChanges(pipeline, stages);
-    const isUntouched = usePipeline(
-        (pipeline) => withChanges(pipeline, getDefaults(pipeline)) === pipeline,
-    );
+    const defaults = getResetChanges(stages, usePipeline('split.tile'));
+    const isUntouched = usePipeline((pipeline) => withChanges(pipeline, defaults) === pipeline);
     const isRoomy = ['tablet', 'desktop'].includes(useFormFactor());
     const titleId = useId();
     const title = t(`panels.${id}`);
@@ -57,7 +55,7 @@ export default function PanelPane({ style }) {
                             kind="link"
                             label={t('common.reset')}
                             disabled={isUntouched}
-                            onPress={() => edit(getDefaults)}
+                            onPress={() => edit(defaults)}
                         />
                     </View>
                     {showsPanel && editableId && <Panel key={editableId} />}
