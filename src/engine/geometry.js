@@ -72,6 +72,12 @@ export function clipToRegion(rect, region, padding) {
     return mapRect(translation(x, y), clipped);
 }
 
+export const containsRect = (outer, inner) =>
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height;
+
 export function unionRects(first, second) {
     const x = Math.min(first.x, second.x);
     const y = Math.min(first.y, second.y);

@@ -1,9 +1,10 @@
+import { containsRect } from '../geometry.js';
 import { dilateRuns, erodeRuns } from '../masks/dilateRuns.js';
 import { findPieces, touchesBorder } from '../masks/findPieces.js';
 import { runsOfAlpha, runsUnlike } from '../masks/findRuns.js';
 import { combineRuns, filterRuns, forEachRun, uniteRuns } from '../masks/runs.js';
 import { getInnerRect } from './sheetBackgrounds.js';
-import { containsRect, overlapsRect } from './tiles.js';
+import { overlapsRect } from './tiles.js';
 
 // Lower alpha values are invisible residue of other tools' cut-outs.
 const MIN_ALPHA = 4;

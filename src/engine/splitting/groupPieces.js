@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy.js';
+import { containsRect } from '../geometry.js';
 import { dilateRuns } from '../masks/dilateRuns.js';
 import { findPieces } from '../masks/findPieces.js';
 import { filterRuns, forEachRun } from '../masks/runs.js';
-import { containsRect, forEachRunNear, hasMinSide, MAX_TILE_COUNT } from './tiles.js';
+import { forEachRunNear, hasMinSide, MAX_TILE_COUNT } from './tiles.js';
 
 const MIN_PIECE_AREA = 6;
 // A dot or a sparkle belongs to a nearby piece with at least this many times its area.

@@ -8,12 +8,6 @@ export const hasMinSide = ({ width, height }, minSide) => width >= minSide && he
 export const overlapsRect = (a, b) =>
     a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
-export const containsRect = (outer, inner) =>
-    inner.x >= outer.x &&
-    inner.y >= outer.y &&
-    inner.x + inner.width <= outer.x + outer.width &&
-    inner.y + inner.height <= outer.y + outer.height;
-
 /** Calls `visit(y, left, right, run)` for each run within `padding` pixels of `rect`. */
 export function forEachRunNear({ rows, edges, height }, rect, padding, visit) {
     const bottom = Math.min(height, rect.y + rect.height + padding);

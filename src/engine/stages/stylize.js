@@ -1,6 +1,6 @@
 import { cropBitmap } from '../bitmap.js';
 import { hexToRgba } from '../color.js';
-import { chain, invert, mapRect, rectOf } from '../geometry.js';
+import { chain, invert, mapRect, rectOf, unionRects } from '../geometry.js';
 import {
     getVisibleRect,
     mapToFullSize,
@@ -71,17 +71,13 @@ async function shadowOf(cover, shadow, scale, job) {
 
 /** The rectangle around all that these coats make visible, or null. */
 async function boundsOfCoats(coats, job) {
-    const [xs, ys] = [[], []];
+    const rects = [];
     for (const { mask, dx = 0, dy = 0, rgba } of coats) {
         const faintest = 127.5 / (rgba?.[3] ?? 255);
         const bounds = boundsOfRuns(await runsOfMask(mask, faintest, job));
-        if (!bounds) continue;
-        xs.push(bounds.x + dx, bounds.x + dx + bounds.width);
-        ys.push(bounds.y + dy, bounds.y + dy + bounds.height);
+        if (bounds) rects.push({ ...bounds, x: bounds.x + dx, y: bounds.y + dy });
     }
-    if (xs.length === 0) return null;
-    const [x, y] = [Math.min(...xs), Math.min(...ys)];
-    return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+    return rects.length > 0 ? rects.reduce(unionRects) : null;
 }
 
 async function withCoats(artwork, { outline, shadow }, job) {

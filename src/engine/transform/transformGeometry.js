@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp.js';
 import {
     centerOf,
     chain,
+    containsRect,
     invert,
     mapPoint,
     mapRect,
@@ -73,13 +74,7 @@ const placeInFrame = (center, { width, height }, frame) => ({
 function fitInsidePicture(rect, frame, size, transform) {
     const toOpened = invert(frame.matrix);
     const opened = mapRect(toOpened, rect);
-    const gaps = [
-        opened.x,
-        opened.y,
-        size.width - opened.x - opened.width,
-        size.height - opened.y - opened.height,
-    ];
-    if (gaps.every((gap) => gap >= 0)) return rect;
+    if (containsRect(rectOf(size), opened)) return rect;
 
     const area = {
         width: size.width - 2 * ROUNDING_INSET,
